@@ -1,0 +1,41 @@
+/** Packages that ship only ES modules or untranspiled source. */
+const transformed = [
+  '@react-native',
+  'react-native',
+  '@react-navigation',
+  'gifted-charts-core',
+  '@noble',
+  'uuid',
+];
+
+const shared = {
+  transformIgnorePatterns: [`node_modules/(?!(${transformed.join('|')}))`],
+  modulePathIgnorePatterns: ['<rootDir>/out/'],
+};
+
+const under = folder => [`<rootDir>/__tests__/${folder}/**/*.test.ts?(x)`];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'rules',
+      testMatch: under('!(screens|acceptance|release|reference)'),
+      setupFiles: ['<rootDir>/__tests__/support/likeHermes.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      testMatch: under('screens'),
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/__tests__/support/screenSetup.ts',
+      ],
+    },
+    { ...shared, displayName: 'release', testMatch: under('release') },
+    { ...shared, displayName: 'reference', testMatch: under('reference') },
+  ],
+};
