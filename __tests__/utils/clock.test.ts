@@ -1,0 +1,23 @@
+import { withPulse } from '../../src/utils/clock';
+
+test('a pulse runs overdue timers once, in order, while the real ones stall', () => {
+  let now = 0;
+  const stalled = [];
+  const clock = withPulse({
+    now: () => now,
+    after(_, run) {
+      stalled.push(run);
+      return () => {};
+    },
+  });
+  const ran = [];
+  clock.after(20, () => ran.push('second'));
+  clock.after(10, () => ran.push('first'));
+  clock.after(5, () => ran.push('cancelled'))();
+  clock.after(99, () => ran.push('later'));
+  now = 30;
+  clock.pulse();
+  expect(ran).toEqual(['first', 'second']);
+  stalled.forEach(run => run());
+  expect(ran).toEqual(['first', 'second', 'later']);
+});
