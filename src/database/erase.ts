@@ -1,0 +1,42 @@
+import type { SqlValue } from '../types/sql';
+import { recordingsTable } from './recordings';
+import type { Sql, Write } from './table';
+import { TABLES } from './tables';
+
+const removeRecordings = (where: string, params: SqlValue[]): Write[] => [
+  ...TABLES.ofRecording.map(table =>
+    table.remove(
+      `recordingId IN (SELECT id FROM recordings WHERE ${where})`,
+      params,
+    ),
+  ),
+  recordingsTable.remove(where, params),
+];
+
+export function erase(sql: Sql) {
+  /** Also gives the space back, and leaves nothing readable in the journal. */
+  async function wipe(writes: Write[]): Promise<void> {
+    await sql.write(writes);
+    await sql.query('VACUUM');
+    await sql.query('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
+
+  return {
+    recording: (id: string) => sql.write(removeRecordings('id = ?', [id])),
+    car: (vin: string) =>
+      wipe([
+        ...removeRecordings('vin = ?', [vin]),
+        ...TABLES.ofCar.map(table => table.remove('vin = ?', [vin])),
+      ]),
+    allRecordings: () =>
+      wipe(
+        [...TABLES.ofRecording, recordingsTable].map(table => table.remove()),
+      ),
+    everything: () =>
+      wipe(
+        Object.values(TABLES)
+          .flat()
+          .map(table => table.remove()),
+      ),
+  };
+}

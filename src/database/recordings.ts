@@ -1,0 +1,103 @@
+import type { Recording, RecordingKind } from '../types/recording';
+import type { Sample } from '../types/sample';
+import type { SqlValue } from '../types/sql';
+import type { Overview } from '../types/summary';
+import { DAY } from '../utils/clock';
+import { dayOf } from '../utils/zone';
+import { overviewsTable } from './overviews';
+import { putSamples } from './samples';
+import { defineTable, json, plain, type Sql } from './table';
+
+export const recordingsTable = defineTable<Recording & { day: string }>(
+  'recordings',
+  {
+    id: plain,
+    vin: plain,
+    kind: plain,
+    source: plain,
+    status: plain,
+    startedAt: plain,
+    endedAt: plain,
+    zone: plain,
+    day: plain,
+    sampleCount: plain,
+    note: plain,
+    stats: json,
+    thumbnail: json,
+  },
+);
+
+export interface RecordingFilter {
+  vin?: string;
+  kind?: RecordingKind;
+  /** `YYYY-MM-DD`, both included, in each recording's own time zone. */
+  days?: { from: string; to: string };
+  /** Continues a list after this row. */
+  after?: Pick<Recording, 'startedAt' | 'id'>;
+  limit?: number;
+}
+
+function conditions({ vin, kind, days, after }: RecordingFilter) {
+  const found: [string, ...SqlValue[]][] = [['1']];
+  if (vin) {
+    found.push(['vin = ?', vin]);
+  }
+  if (kind) {
+    found.push(['kind = ?', kind]);
+  }
+  if (days) {
+    // The span of those days in any zone lets the index on time do the work.
+    const earliest = Date.parse(days.from) - DAY;
+    const latest = Date.parse(days.to) + 2 * DAY;
+    found.push(['startedAt BETWEEN ? AND ?', earliest, latest]);
+    found.push(['day BETWEEN ? AND ?', days.from, days.to]);
+  }
+  if (after) {
+    found.push(['startedAt <= ?', after.startedAt]);
+    found.push(['(startedAt < ? OR id < ?)', after.startedAt, after.id]);
+  }
+  return {
+    where: found.map(([text]) => text).join(' AND '),
+    params: found.flatMap(([, ...values]) => values),
+  };
+}
+
+export const recordings = (sql: Sql) => ({
+  async get(id: string): Promise<Recording | null> {
+    const [row] = await recordingsTable.select(sql, 'WHERE id = ?', [id]);
+    return row ?? null;
+  },
+  /** Newest first. */
+  list(filter: RecordingFilter = {}): Promise<Recording[]> {
+    const { where, params } = conditions(filter);
+    return recordingsTable.select(
+      sql,
+      `WHERE ${where} ORDER BY startedAt DESC, id DESC LIMIT ?`,
+      [...params, filter.limit ?? -1],
+    );
+  },
+  unfinished: (): Promise<Recording[]> =>
+    recordingsTable.select(sql, "WHERE status IN ('recording', 'paused')"),
+  /**
+   * Adds or updates a recording, together with its newest samples and its
+   * overview, all or nothing. An update leaves the owner's note alone.
+   */
+  save(
+    recording: Recording,
+    {
+      samples = [],
+      overview,
+    }: { samples?: Sample[]; overview?: Overview } = {},
+  ) {
+    const { id, note, ...rest } = recording;
+    const changes = { ...rest, day: dayOf(rest.startedAt, rest.zone) };
+    return sql.write([
+      recordingsTable.add({ ...changes, id, note }),
+      recordingsTable.update(changes, 'id = ?', [id]),
+      ...putSamples(id, samples),
+      ...(overview ? [overviewsTable.put({ recordingId: id, overview })] : []),
+    ]);
+  },
+  setNote: (id: string, note: string | null) =>
+    sql.write([recordingsTable.update({ note }, 'id = ?', [id])]),
+});

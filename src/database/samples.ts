@@ -1,0 +1,67 @@
+import type { Sample } from '../types/sample';
+import { packSamples, unpackSamples } from './sampleBlock';
+import { defineTable, plain, type Sql, type Write } from './table';
+
+/** A minute of streaming. */
+export const BLOCK_SIZE = 240;
+
+const BLOCKS_PER_QUERY = 32;
+
+export const samplesTable = defineTable<{
+  recordingId: string;
+  firstT: number;
+  block: string;
+}>('samples', { recordingId: plain, firstT: plain, block: plain });
+
+/**
+ * The writes that store these samples. A block is known by its first sample,
+ * so writing it again as it grows replaces it.
+ */
+export function putSamples(recordingId: string, all: Sample[]): Write[] {
+  return all
+    .filter((_, index) => index % BLOCK_SIZE === 0)
+    .map((first, n) =>
+      samplesTable.put({
+        recordingId,
+        firstT: first.t,
+        block: packSamples(all.slice(n * BLOCK_SIZE, (n + 1) * BLOCK_SIZE)),
+      }),
+    );
+}
+
+export function samples(sql: Sql) {
+  /** Hands over a recording's samples in order, a block at a time. */
+  async function eachBlock(
+    recordingId: string,
+    take: (block: Sample[]) => unknown,
+  ): Promise<void> {
+    let after = -1;
+    let rows;
+    do {
+      rows = await samplesTable.select(
+        sql,
+        `WHERE recordingId = ? AND firstT > ? ORDER BY firstT LIMIT ${BLOCKS_PER_QUERY}`,
+        [recordingId, after],
+      );
+      for (const row of rows) {
+        await take(unpackSamples(row.block));
+        after = row.firstT;
+      }
+    } while (rows.length === BLOCKS_PER_QUERY);
+  }
+
+  return {
+    eachBlock,
+    /** The whole blocks that cover this stretch of time. */
+    async covering(recordingId: string, from: number, to: number) {
+      const rows = await samplesTable.select(
+        sql,
+        `WHERE recordingId = ? AND firstT <= ? AND firstT >= COALESCE(
+           (SELECT MAX(firstT) FROM samples WHERE recordingId = ? AND firstT <= ?), 0)
+         ORDER BY firstT`,
+        [recordingId, to, recordingId, from],
+      );
+      return rows.flatMap(row => unpackSamples(row.block));
+    },
+  };
+}
