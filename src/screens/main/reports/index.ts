@@ -1,0 +1,2 @@
+export const tab = {};
+export const pages = {};

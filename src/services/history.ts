@@ -1,0 +1,8 @@
+import type { RecorderServices } from './recorder';
+
+/** Backup, restore and import. */
+export async function withHistory(services: RecorderServices) {
+  return { ...services };
+}
+
+export type HistoryServices = Awaited<ReturnType<typeof withHistory>>;
