@@ -1,9 +1,13 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import App from './src/App';
+import { phoneDevice, phoneViews } from './src/device';
+import { carmakerHosts } from './src/networking/hosts';
+import { createServices } from './src/services';
 
-AppRegistry.registerComponent(appName, () => App);
+// Made outside React, so that a recording outlives the screens.
+const services = createServices({ device: phoneDevice, hosts: carmakerHosts });
+
+AppRegistry.registerComponent(name, () => launchProps => (
+  <App services={services} views={phoneViews(launchProps)} />
+));

@@ -1,0 +1,42 @@
+import { Platform } from 'react-native';
+import Geolocation, {
+  type GeoWatchOptions,
+} from 'react-native-geolocation-service';
+import type { PhoneLocation } from '../types/device';
+import { askAndroidFor, LOCATION_PERMISSIONS } from './androidPermissions';
+
+const KMH_PER_METRE_A_SECOND = 3.6;
+
+/**
+ * Updates are the recorder's heartbeat, so a still phone must get them too. A
+ * distance filter, a hidden indicator or coarser accuracy lets iOS suspend the app.
+ */
+const HEARTBEAT: GeoWatchOptions = {
+  distanceFilter: 0,
+  showsBackgroundLocationIndicator: true,
+  accuracy: { ios: 'hundredMeters', android: 'balanced' },
+  interval: 5000,
+  fastestInterval: 1000,
+};
+
+export const location: PhoneLocation = {
+  requestPermission: async () =>
+    Platform.OS === 'ios'
+      ? (await Geolocation.requestAuthorization('whenInUse')) === 'granted'
+      : (await askAndroidFor(LOCATION_PERMISSIONS)).includes(true),
+  watch(listener) {
+    const id = Geolocation.watchPosition(
+      ({ coords: { latitude, longitude, speed, accuracy } }) =>
+        listener({
+          lat: latitude,
+          lon: longitude,
+          accuracyM: accuracy,
+          // A fix with no speed says -1 on iOS and 0 on Android.
+          speedKmh: speed && speed > 0 ? speed * KMH_PER_METRE_A_SECOND : null,
+        }),
+      undefined,
+      HEARTBEAT,
+    );
+    return () => Geolocation.clearWatch(id);
+  },
+};
