@@ -1,6 +1,5 @@
-import { fromByteArray, toByteArray } from 'base64-js';
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import type { Sample } from '../types/sample';
+import { packJson, unpackJson } from '../utils/packedJson';
 import { KM_PER_MILE } from '../utils/units';
 
 type Field = keyof Sample;
@@ -72,13 +71,11 @@ export function packSamples(samples: Sample[]): string {
       columns[field] = packColumn(field, cells);
     }
   }
-  return fromByteArray(deflateSync(strToU8(JSON.stringify(columns))));
+  return packJson(columns);
 }
 
 export function unpackSamples(block: string): Sample[] {
-  const columns: Record<string, Column> & { t: Column } = JSON.parse(
-    strFromU8(inflateSync(toByteArray(block))),
-  );
+  const columns = unpackJson<Record<string, Column> & { t: Column }>(block);
   const samples = columns.t.steps.map((): Record<string, Cell> & Sample => ({
     t: 0,
   }));

@@ -11,6 +11,8 @@ export interface Sample {
    * range is in whole miles.
    */
   coarse?: boolean;
+  /** Set where a gap lies before this sample, however short, as after a pause. */
+  afterGap?: boolean;
   lat?: number;
   lon?: number;
   speedKmh?: number;

@@ -1,0 +1,15 @@
+import type { Sample } from '../types/sample';
+import { SECOND } from '../utils/clock';
+
+/** Nothing is known of what the car did in a longer step. */
+export const GAP_MS = 120 * SECOND;
+
+export const isGap = (before: Sample, after: Sample): boolean =>
+  after.afterGap === true || after.t - before.t > GAP_MS;
+
+/** A resting car reports no gear. One that reports a speed is not resting. */
+export const isParked = ({ gear, speedKmh }: Sample): boolean =>
+  gear ? gear === 'P' : !speedKmh;
+
+export const isCharging = (sample: Sample): boolean =>
+  sample.chargingState === 'Charging';
