@@ -1,0 +1,47 @@
+import type { Reading } from '../types/reading';
+import type { Command, Group, Row } from './command';
+import { access } from './groups/access';
+import { charging } from './groups/charging';
+import { climate, moreClimate } from './groups/climate';
+import { drivers } from './groups/drivers';
+import { media } from './groups/media';
+import { schedules } from './groups/schedules';
+import { seats } from './groups/seats';
+import { software } from './groups/software';
+import { windows } from './groups/windows';
+
+export const EVERYDAY_GROUPS = [access, climate, charging, seats, windows];
+export const FURTHER_GROUPS = [
+  moreClimate,
+  schedules,
+  media,
+  drivers,
+  software,
+];
+
+export const commandsOf = (row: Row): Command[] =>
+  'list' in row ? [row.save, row.remove] : [row].flat();
+
+export const COMMANDS = [...EVERYDAY_GROUPS, ...FURTHER_GROUPS]
+  .flatMap(group => group.rows)
+  .flatMap(commandsOf);
+
+export const findCommand = (id: string) =>
+  COMMANDS.find(command => command.id === id);
+
+export const appliesTo = (command: Command, reading: Reading | undefined) =>
+  !command.applies || Boolean(command.applies(reading));
+
+/** The groups with only the commands that pass, and no row or group left empty. */
+export const narrow = (
+  groups: Group[],
+  passes: (command: Command) => boolean,
+) =>
+  groups
+    .map(group => ({
+      ...group,
+      rows: group.rows
+        .map(row => (Array.isArray(row) ? row.filter(passes) : row))
+        .filter(row => commandsOf(row).some(passes)),
+    }))
+    .filter(group => group.rows.length > 0);

@@ -1,0 +1,69 @@
+import type { Reading } from '../../types/reading';
+import { call, command, either, type Group } from '../command';
+import { triggerGarage } from '../garage';
+import { flag } from '../params';
+
+const lockState = ({ body }: Reading) =>
+  either(body.locked, 'locked', 'unlocked');
+
+const lock = command({
+  id: 'lock',
+  icon: 'lock',
+  state: lockState,
+  leadsTo: 'locked',
+  request: () => call('door_lock'),
+});
+
+const unlock = command({
+  id: 'unlock',
+  icon: 'lock-open',
+  state: lockState,
+  leadsTo: 'unlocked',
+  confirm: () => 'unlock',
+  request: () => call('door_unlock'),
+});
+
+const horn = command({
+  id: 'horn',
+  icon: 'bullhorn',
+  request: () => call('honk_horn'),
+});
+
+const lights = command({
+  id: 'lights',
+  icon: 'lightbulb',
+  request: () => call('flash_lights'),
+});
+
+const trunk = (end: 'front' | 'rear') =>
+  command({
+    id: `${end}Trunk`,
+    icon: end === 'front' ? 'car' : 'car-rear',
+    applies: reading => reading?.equipment.remoteTrunks !== false,
+    state: ({ body }) => either(body[`${end}Trunk`], 'open', 'closed'),
+    confirm: () => `${end}Trunk`,
+    request: () => call('actuate_trunk', { which_trunk: end }),
+  });
+
+const sentry = command({
+  id: 'sentry',
+  icon: 'shield-halved',
+  params: { on: flag },
+  // A car without the cameras reports neither field.
+  applies: reading =>
+    !reading ||
+    (reading.equipment.sentry ?? reading.security.sentry !== undefined),
+  present: ({ security }) => ({ on: security.sentry }),
+  confirm: ({ on }) => !on && 'sentryOff',
+  request: ({ on }) => call('set_sentry_mode', { on }),
+});
+
+export const access: Group = {
+  id: 'access',
+  icon: 'key',
+  rows: [
+    [lock, unlock, horn, lights],
+    [trunk('front'), trunk('rear'), triggerGarage],
+    sentry,
+  ],
+};

@@ -1,0 +1,140 @@
+import type { Reading } from '../../types/reading';
+import { round } from '../../utils/numbers';
+import { call, command, type CarFacts, type Group } from '../command';
+import { choice, flag, type RangeParam } from '../params';
+import { seatCoolers } from './seats';
+
+/** In the order of the car's own numbers for them. */
+const KEEPER_MODES = ['off', 'keep', 'dog', 'camp'] as const;
+const OVERHEAT_LEVELS = ['low', 'medium', 'high'] as const;
+
+const celsius: RangeParam = {
+  kind: 'range',
+  quantity: 'temperature',
+  limits: () => ({ min: 15, max: 28 }),
+};
+
+const setTemps = (driver: number, passenger: number) =>
+  call('set_temps', {
+    driver_temp: round(driver, 1),
+    passenger_temp: round(passenger, 1),
+  });
+
+const endsDogMode = ({ reading }: CarFacts) =>
+  reading?.climate.keeperMode === 'dog' && 'dogModeOff';
+
+const power = command({
+  id: 'climate',
+  icon: 'fan',
+  params: { on: flag },
+  present: reading => ({ on: reading.climate.on }),
+  confirm: ({ on }, car) => !on && endsDogMode(car),
+  request: ({ on }) =>
+    call(on ? 'auto_conditioning_start' : 'auto_conditioning_stop'),
+});
+
+const temperature = command({
+  id: 'temperature',
+  icon: 'temperature-half',
+  params: { tempC: celsius },
+  present: reading => ({ tempC: reading.climate.driverTempC }),
+  request: ({ tempC }) => setTemps(tempC, tempC),
+});
+
+const passengerTemperature = command({
+  id: 'passengerTemperature',
+  icon: 'temperature-half',
+  params: { tempC: celsius },
+  // The car takes both sides at once, so the driver's must be known.
+  applies: reading => reading?.climate.driverTempC !== undefined,
+  present: reading => ({ tempC: reading.climate.passengerTempC }),
+  request: ({ tempC }, { reading }) =>
+    setTemps(reading?.climate.driverTempC ?? tempC, tempC),
+});
+
+const defrost = command({
+  id: 'defrost',
+  icon: 'icicles',
+  params: { on: flag },
+  present: reading => ({ on: reading.climate.defrost }),
+  request: ({ on }) =>
+    call('set_preconditioning_max', { on, manual_override: false }),
+});
+
+const keeper = command({
+  id: 'keeper',
+  icon: 'paw',
+  params: { mode: choice(KEEPER_MODES) },
+  applies: reading => !reading || reading.climate.keeperMode,
+  present: reading => ({ mode: reading.climate.keeperMode }),
+  confirm: ({ mode }, car) => mode !== 'dog' && endsDogMode(car),
+  request: ({ mode }) =>
+    call('set_climate_keeper_mode', {
+      climate_keeper_mode: KEEPER_MODES.indexOf(mode),
+    }),
+});
+
+const overheat = command({
+  id: 'overheat',
+  icon: 'sun',
+  params: {
+    mode: {
+      ...choice(['off', 'fanOnly', 'on']),
+      lacking: ({ equipment }: Reading) =>
+        equipment.overheatFanOnly === false && 'fanOnly',
+    },
+  },
+  applies: reading => reading?.climate.overheatProtection,
+  present: reading => ({ mode: reading.climate.overheatProtection }),
+  confirm: ({ mode }) => mode === 'off' && 'overheatOff',
+  request: ({ mode }) =>
+    call('set_cabin_overheat_protection', {
+      on: mode !== 'off',
+      fan_only: mode === 'fanOnly',
+    }),
+});
+
+const overheatLevel = command({
+  id: 'overheatLevel',
+  icon: 'temperature-high',
+  params: { level: choice(OVERHEAT_LEVELS) },
+  applies: reading => reading?.equipment.overheatLevel,
+  present: reading => ({ level: reading.climate.overheatLevel }),
+  request: ({ level }) =>
+    call('set_cop_temp', { cop_temp: OVERHEAT_LEVELS.indexOf(level) }),
+});
+
+const bioweapon = command({
+  id: 'bioweapon',
+  icon: 'biohazard',
+  params: { on: flag },
+  applies: reading => reading?.climate.bioweapon !== undefined,
+  present: reading => ({ on: reading.climate.bioweapon }),
+  request: ({ on }) =>
+    call('set_bioweapon_mode', { on, manual_override: false }),
+});
+
+export const climate: Group = {
+  id: 'climate',
+  icon: 'fan',
+  headline: {
+    wording: 'inside',
+    quantity: 'temperature',
+    value: reading => reading.climate.insideTempC,
+  },
+  rows: [power, temperature],
+};
+
+export const moreClimate: Group = {
+  id: 'moreClimate',
+  icon: 'snowflake',
+  rows: [
+    defrost,
+    keeper,
+    passengerTemperature,
+    ...seatCoolers,
+    overheat,
+    overheatLevel,
+    bioweapon,
+  ],
+};

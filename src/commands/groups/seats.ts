@@ -1,0 +1,75 @@
+import type { Reading, Seat } from '../../types/reading';
+import { call, command, type Group } from '../command';
+import { choice, flag } from '../params';
+
+/** In the order of the car's own numbers for them. */
+const LEVELS = ['off', 'low', 'medium', 'high'] as const;
+
+const levelOf = (level: number | undefined) => ({
+  level: level === undefined ? undefined : LEVELS[level],
+});
+
+function isHeated(seat: Seat, reading: Reading | undefined) {
+  const front = seat === 'frontLeft' || seat === 'frontRight';
+  // Some cars report a level for rear seats that have no heater.
+  return (
+    front ||
+    (reading?.climate.seatHeat?.[seat] !== undefined &&
+      reading.equipment.rearSeatHeaters !== false)
+  );
+}
+
+const heater = (seat: Seat, number: number) =>
+  command({
+    id: `${seat}Heater`,
+    icon: 'fire',
+    params: { level: choice(LEVELS) },
+    applies: reading => isHeated(seat, reading),
+    present: ({ climate }) => levelOf(climate.seatHeat?.[seat]),
+    request: ({ level }, { ownerApi }) =>
+      call('remote_seat_heater_request', {
+        [ownerApi ? 'heater' : 'seat_position']: number,
+        level: LEVELS.indexOf(level),
+      }),
+  });
+
+const cooler = (seat: 'frontLeft' | 'frontRight', number: number) =>
+  command({
+    id: `${seat}Cooler`,
+    icon: 'snowflake',
+    params: { level: choice(LEVELS) },
+    applies: reading => reading?.equipment.seatCooling,
+    present: ({ climate }) => levelOf(climate.seatCooling?.[seat]),
+    request: ({ level }) =>
+      call('remote_seat_cooler_request', {
+        seat_position: number,
+        seat_cooler_level: LEVELS.indexOf(level),
+      }),
+  });
+
+const wheelHeater = command({
+  id: 'wheelHeater',
+  icon: 'life-ring',
+  params: { on: flag },
+  applies: reading => reading?.climate.wheelHeater !== undefined,
+  present: ({ climate }) => ({ on: climate.wheelHeater }),
+  request: ({ on }) => call('remote_steering_wheel_heater_request', { on }),
+});
+
+export const seatCoolers = [cooler('frontLeft', 1), cooler('frontRight', 2)];
+
+export const seats: Group = {
+  id: 'seats',
+  icon: 'fire',
+  rows: [
+    heater('frontLeft', 0),
+    heater('frontRight', 1),
+    // 3 and 6 are the rear backrests.
+    heater('rearLeft', 2),
+    heater('rearCenter', 4),
+    heater('rearRight', 5),
+    heater('thirdLeft', 7),
+    heater('thirdRight', 8),
+    wheelHeater,
+  ],
+};
