@@ -21,3 +21,17 @@ test('a pulse runs overdue timers once, in order, while the real ones stall', ()
   stalled.forEach(run => run());
   expect(ran).toEqual(['first', 'second', 'later']);
 });
+
+test('setting the clock back does not put off a stalled timer', () => {
+  let now = 5000;
+  const clock = withPulse({ now: () => now, after: () => () => {} });
+  const run = jest.fn();
+  clock.after(10, run);
+  now = 0;
+  clock.pulse();
+  expect(run).not.toHaveBeenCalled();
+  now = 10;
+  clock.pulse();
+  expect(run).toHaveBeenCalledTimes(1);
+  expect(clock.steady()).toBe(5010);
+});

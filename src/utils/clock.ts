@@ -17,6 +17,8 @@ export const sleep = (clock: Clock, ms: number) =>
   new Promise<void>(resolve => clock.after(ms, resolve));
 
 export interface PulsedClock extends Clock {
+  /** For measuring waits: like `now`, but it runs on when the clock is set back. */
+  steady(): number;
   /** Runs every timer that is overdue. */
   pulse(): void;
 }
@@ -28,15 +30,24 @@ export interface PulsedClock extends Clock {
  */
 export function withPulse(clock: Clock): PulsedClock {
   const waiting = new Set<{ due: number; fire(): void }>();
+  let lastSeen = clock.now();
+  let setBack = 0;
+  const steady = () => {
+    const now = clock.now();
+    setBack += Math.max(0, lastSeen - now);
+    lastSeen = now;
+    return now + setBack;
+  };
   return {
     now: () => clock.now(),
+    steady,
     after(ms, run) {
       const cancel: Cancel = () => {
         waiting.delete(timer);
         cancelTimer();
       };
       const timer = {
-        due: clock.now() + ms,
+        due: steady() + ms,
         fire() {
           if (waiting.has(timer)) {
             cancel();
@@ -49,7 +60,7 @@ export function withPulse(clock: Clock): PulsedClock {
       return cancel;
     },
     pulse() {
-      const now = clock.now();
+      const now = steady();
       [...waiting]
         .filter(timer => timer.due <= now)
         .sort((a, b) => a.due - b.due)
