@@ -10,6 +10,13 @@ export const connected: Signal = {
     NetInfo.addEventListener(state => listener(state.isConnected !== false)),
 };
 
+function headersOf(request: XMLHttpRequest): Map<string, string> {
+  const names = request.getAllResponseHeaders().match(/^[^:\s]+/gm) ?? [];
+  return new Map(
+    names.map(name => [name, request.getResponseHeader(name) ?? '']),
+  );
+}
+
 /**
  * React Native's `fetch` delivers each reply through a timer, and timers can
  * stall in the background. The request under it needs none.
@@ -20,7 +27,7 @@ export const http: Http = (url, { method, headers, body, signal }) =>
     request.onload = () =>
       resolve({
         status: request.status,
-        headers: { get: name => request.getResponseHeader(name) },
+        headers: headersOf(request),
         text: async () => request.responseText,
       });
     const fail = () => reject(new Error('The request got no reply.'));

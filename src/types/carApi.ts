@@ -48,13 +48,16 @@ export interface CarApi {
   listVehicles(): Promise<Vehicle[]>;
   /** Free, and does not keep the car awake. */
   readState(vehicle: Vehicle): Promise<VehicleState>;
-  /** Each read restarts the car's idle timer. */
-  readData(vehicle: Vehicle): Promise<Snapshot>;
+  /**
+   * Each read restarts the car's idle timer. Past the Fleet API's monthly cap,
+   * only a read that the owner asked for by hand is sent.
+   */
+  readData(vehicle: Vehicle, options?: { byHand: boolean }): Promise<Snapshot>;
   /** The reply's text. */
   readExtra(vehicle: Vehicle, kind: ExtraData): Promise<string>;
   /** Answers at once, usually before the car is online. */
   wake(vehicle: Vehicle): Promise<VehicleState>;
-  /** Sent again only after a 401, which proves that nothing ran. */
+  /** Sent again only after a refusal that proves that nothing ran, such as a 401. */
   sendCommand(vehicle: Vehicle, request: CommandRequest): Promise<CommandReply>;
   /** Carries one signed message over the Fleet connection, and gives the car's reply. */
   sendSigned(vehicle: Vehicle, message: Uint8Array): Promise<Uint8Array>;
@@ -64,4 +67,16 @@ export interface CarApi {
     onEvent: (event: StreamEvent) => void,
   ): CarStream;
   recalls: RecallSource;
+}
+
+/** What the client has learnt of the service, shared by all of its callers. */
+export interface ServiceStatus {
+  /** Whether the last request got any answer. */
+  setReached(reached: boolean): void;
+  /** The end of a rate limit that still holds. */
+  heldUntil(): number | null;
+  holdUntil(retryAt: number): void;
+  /** Whether the owner API refuses this account. */
+  ownerClosed(): boolean;
+  setOwnerClosed(closed: boolean): void;
 }

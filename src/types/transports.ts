@@ -9,7 +9,7 @@ export interface HttpRequest {
 
 export interface HttpResponse {
   status: number;
-  headers: { get(name: string): string | null };
+  headers: { forEach(visit: (value: string, name: string) => void): void };
   text(): Promise<string>;
 }
 

@@ -2,6 +2,10 @@ export type CarErrorReason =
   | 'unreachable'
   | 'timeout'
   | 'signedOut'
+  | 'signInFailed'
+  | 'credentialsRefused'
+  | 'tokenRefused'
+  | 'keychainLocked'
   | 'rateLimited'
   | 'carUnavailable'
   | 'inService'
@@ -53,3 +57,8 @@ export class CarError extends Error {
     this.mayHaveRun = facts.mayHaveRun ?? false;
   }
 }
+
+export const failedWith = (
+  error: unknown,
+  ...reasons: CarErrorReason[]
+): boolean => error instanceof CarError && reasons.includes(error.reason);

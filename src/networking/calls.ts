@@ -1,0 +1,83 @@
+import type { Connection } from '../types/carApi';
+import type { BilledCall, FleetMeter } from '../types/fleet';
+import type { FleetRegion } from '../types/ports';
+import { CarError, type CarErrorReason } from '../utils/carError';
+import { credentialsOf, endpointOf } from './endpoints';
+import { reasonOf, refusalOf } from './refusals';
+import type { TokenSource } from './tokens';
+import { jsonHeaders, succeeded, type Reply } from './transport';
+import type { Wire } from './wire';
+
+export interface Call {
+  /** Under `/api/1`. */
+  path: string;
+  /** Makes it a POST. */
+  body?: object;
+  billed?: BilledCall;
+  /** Whether the Fleet API's monthly cap stops it. */
+  capped?: boolean;
+  /** Statuses with a meaning of their own on this route. None reached the car. */
+  refusals?: Record<number, CarErrorReason>;
+}
+
+/** China's tokens are its own, so a token never moves there or back. */
+const SISTER_REGIONS: Partial<Record<FleetRegion, FleetRegion>> = {
+  na: 'eu',
+  eu: 'na',
+};
+
+/** Makes signed-in calls over one connection, and gives each reply's text. */
+export function createCaller(
+  { hosts, vault, send }: Wire,
+  connection: Connection,
+  token: TokenSource,
+  meter?: FleetMeter,
+) {
+  async function attempt(call: Call, accessToken: string): Promise<Reply> {
+    const { api } = endpointOf(hosts, connection, await vault.open());
+    const reply = await send(`${api}/api/1${call.path}`, {
+      method: call.body ? 'POST' : 'GET',
+      headers: jsonHeaders(accessToken),
+      body: JSON.stringify(call.body),
+      acts: call.billed === 'command',
+    });
+    if (call.billed && reply.status < 500) {
+      meter?.count(call.billed);
+    }
+    return reply;
+  }
+
+  /** Follows a 421, if the address that it names is one of ours. */
+  async function moveRegion({ text }: Reply): Promise<boolean> {
+    const credentials = credentialsOf(await vault.open());
+    const region = SISTER_REGIONS[credentials.region];
+    const named = /base URL: ([^\s,"]+)/.exec(text)?.[1];
+    if (!region || named !== hosts.fleet[region].api) {
+      return false;
+    }
+    await vault.update({ credentials: { ...credentials, region } });
+    return true;
+  }
+
+  return async (call: Call): Promise<string> => {
+    if (call.capped && meter?.capReached()) {
+      throw new CarError('capReached');
+    }
+    const first = await token();
+    let reply = await attempt(call, first);
+    if (reasonOf(reply) === 'tokenRefused') {
+      reply = await attempt(call, await token(first));
+    }
+    const misplaced = connection === 'fleet' && reply.status === 421;
+    if (misplaced && (await moveRegion(reply))) {
+      reply = await attempt(call, await token());
+    }
+    if (succeeded(reply)) {
+      return reply.text;
+    }
+    const reason = call.refusals?.[reply.status];
+    throw reason
+      ? new CarError(reason)
+      : refusalOf(reply, call.billed === 'command');
+  };
+}
