@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Hue } from '../../theme';
+import type { IconName } from '../../types/icon';
+import Avatar from './Avatar';
+import Caption from './Caption';
+import Row from './Row';
+import Touchable, { type TouchableProps } from './Touchable';
+import { useSurface } from './useSurface';
+
+interface Props extends Omit<TouchableProps, 'style'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  hue?: Hue;
+  dot?: Hue;
+  /** Stands in for the icon's avatar. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** With `onPress` the whole card is one button, so it must hold no other control. */
+const ListCard = ({ title, subtitle, icon, hue, dot, leading, trailing, children, ...press }: Props) => {
+  const surface = useSurface('filledCard');
+  const content = (
+    <>
+      <Row gap="md">
+        {leading ?? (icon && <Avatar icon={icon} hue={hue} dot={dot} />)}
+        <Caption variant="title" title={title} notes={[subtitle]} />
+        {trailing}
+      </Row>
+      {children}
+    </>
+  );
+  return press.onPress ? (
+    <Touchable style={surface} {...press}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={surface}>{content}</View>
+  );
+};
+
+export default ListCard;

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { spokenAsOne, type Figure } from './figure';
+import Icon from './Icon';
+import MeasureText from './MeasureText';
+import Row from './Row';
+import Text from './Text';
+import { useSurface } from './useSurface';
+
+const MetricTile = ({ label, measure, icon, hue = 'green' }: Figure) => (
+  <View {...spokenAsOne(label, measure)} style={[useSurface('smallTile'), styles.tile]}>
+    <Row gap="xs">
+      {icon && <Icon name={icon} size={11} color={hue} />}
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
+    </Row>
+    <MeasureText measure={measure} />
+  </View>
+);
+
+export default MetricTile;
+
+const styles = StyleSheet.create({
+  tile: { justifyContent: 'space-between', gap: 2 },
+});

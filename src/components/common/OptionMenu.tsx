@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Menu } from 'react-native-paper';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../hooks/useTheme';
+import { radius, space } from '../../theme';
+import type { Choice } from './choice';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const LEAST_WIDTH = 240;
+
+interface Props<T> extends Choice<T> {
+  /** The look and content of the button that opens the menu. */
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+const OptionMenu = <T,>({ label, options, value, onChange, disabled, style, children }: Props<T>) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [open, setOpen] = useState(false);
+  const [width, setWidth] = useState(LEAST_WIDTH);
+  const current = options.find(option => option.value === value);
+  const borderColor = colors.tileBorder;
+
+  const anchor = (
+    <Touchable
+      aria-label={current ? `${label}: ${current.label}` : label}
+      aria-expanded={open}
+      disabled={disabled}
+      onPress={() => setOpen(true)}
+      onLayout={({ nativeEvent }) => setWidth(Math.max(LEAST_WIDTH, nativeEvent.layout.width))}
+      style={[styles.line, style]}
+    >
+      {children}
+      <Icon name={open ? 'chevron-up' : 'chevron-down'} size={12} />
+    </Touchable>
+  );
+
+  return (
+    <Menu
+      visible={open}
+      onDismiss={() => setOpen(false)}
+      anchor={anchor}
+      anchorPosition="bottom"
+      overlayAccessibilityLabel={t('common.close')}
+      contentStyle={[styles.menu, { width, borderColor }]}
+    >
+      <View role="menu" aria-label={label}>
+        {options.map((option, index) => {
+          const ink = option === current ? 'accent' : 'text';
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="menuitem"
+              onPress={() => {
+                setOpen(false);
+                onChange(option.value);
+              }}
+              style={[styles.line, styles.item, index > 0 && styles.ruled, { borderColor }]}
+            >
+              {option.icon && <Icon name={option.icon} size={14} color={ink} />}
+              <Text variant="strong" color={ink} style={styles.label}>
+                {option.label}
+              </Text>
+              {option === current && <Icon name="check" size={14} color={ink} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </Menu>
+  );
+};
+
+export default OptionMenu;
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  menu: { marginTop: space.xs, paddingVertical: 0, borderWidth: 1, borderRadius: radius.tile },
+  item: { gap: space.md, paddingVertical: space.md, paddingHorizontal: space.xl },
+  ruled: { borderTopWidth: 1 },
+  label: { flex: 1 },
+});

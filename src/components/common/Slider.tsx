@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useTheme } from '../../hooks/useTheme';
+import { opacity, radius, TOUCH } from '../../theme';
+import { isKnown } from '../../utils/numbers';
+import MeasureText from './MeasureText';
+import Row from './Row';
+import Text from './Text';
+import { THUMB, useSlider, type SliderProps } from './useSlider';
+
+const TRACK = 6;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const Slider = (props: SliderProps) => {
+  const { label, min, max, format, disabled } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { shown, share, gesture, handlers } = useSlider(props);
+  const filled = useAnimatedStyle(() => ({ width: `${share.get() * 100}%` }));
+  const text = isKnown(shown) ? format(shown) : t('common.notAvailable');
+
+  return (
+    <View>
+      <Row spread wrap aria-hidden>
+        <Text variant="strong">{label}</Text>
+        <MeasureText measure={text} />
+      </Row>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          role="slider"
+          tabIndex={disabled ? -1 : 0}
+          aria-label={label}
+          aria-disabled={disabled}
+          // Phones take only whole numbers here. The text carries the exact value.
+          aria-valuemin={Math.round(min)}
+          aria-valuemax={Math.round(max)}
+          aria-valuenow={Math.round(shown ?? min)}
+          aria-valuetext={text}
+          accessibilityActions={ACTIONS}
+          style={[styles.target, disabled && styles.disabled]}
+          {...handlers}
+        >
+          <View style={[styles.track, { backgroundColor: colors.track }]}>
+            <Animated.View style={[styles.track, { backgroundColor: colors.green }, filled]}>
+              <View style={[styles.thumb, { backgroundColor: colors.onFill, borderColor: colors.green }]} />
+            </Animated.View>
+          </View>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+};
+
+export default Slider;
+
+const styles = StyleSheet.create({
+  target: { height: TOUCH, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
+  disabled: { opacity: opacity.disabled },
+  track: { height: TRACK, borderRadius: radius.full },
+  thumb: {
+    position: 'absolute',
+    top: (TRACK - THUMB) / 2,
+    right: -THUMB / 2,
+    width: THUMB,
+    height: THUMB,
+    borderWidth: 4,
+    borderRadius: radius.full,
+  },
+});

@@ -1,0 +1,116 @@
+import { useEffect, useState } from 'react';
+import type { AccessibilityActionEvent, LayoutChangeEvent, NativeSyntheticEvent } from 'react-native';
+import { useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { clamp } from '../../utils/numbers';
+import { snap, type RangeProps } from './range';
+
+export const THUMB = 24;
+
+export interface SliderProps extends RangeProps {
+  /** The track may be drawn wider than the allowed range. The thumb snaps back into it. */
+  trackMin?: number;
+  trackMax?: number;
+}
+
+type KeyEvent = NativeSyntheticEvent<{ key: string }>;
+
+/** By key, and by screen reader action. */
+const DIRECTIONS: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  increment: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  decrement: -1,
+};
+
+/** Reports a value on release, and shows it until what `onChange` returns has settled. */
+export function useSlider({ value, min, max, step = 1, trackMin = min, trackMax = max, onChange, disabled }: SliderProps) {
+  const [draft, setDraft] = useState<{ value: number; dragging?: boolean }>();
+  const shown = draft?.value ?? value;
+  const dragging = draft?.dragging;
+  const span = trackMax - trackMin || 1;
+  const resting = clamp(((shown ?? trackMin) - trackMin) / span, 0, 1);
+  const share = useSharedValue(resting);
+  const travel = useSharedValue(1);
+
+  useEffect(() => {
+    if (!dragging) {
+      share.set(withTiming(resting, { duration: 150 }));
+    }
+  }, [dragging, resting, share]);
+
+  const commit = async (next: number) => {
+    const held = { value: next };
+    setDraft(held);
+    try {
+      await onChange(next);
+    } finally {
+      setDraft(latest => (latest === held ? undefined : latest));
+    }
+  };
+
+  const shareAt = (x: number) => {
+    'worklet';
+    return clamp((x - THUMB / 2) / travel.get(), 0, 1);
+  };
+  const valueAt = (x: number) => {
+    'worklet';
+    return snap(trackMin + shareAt(x) * span, min, max, step);
+  };
+  const release = ({ x, canceled }: { x: number; canceled: boolean }) => {
+    'worklet';
+    if (canceled) {
+      scheduleOnRN(setDraft, undefined);
+    } else {
+      scheduleOnRN(commit, valueAt(x));
+    }
+  };
+  const gesture = useCompetingGestures(
+    usePanGesture({
+      enabled: !disabled,
+      // A vertical swipe that starts on the slider scrolls the page.
+      activeOffsetX: [-4, 4],
+      failOffsetY: [-12, 12],
+      onUpdate: ({ x }) => {
+        'worklet';
+        share.set(shareAt(x));
+        scheduleOnRN(setDraft, { value: valueAt(x), dragging: true });
+      },
+      onDeactivate: release,
+    }),
+    useTapGesture({ enabled: !disabled, maxDistance: 8, onDeactivate: release }),
+  );
+
+  const nudged = (name: string) => {
+    const direction = DIRECTIONS[name];
+    return direction && !disabled ? snap((shown ?? min) + direction * step, min, max, step) : null;
+  };
+  const handlers = {
+    onLayout({ nativeEvent }: LayoutChangeEvent) {
+      travel.set(Math.max(1, nativeEvent.layout.width - THUMB));
+    },
+    onAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+      const next = nudged(nativeEvent.actionName);
+      if (next !== null) {
+        void commit(next);
+      }
+    },
+    onKeyDown(event: KeyEvent) {
+      const next = nudged(event.nativeEvent.key);
+      if (next !== null) {
+        event.preventDefault();
+        setDraft({ value: next });
+      }
+    },
+    onKeyUp({ nativeEvent }: KeyEvent) {
+      if (draft && nudged(nativeEvent.key) !== null) {
+        void commit(draft.value);
+      }
+    },
+  };
+
+  return { shown, share, gesture, handlers };
+}
