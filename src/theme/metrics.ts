@@ -10,6 +10,8 @@ export const TOUCH = 48;
 /** Pills are drawn this high, inside a full touch target. */
 export const PILL_HEIGHT = 36;
 
+export const TAB_BAR_HEIGHT = 68;
+
 /** Content is no wider than this on a tablet. */
 export const COLUMN_WIDTH = 680;
 

@@ -22,7 +22,9 @@ const AgeLine = ({ at, label, live }: Props) => {
     <Row style={styles.line}>
       <Dot hue={live ? 'green' : 'grey'} hollow={!live} />
       <Text variant="label" color="muted">
-        {label ? t('common.stateUpdated', { label, age }) : t('common.updated', { age })}
+        {label
+          ? t('common.stateUpdated', { label, age })
+          : t('common.updated', { age })}
       </Text>
     </Row>
   );

@@ -22,7 +22,12 @@ const Badge = ({ label, tone = 'neutral' }: Props) => {
   const { colors } = useTheme();
   const { fill, edge, ink } = LOOKS[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors[edge] }]}>
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: colors[fill], borderColor: colors[edge] },
+      ]}
+    >
       <Text variant="tiny" color={ink} center>
         {label}
       </Text>
@@ -33,5 +38,10 @@ const Badge = ({ label, tone = 'neutral' }: Props) => {
 export default Badge;
 
 const styles = StyleSheet.create({
-  badge: { paddingVertical: 4, paddingHorizontal: 10, borderWidth: 1, borderRadius: radius.full },
+  badge: {
+    paddingVertical: 4,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderRadius: radius.full,
+  },
 });

@@ -24,13 +24,30 @@ interface Props {
   title: string;
   message?: string;
   action?: Action;
+  /** Casts a shadow, as a toast does. */
+  floating?: boolean;
 }
 
-const Banner = ({ tone = 'info', icon, title, message, action }: Props) => {
+const Banner = ({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  action,
+  floating,
+}: Props) => {
   const { colors } = useTheme();
   const { hue, usualIcon } = LOOKS[tone];
   return (
-    <Row role="alert" style={[useSurface('tile'), styles.banner, { borderColor: colors.tileBorder }]}>
+    <Row
+      role="alert"
+      style={[
+        useSurface('tile'),
+        styles.banner,
+        { borderColor: colors.tileBorder },
+        floating && { boxShadow: `0 4px 16px ${colors.backdrop}` },
+      ]}
+    >
       <HueBar hue={hue} />
       <RowIcon name={icon ?? usualIcon} color={hue} />
       <Row wrap style={styles.content}>

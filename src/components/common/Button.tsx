@@ -18,19 +18,30 @@ export interface Action {
 
 type Variant = 'primary' | 'outline' | 'danger' | 'link';
 
-const LOOKS: Record<Variant, { ink: TextColor; fill?: ColorRole; edge?: ColorRole }> = {
+const LOOKS: Record<
+  Variant,
+  { ink: TextColor; fill?: ColorRole; edge?: ColorRole }
+> = {
   primary: { ink: 'onFill', fill: 'primary', edge: 'primary' },
   danger: { ink: 'onFill', fill: 'dangerFill', edge: 'dangerFill' },
   outline: { ink: 'text', edge: 'outline' },
   link: { ink: 'accent' },
 };
 
-export interface ButtonProps extends Action, Omit<TouchableProps, keyof Action> {
+export interface ButtonProps
+  extends Action, Omit<TouchableProps, keyof Action> {
   variant?: Variant;
   size?: 'large' | 'small';
 }
 
-const Button = ({ label, icon, variant = 'primary', size = 'large', busy, ...rest }: ButtonProps) => {
+const Button = ({
+  label,
+  icon,
+  variant = 'primary',
+  size = 'large',
+  busy,
+  ...rest
+}: ButtonProps) => {
   const { colors } = useTheme();
   const { ink, fill, edge } = LOOKS[variant];
   const large = size === 'large';
@@ -44,7 +55,11 @@ const Button = ({ label, icon, variant = 'primary', size = 'large', busy, ...res
           fill && { backgroundColor: colors[fill] },
         ]}
       >
-        {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} size={large ? 16 : 12} color={ink} />}
+        {busy ? (
+          <Spinner color={ink} />
+        ) : (
+          icon && <Icon name={icon} size={large ? 16 : 12} color={ink} />
+        )}
         <Text variant={large ? 'value' : 'pill'} color={ink} center>
           {label}
         </Text>

@@ -20,12 +20,23 @@ interface Props {
   children: ReactNode;
 }
 
-const CollapsibleCard = ({ title, subtitle, icon, hue, initiallyOpen = false, children }: Props) => {
+const CollapsibleCard = ({
+  title,
+  subtitle,
+  icon,
+  hue,
+  initiallyOpen = false,
+  children,
+}: Props) => {
   const { colors } = useTheme();
   const [open, setOpen] = useState(initiallyOpen);
   return (
     <View style={useSurface('section')}>
-      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={[styles.strip, { backgroundColor: colors.strip }]}>
+      <Touchable
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={[styles.strip, { backgroundColor: colors.strip }]}
+      >
         <Row>
           {icon && <RowIcon name={icon} color={hue} />}
           <Caption variant="title" title={title} notes={[subtitle]} />

@@ -18,7 +18,14 @@ interface Props extends Omit<TouchableProps, 'style' | 'children'> {
   active?: boolean;
 }
 
-const CountTile = ({ icon, hue = 'green', value, caption, active, ...press }: Props) => {
+const CountTile = ({
+  icon,
+  hue = 'green',
+  value,
+  caption,
+  active,
+  ...press
+}: Props) => {
   const { colors } = useTheme();
   const style = [
     useSurface('smallTile'),
@@ -28,7 +35,13 @@ const CountTile = ({ icon, hue = 'green', value, caption, active, ...press }: Pr
   ];
   const content = (
     <>
-      <View style={styles.icon}>{press.busy ? <Spinner color={hue} /> : <Icon name={icon} color={hue} />}</View>
+      <View style={styles.icon}>
+        {press.busy ? (
+          <Spinner color={hue} />
+        ) : (
+          <Icon name={icon} color={hue} />
+        )}
+      </View>
       <Text variant={press.onPress ? 'strong' : 'heading'} center>
         {value}
       </Text>

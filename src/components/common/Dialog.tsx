@@ -22,7 +22,15 @@ interface Props {
 }
 
 /** Shown for as long as it is mounted. */
-const Dialog = ({ title, message, confirm, cancelLabel, onDismiss, dirty, children }: Props) => {
+const Dialog = ({
+  title,
+  message,
+  confirm,
+  cancelLabel,
+  onDismiss,
+  dirty,
+  children,
+}: Props) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const confirmDiscard = useConfirmDiscard();
@@ -35,27 +43,45 @@ const Dialog = ({ title, message, confirm, cancelLabel, onDismiss, dirty, childr
 
   return (
     <Portal>
-      <PaperDialog visible onDismiss={dismiss} style={[styles.sheet, { borderColor: colors.tileBorder }]}>
-          <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
-              {!!message && <Text color="muted">{message}</Text>}
-              {children}
-            </ScrollView>
-            <Row wrap style={[styles.actions, { borderColor: colors.tileBorder }]}>
+      <PaperDialog
+        visible
+        onDismiss={dismiss}
+        style={[styles.sheet, { borderColor: colors.tileBorder }]}
+      >
+        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {!!message && <Text color="muted">{message}</Text>}
+            {children}
+          </ScrollView>
+          <Row
+            wrap
+            style={[styles.actions, { borderColor: colors.tileBorder }]}
+          >
+            <Button
+              size="small"
+              variant="outline"
+              label={
+                cancelLabel ?? t(confirm ? 'common.cancel' : 'common.close')
+              }
+              onPress={dismiss}
+              style={styles.action}
+            />
+            {confirm && (
               <Button
                 size="small"
-                variant="outline"
-                label={cancelLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
-                onPress={dismiss}
+                variant={confirm.danger ? 'danger' : 'primary'}
                 style={styles.action}
+                {...confirm}
               />
-              {confirm && (
-                <Button size="small" variant={confirm.danger ? 'danger' : 'primary'} style={styles.action} {...confirm} />
-              )}
-            </Row>
+            )}
+          </Row>
         </View>
       </PaperDialog>
     </Portal>
@@ -76,7 +102,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   dialog: { flexShrink: 1 },
-  content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.xl },
-  actions: { paddingVertical: space.sm, paddingHorizontal: space.lg, borderTopWidth: 1 },
+  content: {
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingBottom: space.xl,
+  },
+  actions: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+  },
   action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -10,7 +10,15 @@ interface Props {
 /** Colour alone says nothing: set a word beside it. */
 const Dot = ({ hue, hollow }: Props) => {
   const color = useTheme().colors[hue];
-  return <View style={[styles.dot, { borderColor: color }, !hollow && { backgroundColor: color }]} />;
+  return (
+    <View
+      style={[
+        styles.dot,
+        { borderColor: color },
+        !hollow && { backgroundColor: color },
+      ]}
+    />
+  );
 };
 
 export default Dot;

@@ -12,7 +12,9 @@ const Dropdown = <T,>(choice: Choice<T>) => {
     <OptionMenu {...choice} style={useFieldStyle()}>
       <Row wrap spread style={styles.words}>
         <Text color="muted">{label}</Text>
-        <Text variant="strong">{options.find(option => option.value === value)?.label}</Text>
+        <Text variant="strong">
+          {options.find(option => option.value === value)?.label}
+        </Text>
       </Row>
     </OptionMenu>
   );

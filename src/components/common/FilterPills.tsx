@@ -8,7 +8,14 @@ interface Props<T> extends Choice<T> {
   fill?: boolean;
 }
 
-const FilterPills = <T,>({ label, options, value, onChange, fill, disabled }: Props<T>) => {
+const FilterPills = <T,>({
+  label,
+  options,
+  value,
+  onChange,
+  fill,
+  disabled,
+}: Props<T>) => {
   const pills = (
     <Row role="radiogroup" aria-label={label} wrap={fill}>
       {options.map(option => (
@@ -28,7 +35,12 @@ const FilterPills = <T,>({ label, options, value, onChange, fill, disabled }: Pr
   return fill ? (
     pills
   ) : (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       {pills}
     </ScrollView>
   );

@@ -1,4 +1,9 @@
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import TextField, { type TextFieldProps } from './TextField';
 
 interface Props<Values extends FieldValues, Parsed> extends TextFieldProps {
@@ -7,7 +12,11 @@ interface Props<Values extends FieldValues, Parsed> extends TextFieldProps {
 }
 
 /** A text field bound to a form. It shows the rule's message as it stands. */
-const FormField = <Values extends FieldValues, Parsed = Values>({ control, name, ...rest }: Props<Values, Parsed>) => {
+const FormField = <Values extends FieldValues, Parsed = Values>({
+  control,
+  name,
+  ...rest
+}: Props<Values, Parsed>) => {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField

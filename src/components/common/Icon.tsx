@@ -13,7 +13,15 @@ interface Props {
 /** Decoration only: whatever holds an icon carries the label. */
 const Icon = ({ name, size = 20, color = 'text' }: Props) => {
   const { colors } = useTheme();
-  return <FontAwesome6 aria-hidden iconStyle="solid" name={name} size={size} color={colors[color]} />;
+  return (
+    <FontAwesome6
+      aria-hidden
+      iconStyle="solid"
+      name={name}
+      size={size}
+      color={colors[color]}
+    />
+  );
 };
 
 export default memo(Icon);

@@ -15,7 +15,14 @@ interface Props extends Action {
 
 const INKS = { outline: 'text', plain: 'muted', primary: 'onFill' } as const;
 
-const IconButton = ({ icon, label, variant = 'outline', large, busy, ...rest }: Props) => {
+const IconButton = ({
+  icon,
+  label,
+  variant = 'outline',
+  large,
+  busy,
+  ...rest
+}: Props) => {
   const { colors } = useTheme();
   const ink = INKS[variant];
   return (
@@ -24,11 +31,18 @@ const IconButton = ({ icon, label, variant = 'outline', large, busy, ...rest }: 
         style={[
           styles.circle,
           large && styles.large,
-          variant === 'outline' && [styles.outlined, { borderColor: colors.outline }],
+          variant === 'outline' && [
+            styles.outlined,
+            { borderColor: colors.outline },
+          ],
           variant === 'primary' && { backgroundColor: colors.primary },
         ]}
       >
-        {busy ? <Spinner color={ink} /> : <Icon name={icon} size={large ? 22 : 14} color={ink} />}
+        {busy ? (
+          <Spinner color={ink} />
+        ) : (
+          <Icon name={icon} size={large ? 22 : 14} color={ink} />
+        )}
       </View>
     </Touchable>
   );

@@ -11,7 +11,14 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode;
 }
 
-const Input = ({ invalid, leading, trailing, onFocus, onBlur, ...rest }: InputProps) => {
+const Input = ({
+  invalid,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...rest
+}: InputProps) => {
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
   const calmEdge = focused ? 'accent' : 'outline';
@@ -30,7 +37,11 @@ const Input = ({ invalid, leading, trailing, onFocus, onBlur, ...rest }: InputPr
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, rest.multiline && styles.multiline, { color: colors.text }]}
+        style={[
+          styles.input,
+          rest.multiline && styles.multiline,
+          { color: colors.text },
+        ]}
         {...rest}
       />
       {trailing}

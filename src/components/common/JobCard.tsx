@@ -16,7 +16,12 @@ const JobCard = ({ label, progress, onCancel }: Props) => {
     progress !== null && (
       <Card filled>
         <ProgressBar label={label} share={progress} />
-        <Button variant="outline" size="small" label={t('common.cancel')} onPress={onCancel} />
+        <Button
+          variant="outline"
+          size="small"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
       </Card>
     )
   );

@@ -20,7 +20,17 @@ interface Props extends Omit<TouchableProps, 'style'> {
 }
 
 /** With `onPress` the whole card is one button, so it must hold no other control. */
-const ListCard = ({ title, subtitle, icon, hue, dot, leading, trailing, children, ...press }: Props) => {
+const ListCard = ({
+  title,
+  subtitle,
+  icon,
+  hue,
+  dot,
+  leading,
+  trailing,
+  children,
+  ...press
+}: Props) => {
   const surface = useSurface('filledCard');
   const content = (
     <>

@@ -13,7 +13,12 @@ interface Props<T> {
 
 const hasNoItems = (data: unknown) => Array.isArray(data) && data.length === 0;
 
-const LoadedView = <T,>({ loaded: { data, error, reload }, isEmpty = hasNoItems, empty, children }: Props<T>) => {
+const LoadedView = <T,>({
+  loaded: { data, error, reload },
+  isEmpty = hasNoItems,
+  empty,
+  children,
+}: Props<T>) => {
   if (error) {
     return <ErrorCard error={error} onRetry={reload} />;
   }

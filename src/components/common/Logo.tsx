@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
 
-const DIAL = 'M13.6 53.4A26 26 0 1 1 54.5 22M57.9 32.7v.01M56.4 43.9v.01M50.4 53.4v.01';
+const DIAL =
+  'M13.6 53.4A26 26 0 1 1 54.5 22M57.9 32.7v.01M56.4 43.9v.01M50.4 53.4v.01';
 const BOLT = 'M35.5 20.5 22.5 39h8.2l-2.2 13.5L41.5 34h-8.2z';
 
 /** A dial with a bolt for its needle. The app icons come from its twin, assets/logo.svg. */

@@ -11,7 +11,8 @@ interface Props {
 /** A value with its muted unit. A missing one is quiet, and takes the same height. */
 const MeasureText = ({ measure, variant = 'value' }: Props) => {
   const { t } = useTranslation();
-  const { value, unit }: Measure = typeof measure === 'string' ? { value: measure } : measure;
+  const { value, unit }: Measure =
+    typeof measure === 'string' ? { value: measure } : measure;
   const small = variant === 'reading' ? 'body' : 'label';
   const { lineHeight } = typeScale[variant];
 
@@ -25,7 +26,13 @@ const MeasureText = ({ measure, variant = 'value' }: Props) => {
   return (
     <Text variant={variant}>
       {value}
-      {!!unit && <Text variant={small} color="muted" style={{ lineHeight }}>{` ${unit}`}</Text>}
+      {!!unit && (
+        <Text
+          variant={small}
+          color="muted"
+          style={{ lineHeight }}
+        >{` ${unit}`}</Text>
+      )}
     </Text>
   );
 };

@@ -7,7 +7,10 @@ import Text from './Text';
 import { useSurface } from './useSurface';
 
 const MetricTile = ({ label, measure, icon, hue = 'green' }: Figure) => (
-  <View {...spokenAsOne(label, measure)} style={[useSurface('smallTile'), styles.tile]}>
+  <View
+    {...spokenAsOne(label, measure)}
+    style={[useSurface('smallTile'), styles.tile]}
+  >
     <Row gap="xs">
       {icon && <Icon name={icon} size={11} color={hue} />}
       <Text variant="label" color="muted">

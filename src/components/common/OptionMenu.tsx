@@ -17,7 +17,15 @@ interface Props<T> extends Choice<T> {
   children: ReactNode;
 }
 
-const OptionMenu = <T,>({ label, options, value, onChange, disabled, style, children }: Props<T>) => {
+const OptionMenu = <T,>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  style,
+  children,
+}: Props<T>) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [open, setOpen] = useState(false);
@@ -31,7 +39,9 @@ const OptionMenu = <T,>({ label, options, value, onChange, disabled, style, chil
       aria-expanded={open}
       disabled={disabled}
       onPress={() => setOpen(true)}
-      onLayout={({ nativeEvent }) => setWidth(Math.max(LEAST_WIDTH, nativeEvent.layout.width))}
+      onLayout={({ nativeEvent }) =>
+        setWidth(Math.max(LEAST_WIDTH, nativeEvent.layout.width))
+      }
       style={[styles.line, style]}
     >
       {children}
@@ -59,13 +69,20 @@ const OptionMenu = <T,>({ label, options, value, onChange, disabled, style, chil
                 setOpen(false);
                 onChange(option.value);
               }}
-              style={[styles.line, styles.item, index > 0 && styles.ruled, { borderColor }]}
+              style={[
+                styles.line,
+                styles.item,
+                index > 0 && styles.ruled,
+                { borderColor },
+              ]}
             >
               {option.icon && <Icon name={option.icon} size={14} color={ink} />}
               <Text variant="strong" color={ink} style={styles.label}>
                 {option.label}
               </Text>
-              {option === current && <Icon name="check" size={14} color={ink} />}
+              {option === current && (
+                <Icon name="check" size={14} color={ink} />
+              )}
             </Touchable>
           );
         })}
@@ -78,8 +95,17 @@ export default OptionMenu;
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  menu: { marginTop: space.xs, paddingVertical: 0, borderWidth: 1, borderRadius: radius.tile },
-  item: { gap: space.md, paddingVertical: space.md, paddingHorizontal: space.xl },
+  menu: {
+    marginTop: space.xs,
+    paddingVertical: 0,
+    borderWidth: 1,
+    borderRadius: radius.tile,
+  },
+  item: {
+    gap: space.md,
+    paddingVertical: space.md,
+    paddingHorizontal: space.xl,
+  },
   ruled: { borderTopWidth: 1 },
   label: { flex: 1 },
 });

@@ -20,7 +20,12 @@ const PickerPill = ({ mode, label, text, value, onChange }: Props) => {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Pill icon={mode === 'date' ? 'calendar-days' : 'clock'} label={text} aria-label={`${label}: ${text}`} onPress={() => setOpen(true)} />
+      <Pill
+        icon={mode === 'date' ? 'calendar-days' : 'clock'}
+        label={text}
+        aria-label={`${label}: ${text}`}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <DatePicker
           mode={mode}

@@ -21,12 +21,20 @@ interface Props {
 
 const percentOf = (share: number) => Math.round(clamp(share, 0, 1) * 100);
 
-const ProgressBar = ({ label, share, valueText, hue = 'green', mark }: Props) => {
+const ProgressBar = ({
+  label,
+  share,
+  valueText,
+  hue = 'green',
+  mark,
+}: Props) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const percent = isKnown(share) ? percentOf(share) : undefined;
   const known = percent !== undefined;
-  const text = valueText ?? (known ? `${percent} ${t('units.percent')}` : t('common.notAvailable'));
+  const text =
+    valueText ??
+    (known ? `${percent} ${t('units.percent')}` : t('common.notAvailable'));
   return (
     <Stack
       accessible
@@ -41,13 +49,30 @@ const ProgressBar = ({ label, share, valueText, hue = 'green', mark }: Props) =>
         <Text variant="label" color="muted">
           {label}
         </Text>
-        <Text variant={known ? 'pill' : 'label'} color={known ? 'accent' : 'muted'}>
+        <Text
+          variant={known ? 'pill' : 'label'}
+          color={known ? 'accent' : 'muted'}
+        >
           {text}
         </Text>
       </Row>
       <View style={[styles.bar, { backgroundColor: colors.track }]}>
-        {known && <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[hue] }]} />}
-        {isKnown(mark) && <View style={[styles.mark, { left: `${percentOf(mark)}%`, backgroundColor: colors.text }]} />}
+        {known && (
+          <View
+            style={[
+              styles.bar,
+              { width: `${percent}%`, backgroundColor: colors[hue] },
+            ]}
+          />
+        )}
+        {isKnown(mark) && (
+          <View
+            style={[
+              styles.mark,
+              { left: `${percentOf(mark)}%`, backgroundColor: colors.text },
+            ]}
+          />
+        )}
       </View>
     </Stack>
   );
@@ -57,5 +82,12 @@ export default ProgressBar;
 
 const styles = StyleSheet.create({
   bar: { height: 6, borderRadius: radius.full },
-  mark: { position: 'absolute', top: -3, width: 2, height: 12, marginLeft: -2, borderRadius: 1 },
+  mark: {
+    position: 'absolute',
+    top: -3,
+    width: 2,
+    height: 12,
+    marginLeft: -2,
+    borderRadius: 1,
+  },
 });

@@ -5,7 +5,11 @@ import Icon from './Icon';
 
 const RadioMark = ({ selected }: { selected: boolean }) => {
   const { colors } = useTheme();
-  return selected ? <Icon name="circle-check" color="accent" /> : <View style={[styles.ring, { borderColor: colors.outline }]} />;
+  return selected ? (
+    <Icon name="circle-check" color="accent" />
+  ) : (
+    <View style={[styles.ring, { borderColor: colors.outline }]} />
+  );
 };
 
 export default RadioMark;

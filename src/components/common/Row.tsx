@@ -10,7 +10,13 @@ interface Props extends ViewProps {
 
 const Row = ({ gap = 'sm', wrap, spread, style, ...rest }: Props) => (
   <View
-    style={[styles.row, { columnGap: space[gap] }, wrap && styles.wrap, spread && styles.spread, style]}
+    style={[
+      styles.row,
+      { columnGap: space[gap] },
+      wrap && styles.wrap,
+      spread && styles.spread,
+      style,
+    ]}
     {...rest}
   />
 );

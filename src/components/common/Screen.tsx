@@ -17,13 +17,26 @@ interface Props {
   children: ReactNode;
 }
 
-const Screen = ({ onRefresh, footer, headerless, centered, children }: Props) => {
+const Screen = ({
+  onRefresh,
+  footer,
+  headerless,
+  centered,
+  children,
+}: Props) => {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const { column, foot, scrolling } = usePage(onRefresh);
   return (
     <View style={[styles.page, headerless && { paddingTop: top }]}>
-      <ScrollView {...scrolling} contentContainerStyle={[column, !footer && foot, centered && styles.centered]}>
+      <ScrollView
+        {...scrolling}
+        contentContainerStyle={[
+          column,
+          !footer && foot,
+          centered && styles.centered,
+        ]}
+      >
         <View style={styles.content}>{children}</View>
       </ScrollView>
       {!!footer && (

@@ -27,7 +27,12 @@ const SearchPill = ({ label, value, onChange }: Props) => {
       trailing={
         value !== '' && (
           <View style={styles.clear}>
-            <IconButton icon="xmark" variant="plain" label={t('common.clear')} onPress={() => onChange('')} />
+            <IconButton
+              icon="xmark"
+              variant="plain"
+              label={t('common.clear')}
+              onPress={() => onChange('')}
+            />
           </View>
         )
       }

@@ -24,7 +24,11 @@ const SectionCard = ({ title, icon, hue, action, padded, children }: Props) => {
   const { colors } = useTheme();
   return (
     <View role="group" aria-label={title} style={useSurface('section')}>
-      <Row wrap spread style={[styles.strip, { backgroundColor: colors.strip }]}>
+      <Row
+        wrap
+        spread
+        style={[styles.strip, { backgroundColor: colors.strip }]}
+      >
         <Row style={styles.title}>
           {icon && <RowIcon name={icon} color={hue} />}
           <Text variant="title" role="heading">

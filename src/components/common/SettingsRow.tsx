@@ -21,14 +21,36 @@ interface Props extends Action {
   selected?: boolean;
 }
 
-const SettingsRow = ({ icon, hue, label, note, value, danger, selected, ...press }: Props) => {
+const SettingsRow = ({
+  icon,
+  hue,
+  label,
+  note,
+  value,
+  danger,
+  selected,
+  ...press
+}: Props) => {
   const isChoice = selected !== undefined;
-  const mark = isChoice ? <RadioMark selected={selected} /> : <Icon name="chevron-right" size={12} color="muted" />;
+  const mark = isChoice ? (
+    <RadioMark selected={selected} />
+  ) : (
+    <Icon name="chevron-right" size={12} color="muted" />
+  );
   return (
-    <Touchable role={isChoice ? 'radio' : 'button'} aria-checked={selected} style={useSurface('tile')} {...press}>
+    <Touchable
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={selected}
+      style={useSurface('tile')}
+      {...press}
+    >
       <Row gap="md">
         <RowIcon name={icon} color={danger ? 'danger' : hue} />
-        <Caption title={label} notes={[note]} color={danger ? 'danger' : 'text'} />
+        <Caption
+          title={label}
+          notes={[note]}
+          color={danger ? 'danger' : 'text'}
+        />
         {!!value && <Text color="muted">{value}</Text>}
         {press.busy ? <Spinner /> : mark}
       </Row>

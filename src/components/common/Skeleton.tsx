@@ -1,7 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { space } from '../../theme';
 import { useSurface } from './useSurface';
 
@@ -13,7 +17,12 @@ const Skeleton = ({ rows = 3 }: { rows?: number }) => {
     opacity.set(withRepeat(withTiming(1, { duration: 800 }), -1, true));
   }, [opacity]);
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.rows, { opacity }]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.rows, { opacity }]}
+    >
       {Array.from({ length: rows }, (_, index) => (
         <View key={index} style={[tile, styles.row]} />
       ))}

@@ -44,8 +44,15 @@ const Slider = (props: SliderProps) => {
           {...handlers}
         >
           <View style={[styles.track, { backgroundColor: colors.track }]}>
-            <Animated.View style={[styles.track, { backgroundColor: colors.green }, filled]}>
-              <View style={[styles.thumb, { backgroundColor: colors.onFill, borderColor: colors.green }]} />
+            <Animated.View
+              style={[styles.track, { backgroundColor: colors.green }, filled]}
+            >
+              <View
+                style={[
+                  styles.thumb,
+                  { backgroundColor: colors.onFill, borderColor: colors.green },
+                ]}
+              />
             </Animated.View>
           </View>
         </View>
@@ -57,7 +64,11 @@ const Slider = (props: SliderProps) => {
 export default Slider;
 
 const styles = StyleSheet.create({
-  target: { height: TOUCH, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
+  target: {
+    height: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: THUMB / 2,
+  },
   disabled: { opacity: opacity.disabled },
   track: { height: TRACK, borderRadius: radius.full },
   thumb: {

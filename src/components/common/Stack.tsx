@@ -7,7 +7,10 @@ interface Props extends ViewProps {
 }
 
 const Stack = ({ gap = 'sm', padded, style, ...rest }: Props) => (
-  <View style={[{ gap: space[gap] }, padded && styles.padded, style]} {...rest} />
+  <View
+    style={[{ gap: space[gap] }, padded && styles.padded, style]}
+    {...rest}
+  />
 );
 
 export default Stack;

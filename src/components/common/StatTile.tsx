@@ -12,23 +12,26 @@ interface Props extends Figure {
 }
 
 const StatTile = ({ label, measure, icon, hue = 'green', note }: Props) => (
-    <Row {...spokenAsOne(label, measure, note)} style={[useSurface('tile'), styles.tile]}>
-      <HueBar hue={hue} />
-      <View style={styles.words}>
+  <Row
+    {...spokenAsOne(label, measure, note)}
+    style={[useSurface('tile'), styles.tile]}
+  >
+    <HueBar hue={hue} />
+    <View style={styles.words}>
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
+      <Row spread gap="xs">
+        <MeasureText measure={measure} />
+        {icon && <Icon name={icon} size={16} color={hue} />}
+      </Row>
+      {!!note && (
         <Text variant="label" color="muted">
-          {label}
+          {note}
         </Text>
-        <Row spread gap="xs">
-          <MeasureText measure={measure} />
-          {icon && <Icon name={icon} size={16} color={hue} />}
-        </Row>
-        {!!note && (
-          <Text variant="label" color="muted">
-            {note}
-          </Text>
-        )}
-      </View>
-    </Row>
+      )}
+    </View>
+  </Row>
 );
 
 export default StatTile;

@@ -15,7 +15,14 @@ export interface StatusRowProps {
   trailing?: ReactNode;
 }
 
-const StatusRow = ({ label, value, note, icon, hue, trailing }: StatusRowProps) => (
+const StatusRow = ({
+  label,
+  value,
+  note,
+  icon,
+  hue,
+  trailing,
+}: StatusRowProps) => (
   <Row gap="md" style={useSurface('tile')}>
     {icon && <RowIcon name={icon} color={hue} />}
     <Caption title={label} notes={[value, note]} />

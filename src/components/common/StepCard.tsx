@@ -27,12 +27,19 @@ const StepCard = ({ number, title, state = 'current', children }: Props) => {
           accessible
           role="img"
           aria-label={t(done ? 'common.stepDone' : 'common.step', { number })}
-          style={[styles.number, { backgroundColor: waiting ? colors.card : colors.primary }]}
+          style={[
+            styles.number,
+            { backgroundColor: waiting ? colors.card : colors.primary },
+          ]}
         >
           {done ? (
             <Icon name="check" size={14} color="onFill" />
           ) : (
-            <Text variant="strong" color={waiting ? 'muted' : 'onFill'} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="strong"
+              color={waiting ? 'muted' : 'onFill'}
+              maxFontSizeMultiplier={1.4}
+            >
               {number}
             </Text>
           )}
@@ -50,5 +57,11 @@ export default StepCard;
 
 const styles = StyleSheet.create({
   card: { padding: space.lg },
-  number: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  number: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
 });

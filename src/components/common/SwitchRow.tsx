@@ -13,7 +13,14 @@ interface Props extends Omit<StatusRowProps, 'value'> {
   disabled?: boolean;
 }
 
-const SwitchRow = ({ value, onChange, busy, disabled, trailing, ...row }: Props) => {
+const SwitchRow = ({
+  value,
+  onChange,
+  busy,
+  disabled,
+  trailing,
+  ...row
+}: Props) => {
   const { colors } = useTheme();
   const still = disabled || busy;
   return (
@@ -22,10 +29,22 @@ const SwitchRow = ({ value, onChange, busy, disabled, trailing, ...row }: Props)
       trailing={
         <>
           {/* The whole row takes the tap, while screen readers meet only the switch. */}
-          <Pressable aria-hidden tabIndex={-1} disabled={still} onPress={() => onChange(!value)} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            disabled={still}
+            onPress={() => onChange(!value)}
+            style={StyleSheet.absoluteFill}
+          />
           <Row style={styles.controls}>
             {busy ? <Spinner /> : trailing}
-            <Switch aria-label={row.label} value={value} onValueChange={onChange} disabled={still} color={colors.green} />
+            <Switch
+              aria-label={row.label}
+              value={value}
+              onValueChange={onChange}
+              disabled={still}
+              color={colors.green}
+            />
           </Row>
         </>
       }

@@ -1,4 +1,9 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { space, TOUCH, type TextVariant } from '../../theme';
 import Row from './Row';
@@ -20,10 +25,20 @@ const Table = ({ columns, rows, empty }: Props) => {
   const { fontScale } = useWindowDimensions();
   const rowStyle = [styles.row, { borderColor: colors.border }];
 
-  const line = (cells: string[], variant: TextVariant, first: TextColor, rest: TextColor) => (
+  const line = (
+    cells: string[],
+    variant: TextVariant,
+    first: TextColor,
+    rest: TextColor,
+  ) => (
     <Row style={styles.line}>
       {cells.map((cell, index) => (
-        <Text key={index} variant={variant} color={index ? rest : first} style={index ? styles.figure : styles.name}>
+        <Text
+          key={index}
+          variant={variant}
+          color={index ? rest : first}
+          style={index ? styles.figure : styles.name}
+        >
           {cell}
         </Text>
       ))}
@@ -41,17 +56,33 @@ const Table = ({ columns, rows, empty }: Props) => {
     <ScrollView
       horizontal
       tabIndex={0}
-      contentContainerStyle={[styles.table, { width: columns.length * LEAST_COLUMN_WIDTH * fontScale }]}
+      contentContainerStyle={[
+        styles.table,
+        { width: columns.length * LEAST_COLUMN_WIDTH * fontScale },
+      ]}
     >
       <View aria-hidden>{line(columns, 'label', 'muted', 'muted')}</View>
       {rows.map(({ key, cells, onPress }) => {
-        const label = cells.map((cell, index) => `${columns[index]}: ${cell}`).join(', ');
+        const label = cells
+          .map((cell, index) => `${columns[index]}: ${cell}`)
+          .join(', ');
         return onPress ? (
-          <Touchable key={key} aria-label={label} onPress={onPress} style={rowStyle}>
+          <Touchable
+            key={key}
+            aria-label={label}
+            onPress={onPress}
+            style={rowStyle}
+          >
             {line(cells, 'pill', 'accent', 'text')}
           </Touchable>
         ) : (
-          <View key={key} accessible role="group" aria-label={label} style={rowStyle}>
+          <View
+            key={key}
+            accessible
+            role="group"
+            aria-label={label}
+            style={rowStyle}
+          >
             {line(cells, 'pill', 'text', 'text')}
           </View>
         );

@@ -3,12 +3,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { typeScale, type TextVariant } from '../../theme';
 
 export type TextColor =
-  | 'text'
-  | 'muted'
-  | 'accent'
-  | 'danger'
-  | 'warning'
-  | 'onFill';
+  'text' | 'muted' | 'accent' | 'danger' | 'warning' | 'onFill';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -16,11 +11,23 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-const Text = ({ variant = 'body', color = 'text', center, style, ...rest }: Props) => {
+const Text = ({
+  variant = 'body',
+  color = 'text',
+  center,
+  style,
+  ...rest
+}: Props) => {
   const { colors } = useTheme();
   return (
     <NativeText
-      style={[styles.text, typeScale[variant], { color: colors[color] }, center && styles.center, style]}
+      style={[
+        styles.text,
+        typeScale[variant],
+        { color: colors[color] },
+        center && styles.center,
+        style,
+      ]}
       {...rest}
     />
   );

@@ -24,7 +24,12 @@ const TextField = ({ label, error, hint, unit, ...rest }: TextFieldProps) => (
       {...rest}
     />
     {!!(error || hint) && (
-      <Text variant="label" color={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined} style={styles.inset}>
+      <Text
+        variant="label"
+        color={error ? 'danger' : 'muted'}
+        role={error ? 'alert' : undefined}
+        style={styles.inset}
+      >
         {error || hint}
       </Text>
     )}

@@ -1,5 +1,10 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { space } from '../../theme';
 
 /** What a card leaves for its tiles on the narrowest phone. */
@@ -20,7 +25,10 @@ const TileGrid = ({ columns = 2, children }: Props) => {
   };
   return (
     <View style={styles.grid}>
-      {Children.map(children, child => child && <View style={[styles.cell, size]}>{child}</View>)}
+      {Children.map(
+        children,
+        child => child && <View style={[styles.cell, size]}>{child}</View>,
+      )}
     </View>
   );
 };

@@ -1,8 +1,17 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { opacity, TOUCH } from '../../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress'
+> {
   onPress?(): void;
   /** Takes no presses, like `disabled`, but keeps its colours. */
   busy?: boolean;
@@ -11,13 +20,24 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** Under every control: a role, a full touch target, and a press that shows. */
-const Touchable = ({ onPress, busy, disabled, style, ...rest }: TouchableProps) => (
+const Touchable = ({
+  onPress,
+  busy,
+  disabled,
+  style,
+  ...rest
+}: TouchableProps) => (
   <Pressable
     role="button"
     aria-busy={busy}
     disabled={disabled || busy}
     onPress={() => onPress?.()}
-    style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && !busy && styles.disabled]}
+    style={({ pressed }) => [
+      styles.target,
+      style,
+      pressed && styles.pressed,
+      disabled && !busy && styles.disabled,
+    ]}
     {...rest}
   />
 );

@@ -11,8 +11,15 @@ export interface Figure {
 }
 
 /** Makes a tile one stop for a screen reader, such as "Inside: 68 °F". */
-export function spokenAsOne(label: string, measure: Measure | string, note?: string) {
-  const value = typeof measure === 'string' ? measure : `${measure.value} ${measure.unit ?? ''}`.trim();
+export function spokenAsOne(
+  label: string,
+  measure: Measure | string,
+  note?: string,
+) {
+  const value =
+    typeof measure === 'string'
+      ? measure
+      : `${measure.value} ${measure.unit ?? ''}`.trim();
   return {
     accessible: true,
     role: 'group',

@@ -14,7 +14,12 @@ export interface RangeProps {
 }
 
 /** The nearest allowed value, free of the noise that steps like 0.1 pick up. */
-export function snap(value: number, min: number, max: number, step: number): number {
+export function snap(
+  value: number,
+  min: number,
+  max: number,
+  step: number,
+): number {
   'worklet';
   const stepped = min + Math.round((value - min) / step) * step;
   return clamp(Number(stepped.toFixed(6)), min, max);

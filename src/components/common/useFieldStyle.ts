@@ -3,9 +3,14 @@ import { useTheme } from '../../hooks/useTheme';
 import { space, TOUCH } from '../../theme';
 
 /** The filled, outlined pill of a text field or dropdown. */
-export function useFieldStyle(edge: 'outline' | 'accent' | 'danger' = 'outline') {
+export function useFieldStyle(
+  edge: 'outline' | 'accent' | 'danger' = 'outline',
+) {
   const { colors } = useTheme();
-  return [styles.field, { backgroundColor: colors.card, borderColor: colors[edge] }];
+  return [
+    styles.field,
+    { backgroundColor: colors.card, borderColor: colors[edge] },
+  ];
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,14 @@
 import { useEffect, useState } from 'react';
-import type { AccessibilityActionEvent, LayoutChangeEvent, NativeSyntheticEvent } from 'react-native';
-import { useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import type {
+  AccessibilityActionEvent,
+  LayoutChangeEvent,
+  NativeSyntheticEvent,
+} from 'react-native';
+import {
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '../../utils/numbers';
@@ -27,7 +35,16 @@ const DIRECTIONS: Record<string, number> = {
 };
 
 /** Reports a value on release, and shows it until what `onChange` returns has settled. */
-export function useSlider({ value, min, max, step = 1, trackMin = min, trackMax = max, onChange, disabled }: SliderProps) {
+export function useSlider({
+  value,
+  min,
+  max,
+  step = 1,
+  trackMin = min,
+  trackMax = max,
+  onChange,
+  disabled,
+}: SliderProps) {
   const [draft, setDraft] = useState<{ value: number; dragging?: boolean }>();
   const shown = draft?.value ?? value;
   const dragging = draft?.dragging;
@@ -81,12 +98,18 @@ export function useSlider({ value, min, max, step = 1, trackMin = min, trackMax 
       },
       onDeactivate: release,
     }),
-    useTapGesture({ enabled: !disabled, maxDistance: 8, onDeactivate: release }),
+    useTapGesture({
+      enabled: !disabled,
+      maxDistance: 8,
+      onDeactivate: release,
+    }),
   );
 
   const nudged = (name: string) => {
     const direction = DIRECTIONS[name];
-    return direction && !disabled ? snap((shown ?? min) + direction * step, min, max, step) : null;
+    return direction && !disabled
+      ? snap((shown ?? min) + direction * step, min, max, step)
+      : null;
   };
   const handlers = {
     onLayout({ nativeEvent }: LayoutChangeEvent) {

@@ -34,4 +34,5 @@ const SURFACES = {
 } satisfies Record<string, (colors: Palette) => ViewStyle>;
 
 /** The shapes that every card and tile is cut from. */
-export const useSurface = (name: keyof typeof SURFACES): ViewStyle => SURFACES[name](useTheme().colors);
+export const useSurface = (name: keyof typeof SURFACES): ViewStyle =>
+  SURFACES[name](useTheme().colors);

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useActiveVehicle, useVehicles } from '../../hooks/useCars';
+import { useFormat } from '../../hooks/useFormat';
+import { useSettings } from '../../hooks/useSettings';
+import { space } from '../../theme';
+import { OptionMenu, Text, type Option } from '../common';
+import { BAR_TEXT } from './HeaderBar';
+
+const ALL_CARS = 'all';
+
+const CarSwitcher = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { carName } = useFormat();
+  const active = useActiveVehicle();
+  const change = useSettings(state => state.change);
+  const choose = useAction((choice: string) =>
+    choice === ALL_CARS
+      ? navigation.navigate('Vehicles')
+      : change({ activeVin: choice }),
+  );
+
+  const cars = useVehicles().map((vehicle): Option<string> => ({
+    value: vehicle.vin,
+    label: carName(vehicle),
+    icon: 'car',
+  }));
+
+  return (
+    <OptionMenu
+      label={t('frame.switchCar')}
+      options={[
+        ...cars,
+        { value: ALL_CARS, label: t('frame.allCars'), icon: 'list' },
+      ]}
+      value={active?.vin}
+      onChange={choose.run}
+      style={styles.button}
+    >
+      <Text variant="strong" {...BAR_TEXT}>
+        {active ? carName(active) : t('frame.chooseCar')}
+      </Text>
+    </OptionMenu>
+  );
+};
+
+export default CarSwitcher;
+
+const styles = StyleSheet.create({
+  button: { paddingLeft: space.xs },
+});
