@@ -1,0 +1,78 @@
+import type { Cancel, Clock } from '../../src/types/common';
+import { SECOND } from '../../src/utils/clock';
+import { createEmitter } from '../../src/utils/emitter';
+import { gaugeGroups } from './data/gaugeGroups';
+import type { Feed } from './feed';
+import type { Gauges } from './gauges';
+
+const STALE_AFTER = 120 * SECOND;
+
+const holdsData = (row: Gauges) =>
+  Object.entries(row).some(
+    ([column, cell]) => cell !== null && !['t_ms', 'state'].includes(column),
+  );
+
+/** Plays a log in file order, each row when the clock reaches its time. */
+export function logFeed(rows: Gauges[], clock: Clock): Feed {
+  const reads = createEmitter();
+  let current = 0;
+  let served = -1;
+
+  const isDue = (index: number) =>
+    (rows[index]?.t_ms ?? Infinity) <= clock.now();
+
+  /** A row that steps back in time waits for a read, or it would hide the one before. */
+  const nextWouldHide = () =>
+    served < current &&
+    Number(rows[current + 1]?.t_ms) <= Number(rows[current]?.t_ms);
+
+  function freshRow() {
+    while (isDue(current + 1) && !nextWouldHide()) {
+      current++;
+    }
+    const row = rows[current];
+    if (row && clock.now() - row.t_ms > STALE_AFTER) {
+      served = current;
+      return undefined;
+    }
+    return isDue(current) ? row : undefined;
+  }
+
+  return {
+    lingers: true,
+    presence() {
+      const row = freshRow();
+      if (row && holdsData(row)) {
+        return 'online';
+      }
+      return row?.state ?? 'offline';
+    },
+    read() {
+      // A row reaches the stream before any poll can take its place.
+      reads.emit();
+      const row = freshRow();
+      served = current;
+      return row && holdsData(row) ? gaugeGroups(row) : null;
+    },
+    watch(report) {
+      let next = freshRow() || !isDue(current) ? current : current + 1;
+      let cancelTimer: Cancel | undefined;
+      const reportDue = () => {
+        cancelTimer?.();
+        let row = rows[next];
+        for (; row && isDue(next); row = rows[++next]) {
+          if (holdsData(row)) {
+            report(row);
+          }
+        }
+        cancelTimer = row && clock.after(row.t_ms - clock.now(), reportDue);
+      };
+      const stopListening = reads.listen(reportDue);
+      reportDue();
+      return () => {
+        stopListening();
+        cancelTimer?.();
+      };
+    },
+  };
+}
