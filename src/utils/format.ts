@@ -79,6 +79,15 @@ export function createFormat(t: TFunction, region: Region, units: Units) {
     time,
     dateTime: (at: number, zone?: string) =>
       `${date(at, zone)}, ${time(at, zone)}`,
+    timeWithSeconds: (at: number, zone: string) =>
+      wallClock(at, zone).format(timeFormat.replace('mm', 'mm:ss')),
+    /** Such as "4:05" or "1:04:05". */
+    stopwatch(ms: number): string {
+      const rest = wallClock(ms % HOUR, 'UTC');
+      return ms < HOUR
+        ? rest.format('m:ss')
+        : `${Math.floor(ms / HOUR)}:${rest.format('mm:ss')}`;
+    },
     timeOfDay: (minutes: number) => time(minutes * MINUTE, 'UTC'),
     /** Such as "45 s", "15 min" or "11 h 7 min". */
     duration(seconds: Maybe<number>): string {

@@ -1,13 +1,19 @@
+import type { Position } from '../../types/common';
 import type { RecordingKind } from '../../types/recording';
 import type { Sample } from '../../types/sample';
 import type { Channel, Overview } from '../../types/summary';
+import { SECOND } from '../../utils/clock';
 import { toPosition } from '../../utils/geo';
 import { round } from '../../utils/numbers';
+import type { Point } from '../geometry/plane';
 import { isGap } from '../steps';
-import { thinByDistance, thinByTime, type Kept } from './thinning';
+import {
+  MOST_CHART_POINTS,
+  peakThinner,
+  routeThinner,
+  type OnLeg,
+} from '../thinning';
 
-/** More points than this make the chart library slow, or fail on old phones. */
-export const MOST_CHART_POINTS = 200;
 const SLOW_POINTS = 80;
 const ROUTE_POINTS = 300;
 
@@ -27,22 +33,14 @@ const LIMITS: Record<RecordingKind, [Channel, number][]> = {
   charge: [['chargerPowerKw', MOST_CHART_POINTS], ...SLOW],
 };
 
-const toTrace = <Value>(
-  points: Kept<Value>[],
-  fields: (point: Kept<Value>) => Partial<Sample>,
-): Sample[] =>
-  points.map((point, index) => ({
-    t: point.sample.t,
-    ...fields(point),
-    ...(point.leg !== (points[index - 1] ?? point).leg && { afterGap: true }),
-  }));
+type OfSample = OnLeg & { sample: Sample };
 
 /** Thins samples, as they come, into the traces of an overview. */
 export function createSketch(kind: RecordingKind) {
-  const route = thinByDistance(ROUTE_POINTS);
+  const route = routeThinner<Position & OfSample>(ROUTE_POINTS);
   const series = LIMITS[kind].map(([channel, limit]) => ({
     channel,
-    thinner: thinByTime(limit),
+    thinner: peakThinner<Point & OfSample>(limit, SECOND),
   }));
   let before: Sample | undefined;
   let leg = 0;
@@ -52,34 +50,38 @@ export function createSketch(kind: RecordingKind) {
       leg += before && isGap(before, sample) ? 1 : 0;
       before = sample;
       series.forEach(({ channel, thinner }) => {
-        const value = sample[channel];
-        if (value !== undefined) {
-          thinner.add({ sample, leg, value });
+        const y = sample[channel];
+        if (y !== undefined) {
+          thinner.add({ x: sample.t, y, leg, sample });
         }
       });
       const position = toPosition(sample.lat, sample.lon);
       if (position) {
-        route.add({ sample, leg, value: position });
+        route.add({ lat: position.lat, lon: position.lon, leg, sample });
       }
     },
     traces(): Overview['traces'] {
-      const all: [string, Sample[]][] = series.map(({ channel, thinner }) => [
-        channel,
-        toTrace(thinner.points(), ({ sample, value }) => ({
-          [channel]: channel === 'elevationM' ? round(value, 1) : value,
+      const all: Overview['traces'] = {
+        route: route.points().map(({ lat, lon, sample, afterGap }) => ({
+          t: sample.t,
+          lat: round(lat, 5),
+          lon: round(lon, 5),
+          speedKmh: sample.speedKmh,
+          afterGap,
+        })),
+      };
+      for (const { channel, thinner } of series) {
+        all[channel] = thinner.points().map(({ x, y, sample, afterGap }) => ({
+          t: x,
           // The charge curve is this power against the battery's level.
           ...(channel === 'chargerPowerKw' && { soc: sample.soc }),
-        })),
-      ]);
-      all.push([
-        'route',
-        toTrace(route.points(), ({ sample, value }) => ({
-          lat: round(value.lat, 5),
-          lon: round(value.lon, 5),
-          speedKmh: sample.speedKmh,
-        })),
-      ]);
-      return Object.fromEntries(all.filter(([, trace]) => trace.length > 0));
+          [channel]: channel === 'elevationM' ? round(y, 1) : y,
+          afterGap,
+        }));
+      }
+      return Object.fromEntries(
+        Object.entries(all).filter(([, trace]) => trace.length > 0),
+      );
     },
   };
 }

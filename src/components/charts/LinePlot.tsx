@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { LineChart, type DataSet } from 'react-native-gifted-charts';
+import type { Plot } from '../../analysis/geometry/chart';
+import { useTheme } from '../../hooks/useTheme';
+import ChartFrame from './ChartFrame';
+import { bareChart, MARGIN } from './layout';
+import PlotFills from './PlotFills';
+
+const LinePlot = ({ plot }: { plot: Plot }) => {
+  const { colors } = useTheme();
+  const { width, height } = plot;
+
+  // The library mounts a label for each point of its first line, so the
+  // baseline, with two points, comes first.
+  const baseline: DataSet = {
+    data: [0, width].map(x => ({ x, value: height - plot.zero, spacing: x })),
+    color: colors.outline,
+    thickness: 1,
+    hideDataPoints: true,
+  };
+  const lines = plot.series.map(({ points, dots, hue }): DataSet => ({
+    data: points.map(point => ({
+      x: point.x,
+      value: height - point.y,
+      hideDataPoint: !dots.includes(point),
+    })),
+    color: dots.length === points.length ? 'transparent' : colors[hue],
+    dataPointsColor: colors[hue],
+    lineSegments: points.flatMap(({ source }, n) =>
+      n > 0 && source.afterGap
+        ? { startIndex: n - 1, endIndex: n, color: 'transparent' }
+        : [],
+    ),
+  }));
+
+  return (
+    <ChartFrame {...plot} backdrop={<PlotFills plot={plot} />}>
+      <LineChart
+        {...bareChart(plot)}
+        dataSet={[baseline, ...lines]}
+        initialSpacing={MARGIN.left}
+        spacing={0}
+        xOffset={0}
+        xScale={1}
+        noOfSectionsBelowXAxis={0}
+        thickness={1.5}
+        dataPointsRadius={3}
+        xAxisLabelTexts={[' ', ' ']}
+      />
+    </ChartFrame>
+  );
+};
+
+export default memo(LinePlot);
