@@ -34,8 +34,6 @@ const INFOTAINMENT: Record<number, Reader> = {
   6: m =>
     chosen<Action>(m, {
       2: ['charge_start'],
-      3: ['charge_standard'],
-      4: ['charge_max_range'],
       5: ['charge_stop'],
     }),
   7: m => ['speed_limit_clear_pin', { pin: m.text(1) }],
@@ -124,8 +122,6 @@ const INFOTAINMENT: Record<number, Reader> = {
   66: m => ['set_cop_temp', { cop_temp: m.whole(1) - 1 }],
   77: withPassword('set_pin_to_drive'),
   78: 'reset_pin_to_drive_pin',
-  79: 'speed_limit_clear_pin_admin',
-  89: 'clear_pin_to_drive_admin',
   97: m => [
     'add_charge_schedule',
     {
@@ -155,8 +151,6 @@ const INFOTAINMENT: Record<number, Reader> = {
     },
   ],
   100: count('remove_precondition_schedule', 'id'),
-  130: flags('set_low_power_mode', 'enable'),
-  138: flags('keep_accessory_power_mode', 'enable'),
 };
 
 const REMOTE_ACTIONS: Record<number, Action> = {

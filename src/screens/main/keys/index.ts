@@ -1,1 +1,3 @@
-export const pages = {};
+import CarKey from './CarKey';
+
+export const pages = { CarKey };

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useKeys } from '../../hooks/useKeys';
+import { useRoutes } from '../../hooks/useRoutes';
+import type { Vehicle } from '../../types/vehicle';
+import { Banner, StateCard } from '../common';
+
+/** Says what stands between the phone and a car that needs a key. Otherwise nothing. */
+const KeyNeededCard = ({ vehicle }: { vehicle: Vehicle }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const choice = useRoutes(vehicle)('door_lock');
+  const range = useKeys(state => state.range[vehicle.vin] ?? 'away');
+  const reason = choice.route === null && choice.reason;
+
+  if (reason === 'keyNeeded') {
+    return (
+      <StateCard
+        icon="key"
+        title={t('keys.needed.title')}
+        message={t('keys.needed.message')}
+        action={{
+          label: t('keys.needed.action'),
+          onPress: () => navigation.navigate('CarKey'),
+        }}
+      />
+    );
+  }
+  return reason === 'outOfRange' && range !== 'near' ? (
+    <Banner
+      tone="warning"
+      icon="tower-broadcast"
+      title={t(`keys.status.${range}.title`)}
+      message={t(`keys.status.${range}.message`)}
+    />
+  ) : null;
+};
+
+export default KeyNeededCard;
