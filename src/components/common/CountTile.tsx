@@ -66,6 +66,10 @@ const CountTile = ({
 export default CountTile;
 
 const styles = StyleSheet.create({
-  tile: { justifyContent: 'center', paddingVertical: space.md },
+  tile: {
+    justifyContent: 'center',
+    paddingVertical: space.md,
+    paddingHorizontal: 2,
+  },
   icon: { height: 28, alignItems: 'center' },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spokenAsOne, type Figure } from './figure';
 import Icon from './Icon';
@@ -6,7 +7,18 @@ import Row from './Row';
 import Text from './Text';
 import { useSurface } from './useSurface';
 
-const MetricTile = ({ label, measure, icon, hue = 'green' }: Figure) => (
+interface Props extends Figure {
+  /** Drawn in place of the measure, which screen readers still speak. */
+  children?: ReactNode;
+}
+
+const MetricTile = ({
+  label,
+  measure,
+  icon,
+  hue = 'green',
+  children,
+}: Props) => (
   <View
     {...spokenAsOne(label, measure)}
     style={[useSurface('smallTile'), styles.tile]}
@@ -17,7 +29,7 @@ const MetricTile = ({ label, measure, icon, hue = 'green' }: Figure) => (
         {label}
       </Text>
     </Row>
-    <MeasureText measure={measure} />
+    {children ?? <MeasureText measure={measure} />}
   </View>
 );
 

@@ -4,6 +4,7 @@ import { Menu } from 'react-native-paper';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, space } from '../../theme';
+import type { IconName } from '../../types/icon';
 import type { Choice } from './choice';
 import Icon from './Icon';
 import Text from './Text';
@@ -14,7 +15,9 @@ const LEAST_WIDTH = 240;
 interface Props<T> extends Choice<T> {
   /** The look and content of the button that opens the menu. */
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
+  /** Stands in for the chevron. */
+  icon?: IconName;
 }
 
 const OptionMenu = <T,>({
@@ -25,6 +28,7 @@ const OptionMenu = <T,>({
   disabled,
   style,
   children,
+  icon,
 }: Props<T>) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -45,7 +49,11 @@ const OptionMenu = <T,>({
       style={[styles.line, style]}
     >
       {children}
-      <Icon name={open ? 'chevron-up' : 'chevron-down'} size={12} />
+      {icon ? (
+        <Icon name={icon} size={16} color="muted" />
+      ) : (
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={12} />
+      )}
     </Touchable>
   );
 

@@ -14,6 +14,8 @@ interface Props {
   /** For a page with no header to keep it clear of the status bar. */
   headerless?: boolean;
   centered?: boolean;
+  /** Lets a child with `flex` take the spare height. */
+  fill?: boolean;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ const Screen = ({
   footer,
   headerless,
   centered,
+  fill,
   children,
 }: Props) => {
   const { colors } = useTheme();
@@ -35,9 +38,10 @@ const Screen = ({
           column,
           !footer && foot,
           centered && styles.centered,
+          fill && styles.grown,
         ]}
       >
-        <View style={styles.content}>{children}</View>
+        <View style={[styles.content, fill && styles.grown]}>{children}</View>
       </ScrollView>
       {!!footer && (
         <View style={[styles.footer, { borderColor: colors.border }]}>
@@ -53,6 +57,7 @@ export default Screen;
 const styles = StyleSheet.create({
   page: { flex: 1 },
   content: { gap: space.xl },
+  grown: { flexGrow: 1 },
   centered: { flexGrow: 1, justifyContent: 'center' },
   footer: { borderTopWidth: 1 },
 });

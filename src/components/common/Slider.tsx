@@ -14,7 +14,7 @@ const TRACK = 6;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const Slider = (props: SliderProps) => {
-  const { label, min, max, format, disabled } = props;
+  const { label, note, min, max, format, disabled } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { shown, share, gesture, handlers } = useSlider(props);
@@ -24,7 +24,10 @@ const Slider = (props: SliderProps) => {
   return (
     <View>
       <Row spread wrap aria-hidden>
-        <Text variant="strong">{label}</Text>
+        <Text variant="strong">
+          {label}
+          {!!note && <Text variant="label" color="muted">{`  ${note}`}</Text>}
+        </Text>
         <MeasureText measure={text} />
       </Row>
       <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -33,6 +36,7 @@ const Slider = (props: SliderProps) => {
           role="slider"
           tabIndex={disabled ? -1 : 0}
           aria-label={label}
+          accessibilityHint={note}
           aria-disabled={disabled}
           // Phones take only whole numbers here. The text carries the exact value.
           aria-valuemin={Math.round(min)}

@@ -27,6 +27,7 @@ export { default as OptionMenu } from './OptionMenu';
 export { default as Pill } from './Pill';
 export { default as ProgressBar } from './ProgressBar';
 export { default as Row } from './Row';
+export { default as RowIcon } from './RowIcon';
 export { default as Screen } from './Screen';
 export { default as SearchPill } from './SearchPill';
 export { default as SectionCard } from './SectionCard';

@@ -20,6 +20,8 @@ export interface SliderProps extends RangeProps {
   /** The track may be drawn wider than the allowed range. The thumb snaps back into it. */
   trackMin?: number;
   trackMax?: number;
+  /** A muted word after the label. */
+  note?: string;
 }
 
 type KeyEvent = NativeSyntheticEvent<{ key: string }>;

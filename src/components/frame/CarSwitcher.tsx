@@ -50,5 +50,5 @@ const CarSwitcher = () => {
 export default CarSwitcher;
 
 const styles = StyleSheet.create({
-  button: { paddingLeft: space.xs },
+  button: { justifyContent: 'flex-start', paddingLeft: space.xs },
 });
