@@ -30,7 +30,7 @@ export async function withKeys(services: CarServices) {
     radio,
     keyring,
     wakeCar,
-    wakeOverInternet: cars.getState().wake,
+    overInternet: cars.getState(),
     waysTo({ vin, needsSigning }) {
       const { paired, range, lacksFleetKey } = keys.getState();
       return {

@@ -18,11 +18,11 @@ export type RouteChoice = { route: CommandRoute } | Blocked;
 
 export type RoutePlan = { route: CommandRoute; wakeFirst: boolean } | Blocked;
 
-/** Gets commands to a car. `wake` and `send` reject with a `CarError`. */
+/** Gets commands to a car. Every failure is a `CarError`. */
 export interface CommandRouter {
   /** From what is known now, with no call to the car. */
   choose(vehicle: Vehicle, name: string): RouteChoice;
-  /** Settles on Bluetooth only once the car has answered there. */
+  /** Asks whether the car sleeps, and settles on Bluetooth only once the car has answered there. */
   plan(vehicle: Vehicle, name: string): Promise<RoutePlan>;
   /** False if the car did not wake in time. */
   wake(vehicle: Vehicle, route: CommandRoute): Promise<boolean>;

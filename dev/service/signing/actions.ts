@@ -82,7 +82,7 @@ const INFOTAINMENT: Record<number, Reader> = {
     const [level = 0, seat = 0] = m.inner(1).present();
     return [
       'remote_seat_heater_request',
-      { heater: seat - 7, seat_position: seat - 7, level: level - 2 },
+      { seat_position: seat - 7, level: level - 2 },
     ];
   },
   41: m => ['set_scheduled_charging', { enable: m.flag(1), time: m.whole(2) }],

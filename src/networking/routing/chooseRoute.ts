@@ -15,7 +15,7 @@ export interface Ways {
 }
 
 /** The carmaker's servers handle these, so every car takes them unsigned. */
-const NEVER_SIGNED = ['navigation_request', 'share'];
+const NEVER_SIGNED = ['navigation_request'];
 
 /** These need proof of the account, which Bluetooth cannot give. */
 const NEVER_BLUETOOTH = ['remote_start_drive', 'set_pin_to_drive'];

@@ -1,3 +1,4 @@
+import type { CarsState } from '../../store/carsStore';
 import type { wakeCar } from '../../store/wakeCar';
 import type { CarApi, CommandRequest } from '../../types/carApi';
 import type { CommandRoute } from '../../types/commandLog';
@@ -27,7 +28,7 @@ interface RouterParts {
   keyring: Keyring;
   waysTo(vehicle: Vehicle): Ways;
   wakeCar: typeof wakeCar;
-  wakeOverInternet(vin: string): Promise<boolean>;
+  overInternet: Pick<CarsState, 'checkState' | 'wake'>;
   /** Told of each failure, since some of them change the ways to the car. */
   learn(
     vin: string,
@@ -36,17 +37,20 @@ interface RouterParts {
   ): Promise<void>;
 }
 
-const internetPlan = (vehicle: Vehicle, choice: RouteChoice): RoutePlan =>
-  choice.route ? { ...choice, wakeFirst: vehicle.state !== 'online' } : choice;
-
 export function createRouter(parts: RouterParts): CommandRouter {
-  const { device, api, radio, keyring, waysTo } = parts;
+  const { device, api, radio, keyring, overInternet, waysTo } = parts;
   const signers = new WeakMap<SigningKey, Record<string, Signer>>();
 
   const choose = (vehicle: Vehicle, name: string) =>
     chooseRoute(name, waysTo(vehicle));
   const stateOf = ({ vin }: Vehicle) =>
     readSleepState(radio.linkTo(vin), device.randomBytes);
+
+  async function internetPlan({ vin }: Vehicle, choice: RouteChoice): Promise<RoutePlan> {
+    return choice.route
+      ? { ...choice, wakeFirst: (await overInternet.checkState(vin)) !== 'online' }
+      : choice;
+  }
 
   function signerFor(vin: string, key: SigningKey) {
     const byVin = signers.get(key) ?? {};
@@ -117,7 +121,7 @@ export function createRouter(parts: RouterParts): CommandRouter {
     },
     async wake(vehicle, route) {
       if (route !== 'bluetooth') {
-        return parts.wakeOverInternet(vehicle.vin);
+        return overInternet.wake(vehicle.vin);
       }
       const nudge = async () => {
         await send(vehicle, route, { name: 'wake_up', body: {} });

@@ -120,7 +120,7 @@ export const FORMS: Record<string, Form> = {
   remote_seat_heater_request: action(36, body => ({
     1: {
       ...oneOf(body.level, from(2, 4)),
-      ...oneOf(body.seat_position ?? body.heater, from(7, 9)),
+      ...oneOf(body.seat_position, from(7, 9)),
     },
   })),
   set_climate_keeper_mode: action(
