@@ -1,0 +1,198 @@
+import type { RecordingKind } from '../../types/recording';
+import type { Sample } from '../../types/sample';
+import { SECOND } from '../../utils/clock';
+import {
+  afterSample,
+  afterSilence,
+  beginEnding,
+  reasonToEnd,
+  restartWaits,
+  type Ending,
+} from './ending';
+import {
+  markGap,
+  mergeFrame,
+  mergePoll,
+  NOTHING_HEARD,
+  releasePoll,
+  releasePollIfDue,
+  type Merge,
+  type Merged,
+} from './merge';
+import {
+  dueNow,
+  hearPoll,
+  isCutOff,
+  NOT_POLLED,
+  pollIfDue,
+  type Polling,
+} from './polling';
+import {
+  excuseStream,
+  hearStream,
+  isFlowing,
+  NO_STREAM,
+  proveDrops,
+  shutStream,
+  tendStream,
+  type Stream,
+} from './stream';
+import type {
+  Conditions,
+  Effect,
+  EndReason,
+  RecorderEvent,
+  Step,
+} from './types';
+
+/** The stream has no temperatures or charge state. */
+const BESIDE_STREAM_MS = 30 * SECOND;
+
+interface Heard {
+  merge: Merge;
+  ending: Ending;
+}
+
+interface Listening extends Heard {
+  tag: 'recording';
+  /** The time of the last step. */
+  at: number;
+  polling: Polling;
+  stream: Stream;
+}
+
+type Halt = { tag: 'paused' } | { tag: 'ended'; reason: EndReason };
+
+export type Machine = Listening | (Heard & Halt);
+
+const listen = (heard: Heard, at: number): Listening => ({
+  ...heard,
+  tag: 'recording',
+  at,
+  polling: NOT_POLLED,
+  stream: NO_STREAM,
+});
+
+/** Nothing is read until the first step. */
+export const begin = (kind: RecordingKind, now: number): Machine =>
+  listen({ merge: NOTHING_HEARD, ending: beginEnding(kind) }, now);
+
+const toKeep = (sample: Sample): Effect => ({ type: 'keep', sample });
+
+/** A phone in a tunnel still says that it has a network, so failed polls count too. */
+const isOnline = ({ polling, stream }: Listening, conditions: Conditions) =>
+  conditions.connected &&
+  (isFlowing(stream, conditions.now) ||
+    !isCutOff(polling));
+
+function halt(state: Listening, next: Halt): Step<Machine> {
+  const [merge, ...kept] = releasePoll(state.merge);
+  const [, ...closing] = shutStream(state.stream);
+  const ending = kept.reduce(afterSample, state.ending);
+  return [{ ...next, merge, ending }, ...kept.map(toKeep), ...closing];
+}
+
+function mergeEvent(merge: Merge, event: RecorderEvent, now: number): Merged {
+  switch (event.type) {
+    case 'sample':
+      return mergeFrame(merge, event.sample, now);
+    case 'polled':
+      return mergePoll(merge, event.sample, now);
+    default:
+      return releasePollIfDue(merge, now);
+  }
+}
+
+function hear(
+  state: Listening,
+  event: RecorderEvent,
+  conditions: Conditions,
+): Step<Listening> {
+  const { now } = conditions;
+  const couldAsk =
+    isOnline(state, conditions) && state.polling.failure?.reason !== 'rateLimited';
+  const waited = afterSilence(state.ending, couldAsk ? now - state.at : 0);
+  const [merge, ...kept] = mergeEvent(state.merge, event, now);
+  const polling = hearPoll(state.polling, event);
+  const stream = hearStream(state.stream, event, now);
+  const gotThrough =
+    polling !== state.polling && !isCutOff(polling);
+  return [
+    {
+      tag: 'recording',
+      at: now,
+      merge,
+      ending: kept.reduce(afterSample, waited),
+      polling,
+      stream: gotThrough ? proveDrops(stream) : stream,
+    },
+    ...kept.map(toKeep),
+  ];
+}
+
+function steerStream(state: Listening, conditions: Conditions): Step<Stream> {
+  if (!conditions.streamWanted) {
+    return shutStream(state.stream);
+  }
+  return isOnline(state, conditions)
+    ? tendStream(state.stream, conditions.now)
+    : excuseStream(state.stream);
+}
+
+function record(
+  before: Listening,
+  event: RecorderEvent,
+  conditions: Conditions,
+): Step<Machine> {
+  const { now, pollMs, rollsOver } = conditions;
+  const [state, ...keeping] = hear(before, event, conditions);
+  const reason = reasonToEnd(state.ending, event, rollsOver);
+  if (reason) {
+    const [ended, ...closing] = halt(state, { tag: 'ended', reason });
+    return [ended, ...keeping, ...closing];
+  }
+  const [stream, ...streaming] = steerStream(state, conditions);
+  const dropped = stream.drops > before.stream.drops;
+  const [polling, ...reading] = pollIfDue(
+    dropped ? dueNow(state.polling) : state.polling,
+    now,
+    isFlowing(stream, now) ? BESIDE_STREAM_MS : pollMs,
+  );
+  return [{ ...state, stream, polling }, ...keeping, ...streaming, ...reading];
+}
+
+/** Pure. Whatever the event, it also does all that has become due. */
+export function step(
+  state: Machine,
+  event: RecorderEvent,
+  conditions: Conditions,
+): Step<Machine> {
+  if (state.tag === 'ended') {
+    return [state];
+  }
+  if (event.type === 'stop') {
+    const ended = { tag: 'ended', reason: event.reason } as const;
+    return state.tag === 'paused' ? [{ ...state, ...ended }] : halt(state, ended);
+  }
+  if (state.tag === 'recording') {
+    return event.type === 'pause'
+      ? halt(state, { tag: 'paused' })
+      : record(state, event, conditions);
+  }
+  if (event.type !== 'resume') {
+    return [state];
+  }
+  const heard = {
+    merge: markGap(state.merge),
+    ending: restartWaits(state.ending),
+  };
+  return record(listen(heard, conditions.now), event, conditions);
+}
+
+/** Where samples come from at the moment. */
+export type Feed = 'poll' | 'stream' | 'backoff' | 'fallback';
+
+export function feedOf(state: Machine): Feed {
+  const link = state.tag === 'recording' ? state.stream.link.tag : 'off';
+  return link === 'off' ? 'poll' : link === 'open' ? 'stream' : link;
+}
