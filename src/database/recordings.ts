@@ -62,6 +62,9 @@ function conditions({ vin, kind, days, after }: RecordingFilter) {
   };
 }
 
+const putOverview = (recordingId: string, overview?: Overview) =>
+  overview ? [overviewsTable.put({ recordingId, overview })] : [];
+
 export const recordings = (sql: Sql) => ({
   async get(id: string): Promise<Recording | null> {
     const [row] = await recordingsTable.select(sql, 'WHERE id = ?', [id]);
@@ -76,8 +79,27 @@ export const recordings = (sql: Sql) => ({
       [...params, filter.limit ?? -1],
     );
   },
+  /** Those still open, and those cut short that have no figures yet. */
   unfinished: (): Promise<Recording[]> =>
-    recordingsTable.select(sql, "WHERE status IN ('recording', 'paused')"),
+    recordingsTable.select(
+      sql,
+      `WHERE status IN ('recording', 'paused')
+          OR (status = 'failed' AND stats IS NULL)`,
+    ),
+  /** Does nothing for a recording that has been deleted meanwhile. */
+  amend: (
+    id: string,
+    changes: Partial<Omit<Recording, 'id' | 'startedAt' | 'zone'>>,
+    overview?: Overview,
+  ) =>
+    sql.write([
+      recordingsTable.update(changes, 'id = ?', [id]),
+      ...putOverview(id, overview),
+      overviewsTable.remove(
+        'recordingId = ? AND NOT EXISTS (SELECT 1 FROM recordings WHERE id = ?)',
+        [id, id],
+      ),
+    ]),
   /**
    * Adds or updates a recording, together with its newest samples and its
    * overview, all or nothing. An update leaves the owner's note alone.
@@ -95,7 +117,7 @@ export const recordings = (sql: Sql) => ({
       recordingsTable.add({ ...changes, id, note }),
       recordingsTable.update(changes, 'id = ?', [id]),
       ...putSamples(id, samples),
-      ...(overview ? [overviewsTable.put({ recordingId: id, overview })] : []),
+      ...putOverview(id, overview),
     ]);
   },
   setNote: (id: string, note: string | null) =>

@@ -52,6 +52,8 @@ export function samples(sql: Sql) {
 
   return {
     eachBlock,
+    save: (recordingId: string, all: Sample[]) =>
+      sql.write(putSamples(recordingId, all)),
     /** The whole blocks that cover this stretch of time. */
     async covering(recordingId: string, from: number, to: number) {
       const rows = await samplesTable.select(

@@ -39,7 +39,7 @@ export function createWriter(database: Database, first: Recording) {
   async function writeEnd() {
     if (last) {
       await database.recordings.save(last.recording, last);
-      last = null;
+      row = last = null;
     }
   }
 
@@ -51,13 +51,14 @@ export function createWriter(database: Database, first: Recording) {
     end(recording: Recording, overview: Overview) {
       last = { recording, overview };
     },
+    /** False if a write failed. */
     flush: () =>
       inTurn(async () => {
         await writeRow();
         await writeSamples();
-        await writeRow();
         await writeEnd();
-      }),
+        return true;
+      }).catch(() => false),
     /** Drops what is unwritten, and resolves once no write is in flight. */
     discard() {
       row = last = null;

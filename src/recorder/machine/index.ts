@@ -48,34 +48,34 @@ import type {
 /** The stream has no temperatures or charge state. */
 const BESIDE_STREAM_MS = 30 * SECOND;
 
-interface Heard {
+/** What lasts through a pause. */
+interface Progress {
+  polling: Polling;
   merge: Merge;
   ending: Ending;
 }
 
-interface Listening extends Heard {
+interface Listening extends Progress {
   tag: 'recording';
   /** The time of the last step. */
   at: number;
-  polling: Polling;
   stream: Stream;
 }
 
 type Halt = { tag: 'paused' } | { tag: 'ended'; reason: EndReason };
 
-export type Machine = Listening | (Heard & Halt);
+export type Machine = Listening | (Progress & Halt);
 
-const listen = (heard: Heard, at: number): Listening => ({
-  ...heard,
+const listen = (progress: Progress, at: number): Listening => ({
+  ...progress,
   tag: 'recording',
   at,
-  polling: NOT_POLLED,
   stream: NO_STREAM,
 });
 
 /** Nothing is read until the first step. */
 export const begin = (kind: RecordingKind, now: number): Machine =>
-  listen({ merge: NOTHING_HEARD, ending: beginEnding(kind) }, now);
+  listen({ polling: NOT_POLLED, merge: NOTHING_HEARD, ending: beginEnding(kind) }, now);
 
 const toKeep = (sample: Sample): Effect => ({ type: 'keep', sample });
 
@@ -89,7 +89,7 @@ function halt(state: Listening, next: Halt): Step<Machine> {
   const [merge, ...kept] = releasePoll(state.merge);
   const [, ...closing] = shutStream(state.stream);
   const ending = kept.reduce(afterSample, state.ending);
-  return [{ ...next, merge, ending }, ...kept.map(toKeep), ...closing];
+  return [{ ...next, polling: state.polling, merge, ending }, ...kept.map(toKeep), ...closing];
 }
 
 function mergeEvent(merge: Merge, event: RecorderEvent, now: number): Merged {
@@ -180,13 +180,14 @@ export function step(
       : record(state, event, conditions);
   }
   if (event.type !== 'resume') {
-    return [state];
+    return [{ ...state, polling: hearPoll(state.polling, event) }];
   }
-  const heard = {
+  const progress = {
+    polling: { ...NOT_POLLED, tag: state.polling.tag },
     merge: markGap(state.merge),
     ending: restartWaits(state.ending),
   };
-  return record(listen(heard, conditions.now), event, conditions);
+  return record(listen(progress, conditions.now), event, conditions);
 }
 
 /** Where samples come from at the moment. */

@@ -1,0 +1,158 @@
+import type { RecordingKind } from '../types/recording';
+import type { Summary } from '../types/summary';
+import { createAutoStart } from './autoStart';
+import { createKeepAlive } from './keepAlive';
+import type { EndReason, RecorderEvent } from './machine/types';
+import { createNotices, type Wording } from './notices';
+import type { RecorderPorts } from './ports';
+import { recoverAll } from './recovery';
+import { startRun, type LiveRecording, type Run } from './runner';
+
+export interface RecorderStatus {
+  /** By VIN. A car has at most one recording running. */
+  live: Record<string, LiveRecording>;
+  /** The cars whose automatic start is on. */
+  armed: string[];
+  /** The recordings whose last write failed, and is being tried again. */
+  unsaved: string[];
+  /** Whether the phone refused location, or the service that needs it. */
+  foregroundOnly: boolean;
+}
+
+/** No action rejects: a failure shows in the status, and is tried again. */
+export interface Recorder {
+  start(vin: string, kind: RecordingKind): Promise<unknown>;
+  pause(vin: string): Promise<void>;
+  resume(vin: string): Promise<void>;
+  stop(vin: string): Promise<void>;
+  /** False if location was refused, without which it cannot work. */
+  arm(vin: string): Promise<boolean>;
+  disarm(vin: string): void;
+  allowBackground(): Promise<boolean>;
+  /** Ends every recording, and disarms every car. */
+  stopAll(reason?: EndReason): Promise<void>;
+  /** Before deleting one car's data or all: nothing of it is written afterwards. */
+  discard(vin?: string): Promise<void>;
+  /** Null unless that recording is running. */
+  summaryOf(id: string): Summary | null;
+  /** Once, at launch. Gives the number of recordings that a kill cut short. */
+  recover(): Promise<number>;
+}
+
+export const IDLE: RecorderStatus = {
+  live: {},
+  armed: [],
+  unsaved: [],
+  foregroundOnly: false,
+};
+
+/** Joins the cars' recordings, automatic start and the background service. */
+export function createRecorder(
+  ports: RecorderPorts & Wording,
+  publish: (status: RecorderStatus) => void,
+): Recorder {
+  const { backgroundService } = ports.device;
+  let status = IDLE;
+  /** By recording. A run stays here until its last write has succeeded. */
+  const runs = new Map<string, Run>();
+  const notices = createNotices(ports);
+  const autoStart = createAutoStart(ports, begin);
+  const keepAlive = createKeepAlive(ports, {
+    onFix(fix) {
+      autoStart.onFix(fix);
+      showNotice();
+    },
+    onRefused: () => change({ foregroundOnly: true }),
+  });
+
+  const showNotice = () =>
+    keepAlive.show(notices.ongoing(Object.values(status.live), status.armed));
+
+  function change(changes: Partial<RecorderStatus>) {
+    status = { ...status, ...changes };
+    autoStart.watch(status.armed, Object.keys(status.live));
+    showNotice();
+    publish(status);
+  }
+
+  function onWrite(id: string, succeeded: boolean) {
+    if (status.unsaved.includes(id) === succeeded) {
+      const others = status.unsaved.filter(other => other !== id);
+      change({ unsaved: succeeded ? others : [...others, id] });
+    }
+  }
+
+  function onEnd(ended: LiveRecording, reason: EndReason) {
+    const live = { ...status.live };
+    delete live[ended.recording.vin];
+    change({ live });
+    autoStart.onEnd(ended, reason);
+    if (reason !== 'stopped') {
+      // The owner may have refused notices, which harms nothing.
+      backgroundService.announce(notices.ended(ended, reason)).catch(() => {});
+    }
+  }
+
+  function begin(vin: string, kind: RecordingKind) {
+    if (!status.live[vin]) {
+      const run = startRun(ports, vin, kind, {
+        isArmed: () => status.armed.includes(vin),
+        onProgress: live => change({ live: { ...status.live, [vin]: live } }),
+        onWrite,
+        onEnd,
+        onStored: id => runs.delete(id),
+      });
+      runs.set(run.id, run);
+    }
+  }
+
+  const tell = async (vin: string, event: RecorderEvent) =>
+    runs.get(status.live[vin]?.recording.id ?? '')?.tell(event);
+
+  async function allowBackground() {
+    const allowed = await keepAlive.askPermission();
+    change({ foregroundOnly: !allowed });
+    return allowed;
+  }
+
+  function disarm(vin?: string) {
+    change({ armed: status.armed.filter(other => vin && other !== vin) });
+  }
+
+  async function halt(reason: EndReason, vin?: string): Promise<Run[]> {
+    const chosen = [...runs.values()].filter(run => !vin || run.vin === vin);
+    disarm(vin);
+    await Promise.all(chosen.map(run => run.tell({ type: 'stop', reason })));
+    return chosen;
+  }
+
+  backgroundService.onStopPressed(() => void halt('stopped'));
+
+  return {
+    start(vin, kind) {
+      begin(vin, kind);
+      return allowBackground();
+    },
+    pause: vin => tell(vin, { type: 'pause' }),
+    resume: vin => tell(vin, { type: 'resume' }),
+    stop: vin => tell(vin, { type: 'stop', reason: 'stopped' }),
+    async arm(vin) {
+      const allowed = await allowBackground();
+      if (allowed && !status.armed.includes(vin)) {
+        change({ armed: [...status.armed, vin] });
+      }
+      return allowed;
+    },
+    disarm,
+    allowBackground,
+    async stopAll(reason = 'stopped') {
+      await halt(reason);
+    },
+    async discard(vin) {
+      const halted = await halt('stopped', vin);
+      await Promise.all(halted.map(run => run.discard()));
+    },
+    summaryOf: id => runs.get(id)?.summary() ?? null,
+    recover: () => recoverAll(ports, onWrite),
+  };
+}
