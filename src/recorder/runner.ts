@@ -6,7 +6,7 @@ import type { RecordingStats } from '../types/summary';
 import { CarError } from '../utils/carError';
 import { MINUTE, SECOND } from '../utils/clock';
 import { createJournal } from './journal';
-import { begin, feedOf, step, type Feed } from './machine';
+import { begin, situationOf, step, type Situation } from './machine';
 import type {
   Conditions,
   Effect,
@@ -20,12 +20,9 @@ import { sampleOf } from './sampleOf';
 const BEAT_MS = SECOND;
 const BILLED_CHARGE_POLL_MS = MINUTE;
 
-export interface LiveRecording {
+export interface LiveRecording extends Situation {
   recording: Recording & { stats: RecordingStats };
   latest: Sample | null;
-  feed: Feed;
-  /** Why the last poll failed, if it did. */
-  trouble: CarError | null;
 }
 
 export interface RunOwner {
@@ -77,8 +74,7 @@ export function startRun(
 
   const live = (): LiveRecording => ({
     ...journal.current(),
-    feed: feedOf(state),
-    trouble: state.polling.failure,
+    ...situationOf(state),
   });
 
   async function save() {

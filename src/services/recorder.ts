@@ -1,8 +1,50 @@
+import type { CarLink } from '../recorder/ports';
+import { isSignedIn } from '../store/accountStore';
+import { createRecorderStore } from '../store/recorderStore';
+import { settingsOf } from '../store/settingsStore';
+import { CarError } from '../utils/carError';
+import { vehicleFromVin } from '../utils/vin';
 import type { CommandServices } from './commands';
 
 /** The recorder, with recovery and automatic start. */
 export async function withRecorder(services: CommandServices) {
-  return { ...services };
+  const { api, account, cars, settings, formatFor } = services;
+
+  const carOf = (vin: string) =>
+    cars.getState().vehicles.find(car => car.vin === vin) ??
+    vehicleFromVin(vin);
+
+  const linkTo = (vin: string): CarLink => ({
+    async read(checkStateFirst) {
+      if (checkStateFirst && (await api.readState(carOf(vin))) !== 'online') {
+        throw new CarError('carUnavailable');
+      }
+      const snapshot = await api.readData(carOf(vin));
+      // A snapshot that cannot be stored must not cost the sample.
+      cars
+        .getState()
+        .takeSnapshot(snapshot)
+        .catch(() => {});
+      return snapshot.reading;
+    },
+    openStream: onEvent => api.openStream(carOf(vin), onEvent),
+    connection: () => api.connections()[0],
+    preferences: () => settingsOf(settings.getState(), vin),
+  });
+
+  const recorder = await createRecorderStore({
+    ...services,
+    linkTo,
+    nameOf: vin => formatFor(vin).carName(carOf(vin)),
+  });
+
+  account.subscribe(state => {
+    if (!isSignedIn(state)) {
+      void recorder.getState().stopAll('signedOut');
+    }
+  });
+
+  return { ...services, recorder };
 }
 
 export type RecorderServices = Awaited<ReturnType<typeof withRecorder>>;

@@ -1,5 +1,7 @@
+import type { Phase } from '../../analysis/boundaries';
 import type { RecordingKind } from '../../types/recording';
 import type { Sample } from '../../types/sample';
+import type { CarError } from '../../utils/carError';
 import { SECOND } from '../../utils/clock';
 import {
   afterSample,
@@ -190,10 +192,24 @@ export function step(
   return record(listen(progress, conditions.now), event, conditions);
 }
 
-/** Where samples come from at the moment. */
-export type Feed = 'poll' | 'stream' | 'backoff' | 'fallback';
+export interface Situation {
+  phase: Phase;
+  /** Where samples come from at the moment. */
+  feed: 'poll' | 'stream' | 'backoff' | 'fallback';
+  /** Why none arrive, if that is known. */
+  trouble: CarError | null;
+}
 
-export function feedOf(state: Machine): Feed {
-  const link = state.tag === 'recording' ? state.stream.link.tag : 'off';
-  return link === 'off' ? 'poll' : link === 'open' ? 'stream' : link;
+export function situationOf(state: Machine): Situation {
+  const { phase } = state.ending.course;
+  if (state.tag !== 'recording') {
+    return { phase, feed: 'poll', trouble: null };
+  }
+  const { stream, polling, at } = state;
+  const { tag } = stream.link;
+  return {
+    phase,
+    feed: tag === 'off' ? 'poll' : tag === 'open' ? 'stream' : tag,
+    trouble: isFlowing(stream, at) ? null : polling.failure,
+  };
 }

@@ -1,5 +1,7 @@
-import type { CarError } from '../../utils/carError';
+import type { CarError, CarErrorReason } from '../../utils/carError';
 import type { RecorderEvent, Step } from './types';
+
+const PHONE_FAULTS: CarErrorReason[] = ['unreachable', 'timeout', 'keychainLocked'];
 
 export interface Polling {
   tag: 'idle' | 'reading';
@@ -23,7 +25,7 @@ export const dueNow = (polling: Polling): Polling => ({
 
 /** Whether the last poll never reached the service. */
 export const isCutOff = ({ failure }: Polling): boolean =>
-  failure?.reason === 'unreachable' || failure?.reason === 'timeout';
+  failure !== null && PHONE_FAULTS.includes(failure.reason);
 
 export function hearPoll(polling: Polling, event: RecorderEvent): Polling {
   switch (event.type) {

@@ -1,2 +1,5 @@
-export const tab = {};
-export const pages = {};
+import RecordingListScreen from './RecordingListScreen';
+import RecordingsScreen from './RecordingsScreen';
+
+export const tab = { Recordings: RecordingsScreen };
+export const pages = { RecordingList: RecordingListScreen };

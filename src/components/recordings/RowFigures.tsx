@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import type { Recording } from '../../types/recording';
+import { mainFigure } from '../../utils/mainFigure';
+import { isKnown } from '../../utils/numbers';
+import { MeasureText, Row, Text } from '../common';
+import StatusBadge from './StatusBadge';
+
+interface Props {
+  recording: Recording;
+}
+
+const RowFigures = ({ recording }: Props) => {
+  const { t } = useTranslation();
+  const format = useFormat(recording.vin);
+  const { durationS, socStart, socEnd } = recording.stats ?? {};
+  const details = [
+    isKnown(durationS) && format.duration(durationS),
+    isKnown(socStart) &&
+      t('recordings.list.soc', {
+        from: format.number(socStart),
+        to: format.text('percent', socEnd),
+      }),
+  ];
+
+  return (
+    <Row>
+      <Row wrap style={styles.figures}>
+        <MeasureText measure={mainFigure(recording, format)} />
+        <Text variant="label" color="muted">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+      <StatusBadge status={recording.status} />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  figures: { flex: 1, alignItems: 'baseline' },
+});
+
+export default RowFigures;
