@@ -55,7 +55,10 @@ export function createAutoStart(
       lookouts.forEach((_, vin) => tell(vin, { type: 'fix', fix }));
     },
     /** What the car has already begun is recorded at once, with no wait for the phone. */
-    onEnd({ recording: { vin, kind }, latest }: LiveRecording, reason: EndReason) {
+    onEnd(
+      { recording: { vin, kind }, latest }: LiveRecording,
+      reason: EndReason,
+    ) {
       const begun = latest && kindStartedBy(latest);
       const byOwner = reason === 'stopped';
       tell(vin, { type: 'ended', dismissed: byOwner && begun === 'drive' });

@@ -126,7 +126,7 @@ export function createRecorder(
     return chosen;
   }
 
-  backgroundService.onStopPressed(() => void halt('stopped'));
+  backgroundService.onStopPressed(() => halt('stopped'));
 
   return {
     start(vin, kind) {

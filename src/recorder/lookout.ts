@@ -46,7 +46,8 @@ function provenKmh(from: TimedFix, to: TimedFix): number {
 
 function takeFix(before: Lookout, fix: TimedFix): Lookout {
   const from = before.baseline ?? fix;
-  const moving = Math.max(fix.speedKmh ?? 0, provenKmh(from, fix)) >= DRIVING_KMH;
+  const moving =
+    Math.max(fix.speedKmh ?? 0, provenKmh(from, fix)) >= DRIVING_KMH;
   const baseline = moving || fix.at - from.at >= BASELINE_MS ? fix : from;
   if (!moving) {
     return { ...before, baseline };
@@ -68,12 +69,21 @@ export function stepLookout(lookout: Lookout, event: LookoutEvent): Lookout {
     case 'started':
       return { ...lookout, tag: 'recording', misses: 0 };
     case 'ended':
-      return { ...lookout, tag: 'waiting', until: event.dismissed ? Infinity : 0 };
+      return {
+        ...lookout,
+        tag: 'waiting',
+        until: event.dismissed ? Infinity : 0,
+      };
     case 'missed': {
       const { tag, misses } = lookout;
       const wait = Math.min(FIRST_BACKOFF_MS * 2 ** misses, LONGEST_BACKOFF_MS);
       return tag === 'checking'
-        ? { ...lookout, tag: 'waiting', until: event.at + wait, misses: misses + 1 }
+        ? {
+            ...lookout,
+            tag: 'waiting',
+            until: event.at + wait,
+            misses: misses + 1,
+          }
         : lookout;
     }
   }

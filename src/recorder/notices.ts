@@ -25,7 +25,7 @@ export function createNotices({ t, formatFor, nameOf }: Wording) {
     const [first, second] = live.filter(
       ({ recording }) => recording.status !== 'paused',
     );
-    const activity = second ? 'several' : first?.recording.kind ?? 'paused';
+    const activity = second ? 'several' : (first?.recording.kind ?? 'paused');
     return t(`recordings.notice.${live.length > 0 ? activity : 'armed'}`);
   }
 

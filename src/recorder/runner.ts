@@ -92,7 +92,8 @@ export function startRun(
       const reading = await car.read(checkStateFirst);
       return { type: 'polled', sample: sampleOf(reading, kind) };
     } catch (cause) {
-      const error = cause instanceof CarError ? cause : new CarError('badReply');
+      const error =
+        cause instanceof CarError ? cause : new CarError('badReply');
       return { type: 'pollFailed', error };
     }
   }
@@ -102,7 +103,7 @@ export function startRun(
       case 'keep':
         return journal.add(effect.sample);
       case 'poll':
-        return void poll(effect.checkStateFirst).then(tell);
+        return poll(effect.checkStateFirst).then(tell);
       case 'subscribeAgain':
         return stream?.subscribeAgain();
       case 'closeStream':

@@ -15,7 +15,8 @@ interface CutShort {
   disarmed: boolean;
 }
 
-export interface RecorderState extends RecorderStatus, Omit<Recorder, 'recover'> {
+export interface RecorderState
+  extends RecorderStatus, Omit<Recorder, 'recover'> {
   cutShort: CutShort | null;
   dismissCutShort(): void;
 }

@@ -21,7 +21,10 @@ const AutoStartRow = ({ vin }: Props) => {
     if (!on) {
       disarm(vin);
     } else if ((await explainLocation()) && !(await arm(vin))) {
-      toast.error(t('recordings.auto.refused'), t('recordings.auto.refusedHelp'));
+      toast.error(
+        t('recordings.auto.refused'),
+        t('recordings.auto.refusedHelp'),
+      );
     }
   });
 

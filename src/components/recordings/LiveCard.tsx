@@ -44,7 +44,10 @@ const LiveCard = ({ vin, onOpen }: Props) => {
     >
       <Tile>
         <Row spread wrap>
-          <MeasureText variant="reading" measure={mainFigure(live.recording, format)} />
+          <MeasureText
+            variant="reading"
+            measure={mainFigure(live.recording, format)}
+          />
           <Button
             size="small"
             variant="link"

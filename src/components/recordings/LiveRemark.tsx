@@ -29,7 +29,10 @@ const LiveRemark = ({ live: { recording, phase, trouble } }: Props) => {
     case 'awaitingCharge':
     case 'chargeInterrupted':
       return (
-        <Banner icon="hourglass-half" title={t(`recordings.live.phases.${phase}`)} />
+        <Banner
+          icon="hourglass-half"
+          title={t(`recordings.live.phases.${phase}`)}
+        />
       );
     default:
       return null;

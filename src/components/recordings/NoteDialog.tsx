@@ -35,7 +35,11 @@ const NoteDialog = ({ recording, onClose }: Props) => {
   return (
     <Dialog
       title={t(recording.note ? 'recordings.note.edit' : 'recordings.note.add')}
-      confirm={{ label: t('common.save'), onPress: save, busy: formState.isSubmitting }}
+      confirm={{
+        label: t('common.save'),
+        onPress: save,
+        busy: formState.isSubmitting,
+      }}
       dirty={formState.isDirty}
       onDismiss={onClose}
     >

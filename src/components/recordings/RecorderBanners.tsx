@@ -37,7 +37,9 @@ const RecorderBanners = () => {
           title={t('recordings.cutShort.title')}
           message={[
             cutShort.recordings > 0 &&
-              t('recordings.cutShort.recordings', { count: cutShort.recordings }),
+              t('recordings.cutShort.recordings', {
+                count: cutShort.recordings,
+              }),
             cutShort.disarmed && t('recordings.cutShort.disarmed'),
           ]
             .filter(Boolean)

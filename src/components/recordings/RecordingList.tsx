@@ -37,7 +37,10 @@ const RecordingList = ({ initialFilter, onOpen, children }: Props) => {
       icon="filter"
       title={t('recordings.list.noMatch')}
       message={t('recordings.list.noMatchHelp')}
-      action={{ label: t('recordings.list.showAll'), onPress: () => setFilter({}) }}
+      action={{
+        label: t('recordings.list.showAll'),
+        onPress: () => setFilter({}),
+      }}
     />
   ) : (
     <StateCard
@@ -69,7 +72,11 @@ const RecordingList = ({ initialFilter, onOpen, children }: Props) => {
         </>
       }
       ListFooterComponent={
-        <LoadedView loaded={pages} isEmpty={() => rows.length === 0} empty={empty}>
+        <LoadedView
+          loaded={pages}
+          isEmpty={() => rows.length === 0}
+          empty={empty}
+        >
           {() => !pages.complete && <Spinner />}
         </LoadedView>
       }

@@ -56,7 +56,10 @@ const RecordingRow = ({ recording, onOpen }: Props) => {
         }
         trailing={<View style={styles.underMenu} />}
         onPress={() => onOpen(id)}
-        accessibilityActions={actions.map(({ value, label }) => ({ name: value, label }))}
+        accessibilityActions={actions.map(({ value, label }) => ({
+          name: value,
+          label,
+        }))}
         onAccessibilityAction={event => act(event.nativeEvent.actionName)}
       >
         <RowFigures recording={recording} />
@@ -75,7 +78,9 @@ const RecordingRow = ({ recording, onOpen }: Props) => {
           onChange={act}
         />
       </View>
-      {noting && <NoteDialog recording={recording} onClose={() => setNoting(false)} />}
+      {noting && (
+        <NoteDialog recording={recording} onClose={() => setNoting(false)} />
+      )}
     </SwipeToDelete>
   );
 };

@@ -15,7 +15,9 @@ interface Props {
 
 const StatusBadge = ({ status }: Props) => {
   const { t } = useTranslation();
-  return <Badge label={t(`recordings.status.${status}`)} tone={TONES[status]} />;
+  return (
+    <Badge label={t(`recordings.status.${status}`)} tone={TONES[status]} />
+  );
 };
 
 export default StatusBadge;

@@ -19,21 +19,20 @@ const SwipeToDelete = ({ onDelete, children }: Props) => {
   const row = useRef<SwipeableMethods>(null);
   const [open, setOpen] = useState(false);
 
-  const deleteButton = () =>
-    (
-      <Touchable
-        aria-label={t('common.delete')}
-        aria-hidden={!open}
-        tabIndex={open ? 0 : -1}
-        onPress={() => onDelete().then(() => row.current?.close())}
-        style={[styles.button, { backgroundColor: colors.dangerFill }]}
-      >
-        <Icon name="trash" color="onFill" />
-        <Text variant="label" color="onFill">
-          {t('common.delete')}
-        </Text>
-      </Touchable>
-    );
+  const deleteButton = () => (
+    <Touchable
+      aria-label={t('common.delete')}
+      aria-hidden={!open}
+      tabIndex={open ? 0 : -1}
+      onPress={() => onDelete().then(() => row.current?.close())}
+      style={[styles.button, { backgroundColor: colors.dangerFill }]}
+    >
+      <Icon name="trash" color="onFill" />
+      <Text variant="label" color="onFill">
+        {t('common.delete')}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <Swipeable

@@ -54,7 +54,12 @@ export function reasonToEnd(
   if (isOver(course, repeated ? silentMs : 0)) {
     return 'carDone';
   }
-  if (rollsOver && kind === 'drive' && last && kindStartedBy(last) === 'charge') {
+  if (
+    rollsOver &&
+    kind === 'drive' &&
+    last &&
+    kindStartedBy(last) === 'charge'
+  ) {
     return 'rolledOver';
   }
   return isLost(course, silentMs) ? 'carSilent' : null;

@@ -77,21 +77,27 @@ const listen = (progress: Progress, at: number): Listening => ({
 
 /** Nothing is read until the first step. */
 export const begin = (kind: RecordingKind, now: number): Machine =>
-  listen({ polling: NOT_POLLED, merge: NOTHING_HEARD, ending: beginEnding(kind) }, now);
+  listen(
+    { polling: NOT_POLLED, merge: NOTHING_HEARD, ending: beginEnding(kind) },
+    now,
+  );
 
 const toKeep = (sample: Sample): Effect => ({ type: 'keep', sample });
 
 /** A phone in a tunnel still says that it has a network, so failed polls count too. */
 const isOnline = ({ polling, stream }: Listening, conditions: Conditions) =>
   conditions.connected &&
-  (isFlowing(stream, conditions.now) ||
-    !isCutOff(polling));
+  (isFlowing(stream, conditions.now) || !isCutOff(polling));
 
 function halt(state: Listening, next: Halt): Step<Machine> {
   const [merge, ...kept] = releasePoll(state.merge);
   const [, ...closing] = shutStream(state.stream);
   const ending = kept.reduce(afterSample, state.ending);
-  return [{ ...next, polling: state.polling, merge, ending }, ...kept.map(toKeep), ...closing];
+  return [
+    { ...next, polling: state.polling, merge, ending },
+    ...kept.map(toKeep),
+    ...closing,
+  ];
 }
 
 function mergeEvent(merge: Merge, event: RecorderEvent, now: number): Merged {
@@ -112,13 +118,13 @@ function hear(
 ): Step<Listening> {
   const { now } = conditions;
   const couldAsk =
-    isOnline(state, conditions) && state.polling.failure?.reason !== 'rateLimited';
+    isOnline(state, conditions) &&
+    state.polling.failure?.reason !== 'rateLimited';
   const waited = afterSilence(state.ending, couldAsk ? now - state.at : 0);
   const [merge, ...kept] = mergeEvent(state.merge, event, now);
   const polling = hearPoll(state.polling, event);
   const stream = hearStream(state.stream, event, now);
-  const gotThrough =
-    polling !== state.polling && !isCutOff(polling);
+  const gotThrough = polling !== state.polling && !isCutOff(polling);
   return [
     {
       tag: 'recording',
@@ -174,7 +180,9 @@ export function step(
   }
   if (event.type === 'stop') {
     const ended = { tag: 'ended', reason: event.reason } as const;
-    return state.tag === 'paused' ? [{ ...state, ...ended }] : halt(state, ended);
+    return state.tag === 'paused'
+      ? [{ ...state, ...ended }]
+      : halt(state, ended);
   }
   if (state.tag === 'recording') {
     return event.type === 'pause'

@@ -1,7 +1,11 @@
 import type { CarError, CarErrorReason } from '../../utils/carError';
 import type { RecorderEvent, Step } from './types';
 
-const PHONE_FAULTS: CarErrorReason[] = ['unreachable', 'timeout', 'keychainLocked'];
+const PHONE_FAULTS: CarErrorReason[] = [
+  'unreachable',
+  'timeout',
+  'keychainLocked',
+];
 
 export interface Polling {
   tag: 'idle' | 'reading';

@@ -22,9 +22,7 @@ interface OpenLink {
 }
 
 type Link =
-  | { tag: 'off' }
-  | OpenLink
-  | { tag: 'backoff' | 'fallback'; until: number };
+  { tag: 'off' } | OpenLink | { tag: 'backoff' | 'fallback'; until: number };
 
 export interface Stream {
   link: Link;

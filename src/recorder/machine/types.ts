@@ -3,11 +3,7 @@ import type { Sample } from '../../types/sample';
 import type { CarError } from '../../utils/carError';
 
 export type EndReason =
-  | 'stopped'
-  | 'signedOut'
-  | 'carDone'
-  | 'carSilent'
-  | 'rolledOver';
+  'stopped' | 'signedOut' | 'carDone' | 'carSilent' | 'rolledOver';
 
 export type RecorderEvent =
   | { type: 'tick' }
