@@ -1,0 +1,35 @@
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import { readInput, runCommand } from './command';
+import { figuresOf } from './figures';
+import { playLog } from './playLog';
+
+const USAGE =
+  'Usage: npm run -s play -- FILE --kind drive|charge [--source poll|stream] [--from ROW]';
+
+const ARGUMENTS = z.object({
+  files: z.tuple([z.string('Name one log file.')], 'Name one log file.'),
+  kind: z.enum(['drive', 'charge'], '--kind must be drive or charge.'),
+  source: z
+    .enum(['poll', 'stream'], '--source must be poll or stream.')
+    .default('poll'),
+  from: z
+    .string()
+    .regex(/^0*[1-9]\d*$/, '--from must be a row number, counted from 1.')
+    .transform(Number)
+    .default(1),
+});
+
+runCommand(async () => {
+  const text = { type: 'string' } as const;
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { kind: text, source: text, from: text },
+  });
+  const { data, error } = ARGUMENTS.safeParse({ ...values, files: positionals });
+  if (error) {
+    throw new Error(`${error.issues[0]?.message}\n${USAGE}`);
+  }
+  const { recording } = await playLog(readInput(data.files[0]).toString(), data);
+  return figuresOf(recording);
+});

@@ -1,0 +1,42 @@
+import type { LiveSource, RecordingKind } from '../../src/types/recording';
+import { MINUTE } from '../../src/utils/clock';
+import { parseLog } from '../car/log';
+import { CARS } from '../car/profiles';
+import { createWorld } from '../world';
+
+interface PlayOptions {
+  kind: RecordingKind;
+  source: LiveSource;
+  /** Rows count from 1, without the header. */
+  from: number;
+}
+
+/** Records a log through the real client, recorder and database, on a fake clock. */
+export async function playLog(csv: string, { kind, source, from }: PlayOptions) {
+  const all = parseLog(csv);
+  const rows = all.slice(from - 1);
+  if (!rows[0]) {
+    throw new Error(`There is no row ${from}: the log has ${all.length}.`);
+  }
+  const { vin } = CARS.s;
+  const world = await createWorld({ start: rows[0].t_ms, zone: 'UTC' });
+  const { clock, services } = world;
+  const { recorder, settings, database } = services;
+  world.control.playLog(vin, rows);
+  await world.signIn();
+  await settings.getState().changeCar(vin, { source });
+  await recorder.getState().start(vin, kind);
+
+  // The minute after the last row gives the slowest poll time to fetch it.
+  const end = rows.reduce((last, row) => Math.max(last, row.t_ms), 0) + MINUTE;
+  while (recorder.getState().live[vin] && clock.now() < end) {
+    await clock.advance(Math.min(MINUTE, end - clock.now()));
+  }
+  await recorder.getState().stop(vin);
+
+  const [recording] = await database.recordings.list();
+  if (!recording) {
+    throw new Error('The recording was not saved.');
+  }
+  return { world, recording };
+}
