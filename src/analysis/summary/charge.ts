@@ -27,7 +27,10 @@ export function addToCharge(
 ) {
   const stepMs = sample.t - before.t;
   const kwhBefore = charge.addedKwh ?? 0;
-  charge.counter = nextCounter(charge.counter, sample, stepMs);
+  // The counter of a resting car wanders up as well as down.
+  if (isCharging(before) || isCharging(sample)) {
+    charge.counter = nextCounter(charge.counter, sample, stepMs);
+  }
   const counted = charge.counter && risenBy(charge.counter);
   charge.estimated = !counted && power.area > 0;
   charge.addedKwh = charge.estimated ? power.area / HOUR : counted;

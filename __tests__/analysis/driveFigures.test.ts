@@ -1,0 +1,245 @@
+import fc from 'fast-check';
+import { summarize } from '../../src/analysis/summary';
+import { median, sum } from '../../src/utils/numbers';
+import { samplesAt, START } from '../support/samples';
+
+const MILE = 1.609344;
+const P = { gear: 'P' };
+const statsOf = (rows, shared) =>
+  summarize('drive', samplesAt(rows, { gear: 'D', ...shared })).stats;
+const windowOf = rows => {
+  const { fromT, toT } = statsOf(rows);
+  return [fromT, toT].map(t => (t - START) / 1000);
+};
+
+describe('the stretch that counts', () => {
+  it('runs from the last parked sample to the first of the final stop', () => {
+    expect(
+      windowOf([[0, P], [10, P], [20], [30, P], [40], [50, P], [60, P]]),
+    ).toEqual([10, 50]);
+  });
+
+  it('starts at the first moving sample after a gap, but not after exactly 120 s', () => {
+    expect(windowOf([[0, P], [121], [131]])).toEqual([121, 131]);
+    expect(windowOf([[0, P], [120], [130]])).toEqual([0, 130]);
+  });
+
+  it('is empty when the car never moves', () => {
+    expect(
+      statsOf(
+        [
+          [0, P],
+          [600, P],
+        ],
+        { odometerKm: 5 },
+      ),
+    ).toMatchObject({
+      durationS: 0,
+      distanceKm: 0,
+      avgSpeed: null,
+      gapS: 0,
+    });
+  });
+
+  it('gives no figure for what no sample holds', () => {
+    const none = {
+      distanceKm: null,
+      maxSpeed: null,
+      energyUsedKwh: null,
+      energyNetKwh: null,
+      whPerKm: null,
+      climbM: null,
+      socEnd: null,
+    };
+    expect(statsOf([])).toMatchObject({ ...none, durationS: null });
+    expect(statsOf([[0], [10]])).toMatchObject({ ...none, durationS: 10 });
+  });
+});
+
+describe('energy', () => {
+  it('gives each sample half the step before it and half the step after', () => {
+    expect(
+      statsOf([
+        [0, { powerKw: 36 }],
+        [20, { powerKw: -18 }],
+        [80, { powerKw: 72 }],
+      ]),
+    ).toMatchObject({
+      energyUsedKwh: 0.7,
+      energyRegenKwh: 0.2,
+      energyApproximate: true,
+    });
+  });
+
+  it('adds none in a gap, and divides by the distance outside it', () => {
+    const rows = [
+      [0, 100],
+      [100, 102],
+      [400, 110],
+      [500, 112],
+    ];
+    expect(
+      statsOf(
+        rows.map(([s, odometerKm]) => [s, { odometerKm }]),
+        { powerKw: 18 },
+      ),
+    ).toMatchObject({
+      distanceKm: 12,
+      coveredKm: 4,
+      gapS: 300,
+      energyUsedKwh: 1,
+      whPerKm: 250,
+    });
+  });
+
+  it('treats a short pause as a gap', () => {
+    expect(
+      statsOf([[0], [30, { afterGap: true }]], { powerKw: 18 }),
+    ).toMatchObject({ gapS: 30, energyUsedKwh: 0 });
+  });
+
+  it('has no consumption under 0.1 km', () => {
+    const over = km =>
+      statsOf(
+        [
+          [0, { odometerKm: 100 }],
+          [10, { odometerKm: 100 + km }],
+        ],
+        { powerKw: 9 },
+      ).whPerKm;
+    expect([over(0.09), over(0.1)]).toEqual([null, 250]);
+  });
+
+  it('is split by speed', () => {
+    const rows = [
+      [0, { speedKmh: 18, powerKw: 9 }],
+      [100, { speedKmh: 54, powerKw: 18 }],
+    ];
+    expect(statsOf(rows).speedBands).toEqual([
+      [0.25, 0.125],
+      [0, 0],
+      [0.75, 0.25],
+    ]);
+  });
+});
+
+describe('net energy', () => {
+  const netOver = (
+    times,
+    lastCharge = { energyAddedKwh: 15, rangeAddedKm: 100 },
+  ) =>
+    statsOf(
+      times.map((s, n) => [s, { ratedRangeKm: n ? 290 : 300 }]),
+      { powerKw: 36, ...lastCharge },
+    ).energyNetKwh;
+
+  it('comes from power when the median step is at most 2 s', () => {
+    expect(netOver([0, 2, 4, 60])).toBe(0.6);
+    expect(netOver([0, 1, 4])).toBe(0.04);
+  });
+
+  it('comes from the range lost when steps are longer, or there is a gap', () => {
+    expect(netOver([0, 1, 5])).toBe(1.5);
+    expect(netOver([0, 1, 2, 3, 200])).toBe(1.5);
+  });
+
+  it('takes no ratio from a charge under 5 kWh', () => {
+    expect(
+      netOver([0, 10], { energyAddedKwh: 4.9, rangeAddedKm: 30 }),
+    ).toBeNull();
+  });
+});
+
+describe.each([
+  ['rounds', Math.round],
+  ['cuts off', Math.floor],
+])('a stream that %s the odometer', (_, step) => {
+  const polled = miles => ({ odometerKm: miles * MILE });
+  const frame = miles => ({
+    odometerKm: (step(miles * 10) / 10) * MILE,
+    coarse: true,
+  });
+
+  it('leaves the polled distance exact', () => {
+    const { distanceKm, durationS } = statsOf([
+      [0, { ...P, ...polled(100.06) }],
+      [1, { ...P, ...frame(100.06) }],
+      [2, frame(100.07)],
+      [30, polled(100.54)],
+      [31, frame(100.56)],
+      [60, { ...P, ...frame(101.04) }],
+      [75, { ...P, ...polled(101.04) }],
+    ]);
+    expect(distanceKm).toBeCloseTo(0.98 * MILE, 4);
+    expect(durationS).toBe(59);
+  });
+
+  it('counts each of its steps when no poll comes', () => {
+    const rows = [100, 100.1, 100.2, 100.3].map((miles, s) => [
+      s,
+      frame(miles + 0.01),
+    ]);
+    expect(statsOf(rows).distanceKm).toBeCloseTo(0.3 * MILE, 4);
+  });
+});
+
+it('ignores changes of height under 5 m', () => {
+  const heights = [100, 104, 99, 103, 106, 110, 112, 109, 111, 102];
+  expect(
+    statsOf(heights.map((elevationM, s) => [s, { elevationM }])),
+  ).toMatchObject({ climbM: 12, descentM: 10 });
+});
+
+it('agrees with the rules worked out over the whole list, on any log', () => {
+  const row = fc.record({
+    stepS: fc.constantFrom(0.25, 1, 2, 3, 22, 120, 121, 900),
+    gear: fc.constantFrom('D', 'D', 'R', 'N', 'P', undefined),
+    powerKw: fc.integer({ min: -60, max: 250 }),
+    km: fc.integer({ min: 0, max: 3 }),
+  });
+  const property = fc.property(
+    fc.array(row, { minLength: 1, maxLength: 30 }),
+    rows => {
+      const all = rows.map(({ gear, powerKw }, n) => {
+        const km = sum(rows.slice(0, n + 1).map(each => each.km));
+        const t = 1000 * sum(rows.slice(0, n + 1).map(each => each.stepS));
+        return {
+          t,
+          gear,
+          powerKw,
+          odometerKm: 1 + km,
+          ratedRangeKm: 400 - km,
+          energyAddedKwh: 20,
+          rangeAddedKm: 100,
+        };
+      });
+      const moving = all.map(({ gear }) => !!gear && gear !== 'P');
+      const first = moving.indexOf(true);
+      fc.pre(first >= 0);
+      const start = first > 0 && rows[first].stepS <= 120 ? first - 1 : first;
+      const drive = all.slice(start, moving.lastIndexOf(true) + 2);
+      const steps = drive.slice(1).map((sample, n) => ({
+        s: (sample.t - drive[n].t) / 1000,
+        km: sample.odometerKm - drive[n].odometerKm,
+      }));
+      const counted = n => (steps[n]?.s <= 120 ? steps[n].s : 0);
+      const kwh = drive.map(
+        ({ powerKw }, n) => (powerKw * (counted(n - 1) + counted(n))) / 7200,
+      );
+      const gaps = steps.filter(({ s }) => s > 120);
+      const km = sum(steps.map(each => each.km));
+      const byPower = !gaps.length && median(steps.map(({ s }) => s)) <= 2;
+
+      expect(summarize('drive', all).stats).toMatchObject({
+        durationS: sum(steps.map(({ s }) => s)),
+        gapS: sum(gaps.map(({ s }) => s)),
+        distanceKm: km,
+        coveredKm: km - sum(gaps.map(each => each.km)),
+        energyUsedKwh: expect.closeTo(sum(kwh.filter(part => part > 0)), 4),
+        energyRegenKwh: expect.closeTo(-sum(kwh.filter(part => part < 0)), 4),
+        energyNetKwh: expect.closeTo(byPower ? sum(kwh) : km * 0.2, 4),
+      });
+    },
+  );
+  fc.assert(property, { seed: 5, numRuns: 500 });
+});
