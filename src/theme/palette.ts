@@ -47,6 +47,12 @@ export const light = {
   green: '#259b33',
   yellow: '#858e04',
   orange: '#d56406',
+  carPaint: '#fafafa',
+  carShade: '#cfd1d4',
+  carSeam: '#a9abaf',
+  carGlass: '#15181b',
+  carSheen: '#4a5158',
+  carTyre: '#2a2a2a',
 };
 
 export type Palette = typeof light;
@@ -71,4 +77,10 @@ export const dark: Palette = {
   green: '#3ad04b',
   yellow: '#e8f80c',
   orange: '#f87a0c',
+  carPaint: '#5b5e63',
+  carShade: '#2b2d30',
+  carSeam: '#7b7e83',
+  carGlass: '#050607',
+  carSheen: '#23282d',
+  carTyre: '#4a4a4a',
 };

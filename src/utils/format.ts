@@ -116,6 +116,9 @@ export function createFormat(t: TFunction, region: Region, units: Units) {
         : t('units.justNow');
     },
     model,
+    /** Such as "2016 Model S". */
+    modelAndYear: (vehicle: Pick<Vehicle, 'model' | 'modelYear'>) =>
+      `${vehicle.modelYear ?? ''} ${model(vehicle)}`.trim(),
     carName: (vehicle: Pick<Vehicle, 'vin' | 'model' | 'displayName'>) =>
       vehicle.displayName ?? `${model(vehicle)} ${vinEnding(vehicle.vin)}`,
   };

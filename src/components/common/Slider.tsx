@@ -6,12 +6,12 @@ import { useTheme } from '../../hooks/useTheme';
 import { opacity, radius, TOUCH } from '../../theme';
 import { isKnown } from '../../utils/numbers';
 import MeasureText from './MeasureText';
+import { SLIDER_ACTIONS } from './range';
 import Row from './Row';
 import Text from './Text';
 import { THUMB, useSlider, type SliderProps } from './useSlider';
 
 const TRACK = 6;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const Slider = (props: SliderProps) => {
   const { label, note, min, max, format, disabled } = props;
@@ -43,7 +43,7 @@ const Slider = (props: SliderProps) => {
           aria-valuemax={Math.round(max)}
           aria-valuenow={Math.round(shown ?? min)}
           aria-valuetext={text}
-          accessibilityActions={ACTIONS}
+          accessibilityActions={SLIDER_ACTIONS}
           style={[styles.target, disabled && styles.disabled]}
           {...handlers}
         >

@@ -13,6 +13,18 @@ export interface RangeProps {
   disabled?: boolean;
 }
 
+export const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** By key, and by screen reader action. */
+export const DIRECTIONS: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  increment: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  decrement: -1,
+};
+
 /** The nearest allowed value, free of the noise that steps like 0.1 pick up. */
 export function snap(
   value: number,

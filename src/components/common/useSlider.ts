@@ -12,7 +12,7 @@ import {
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '../../utils/numbers';
-import { snap, type RangeProps } from './range';
+import { DIRECTIONS, snap, type RangeProps } from './range';
 
 export const THUMB = 24;
 
@@ -25,16 +25,6 @@ export interface SliderProps extends RangeProps {
 }
 
 type KeyEvent = NativeSyntheticEvent<{ key: string }>;
-
-/** By key, and by screen reader action. */
-const DIRECTIONS: Record<string, number> = {
-  ArrowRight: 1,
-  ArrowUp: 1,
-  increment: 1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  decrement: -1,
-};
 
 /** Reports a value on release, and shows it until what `onChange` returns has settled. */
 export function useSlider({

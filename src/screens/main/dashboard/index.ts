@@ -1,2 +1,6 @@
-export const tab = {};
-export const pages = {};
+import DashboardScreen from './DashboardScreen';
+import RawDataScreen from './RawDataScreen';
+import RecallsScreen from './RecallsScreen';
+
+export const tab = { Dashboard: DashboardScreen };
+export const pages = { RawData: RawDataScreen, Recalls: RecallsScreen };

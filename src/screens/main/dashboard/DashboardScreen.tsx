@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  ErrorCard,
+  Screen,
+  Skeleton,
+  StateCard,
+} from '../../../components/common';
+import Links from '../../../components/dashboard/Links';
+import Sections from '../../../components/dashboard/Sections';
+import SummaryCard from '../../../components/dashboard/SummaryCard';
+import {
+  withActiveCar,
+  type CarProps,
+} from '../../../components/frame/withActiveCar';
+import { useConnection } from '../../../hooks/useConnection';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { useLiveReading } from '../../../hooks/useLiveReading';
+import { CarError, failedWith } from '../../../utils/carError';
+
+/** The banner under the header tells of these already. */
+const toldByBanner = (error: unknown) =>
+  failedWith(error, 'unreachable', 'rateLimited', 'apiClosed', 'capReached');
+
+const DashboardScreen = ({ vehicle }: CarProps) => {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { offline } = useConnection();
+  const { snapshot, error, refreshing, refresh } = useLiveReading(vehicle.vin);
+
+  const whyNoReading = () => {
+    if (error || offline) {
+      return (
+        <ErrorCard
+          error={error ?? new CarError('unreachable')}
+          onRetry={refresh}
+        />
+      );
+    }
+    return vehicle.state === 'online' ? (
+      <Skeleton />
+    ) : (
+      <StateCard
+        icon="moon"
+        hue="blue"
+        title={t('dashboard.unread.title')}
+        message={t('dashboard.unread.message')}
+      />
+    );
+  };
+
+  return (
+    <Screen onRefresh={refresh}>
+      {snapshot && !!error && !offline && !toldByBanner(error) && (
+        <Banner
+          tone="warning"
+          title={t('dashboard.stale')}
+          message={errorText(error)}
+        />
+      )}
+      <SummaryCard
+        vehicle={vehicle}
+        snapshot={snapshot}
+        refreshing={refreshing}
+        onRefresh={refresh}
+      />
+      {snapshot ? <Sections reading={snapshot.reading} /> : whyNoReading()}
+      <Links />
+    </Screen>
+  );
+};
+
+export default withActiveCar(DashboardScreen);
