@@ -41,7 +41,7 @@ export const miles = (km: number) => km / 1.609344;
 
 const toHalf = (value: number) => round(value * 2) / 2;
 
-export function gaugesOf(car: Car, t = car.state.t): Gauges {
+export function gaugesOf(car: Car, t = car.state.t) {
   const { state, profile } = car;
   const { lat, lon } = positionOf(state.point);
   const { kw, volts, amps, phases } = inlet(car);
@@ -74,7 +74,7 @@ export function gaugesOf(car: Car, t = car.state.t): Gauges {
     inside_temp_c: round(state.insideTempC, 1),
     outside_temp_c: toHalf(state.outsideTempC),
     gps_as_of: Math.floor(t / 1000),
-  };
+  } satisfies Gauges;
 }
 
 const rounded = (value: number | null | undefined, digits = 0) =>

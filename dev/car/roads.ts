@@ -1,3 +1,4 @@
+import { sum } from '../../src/utils/numbers';
 import { metresApart, type Point } from './landscape';
 import { createRandom, type Random } from './random';
 
@@ -78,3 +79,10 @@ export function roadBetween(from: Point, to: Point): Waypoint[] {
         ];
   return [{ ...from, limitKmh: 30 }, ...between, { ...to, limitKmh: 30 }];
 }
+
+export const roadKm = (from: Point, to: Point) =>
+  sum(
+    roadBetween(from, to).map((point, index, road) =>
+      metresApart(road[index - 1] ?? point, point),
+    ),
+  ) / 1000;

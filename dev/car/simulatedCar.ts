@@ -8,7 +8,7 @@ import { PLACES, type PlaceName } from './places';
 import type { Profile } from './profiles';
 import { createRandom } from './random';
 import { installUpdate } from './software';
-import { initialState, type Car, type Presence } from './state';
+import { newCar, type Car, type Presence } from './state';
 import { park, startTrip, type Trip } from './trip';
 
 /** With neither, the car drives between home and office until it is parked. */
@@ -23,8 +23,8 @@ const SLEEPS_AFTER = 15 * MINUTE;
 
 /** A car that sets no timers: it catches up with the clock whenever it is looked at. */
 export function createSimulatedCar(profile: Profile, clock: Clock, seed = 1) {
-  const state = initialState(profile, clock.now());
-  const car: Car = { profile, state };
+  const car = newCar(profile, clock.now());
+  const { state } = car;
   const random = createRandom(seed);
   let journey: { trip: Trip; roams: boolean; until: number } | null = null;
 

@@ -112,7 +112,7 @@ const screen = (profile: Profile) => ({
   installsAt: notYet<number>(),
 });
 
-export const initialState = (profile: Profile, t: number) => ({
+const initialState = (profile: Profile, t: number) => ({
   t,
   ...reach(t),
   ...motion(profile),
@@ -131,6 +131,11 @@ export interface Car {
   profile: Profile;
   state: CarState;
 }
+
+export const newCar = (profile: Profile, t: number): Car => ({
+  profile,
+  state: initialState(profile, t),
+});
 
 export const has = ({ profile }: Car, feature: Feature) =>
   profile.features.includes(feature);

@@ -100,17 +100,19 @@ export function startTrip(car: Car, to: Point, random: Random) {
     const before = state.speedKmh / KMH;
     const mean = (before + speed) / 2;
     const height = elevationAt(state.point);
-    along += mean * seconds;
+    const roadLeft = legs.length > 1 ? Infinity : leg.metres - along;
+    const metres = Math.min(mean * seconds, Math.max(0, roadLeft));
+    along = metres === roadLeft ? leg.metres : along + metres;
     state.point = {
       x: leg.from.x + Math.sin(radians(leg.headingDeg)) * along,
       y: leg.from.y + Math.cos(radians(leg.headingDeg)) * along,
     };
     const steered =
       turnBetween(state.headingDeg, leg.headingDeg) *
-      Math.min(1, (mean * seconds) / 8);
+      Math.min(1, metres / 8);
     state.headingDeg = (state.headingDeg + steered + 360) % 360;
     state.speedKmh = speed * KMH;
-    state.odometerKm += (mean * seconds) / 1000;
+    state.odometerKm += metres / 1000;
     const climb = (elevationAt(state.point) - height) / seconds;
     const kw = batteryKw(car, mean, (speed - before) / seconds, climb);
     drawPower(car, kw + random.noise(mean / 20), seconds);

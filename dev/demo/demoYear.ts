@@ -1,0 +1,71 @@
+import type { Services } from '../../src/services';
+import { unattended } from '../../src/utils/job';
+import { CARS } from '../car/profiles';
+import { LOGINS } from '../service/accounts';
+import { OUTINGS, type Habit } from './habits';
+import { loadHistory } from './history';
+import type { Life, Luck } from './life';
+
+const COMMUTER: Habit[] = [
+  { stops: OUTINGS.roadTrip, weekdays: [6], everyWeeks: 11 },
+  { stops: OUTINGS.client, weekdays: [3], everyWeeks: 3 },
+  { stops: OUTINGS.commute, weekdays: [1, 2, 4] },
+  { stops: OUTINGS.market, weekdays: [6], everyWeeks: 2 },
+];
+
+const SECOND_CAR: Habit[] = [
+  { stops: OUTINGS.roadTrip, weekdays: [4], everyWeeks: 19 },
+  { stops: OUTINGS.client, weekdays: [2] },
+  { stops: OUTINGS.gym, weekdays: [5], everyWeeks: 2 },
+];
+
+const WEEKEND_CAR: Habit[] = [
+  { stops: OUTINGS.roadTrip, weekdays: [5], everyWeeks: 14 },
+  { stops: OUTINGS.lake, weekdays: [0], everyWeeks: 2 },
+  { stops: OUTINGS.market, weekdays: [0] },
+];
+
+/** Only the latest drives are streamed, which keeps the year quick to load. */
+function usualLuck(drivesAgo: number): Luck {
+  if (drivesAgo % 29 === 16) {
+    return 'missed';
+  }
+  return drivesAgo < 4 ? 'stream' : 'poll';
+}
+
+const MISHAPS: Record<number, Luck> = { 4: 'gap', 5: 'killed' };
+
+const badLuck = (drivesAgo: number) =>
+  MISHAPS[drivesAgo] ?? usualLuck(drivesAgo);
+
+const LIVES: Life[] = [
+  { profile: CARS.s, habits: COMMUTER, luck: badLuck },
+  { profile: CARS.three, habits: SECOND_CAR, luck: usualLuck },
+  { profile: CARS.x, habits: WEEKEND_CAR, luck: usualLuck },
+  { profile: CARS.y, habits: COMMUTER, luck: badLuck },
+];
+
+/**
+ * Gives each stand-in car that the app knows the year before its first
+ * recording. If the app knows none, the cars of the login "Several cars" get one.
+ */
+export async function loadDemoYear(
+  { database, clock, device }: Pick<Services, 'database' | 'clock' | 'device'>,
+  job = unattended,
+) {
+  const livesOf = (cars: { vin: string }[]) =>
+    LIVES.filter(({ profile }) => cars.some(car => car.vin === profile.vin));
+  const known = livesOf(await database.vehicles.all());
+  const lives = known.length > 0 ? known : livesOf(LOGINS.several.cars);
+
+  for (const [index, life] of lives.entries()) {
+    const recorded = await database.recordings.list({ vin: life.profile.vin });
+    const end = recorded.at(-1)?.startedAt ?? clock.now();
+    await loadHistory(
+      database,
+      life,
+      { days: 365, end: Math.floor(end), zone: device.region.timeZone() },
+      { step: done => job.step((index + done) / lives.length) },
+    );
+  }
+}
