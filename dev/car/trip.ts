@@ -108,8 +108,7 @@ export function startTrip(car: Car, to: Point, random: Random) {
       y: leg.from.y + Math.cos(radians(leg.headingDeg)) * along,
     };
     const steered =
-      turnBetween(state.headingDeg, leg.headingDeg) *
-      Math.min(1, metres / 8);
+      turnBetween(state.headingDeg, leg.headingDeg) * Math.min(1, metres / 8);
     state.headingDeg = (state.headingDeg + steered + 360) % 360;
     state.speedKmh = speed * KMH;
     state.odometerKm += metres / 1000;

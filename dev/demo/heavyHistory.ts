@@ -14,7 +14,10 @@ import { loadHistory, madeUpId } from './history';
 
 const MONTH_DAYS = 30;
 
-const HABITS: Habit[] = [{ stops: OUTINGS.commute, weekdays: [1, 2, 3, 4] }];
+const HABITS: Habit[] = [
+  { stops: OUTINGS.commute, weekdays: [1, 2, 3, 4] },
+  { stops: OUTINGS.lake, weekdays: [0], everyWeeks: 4 },
+];
 
 /** How far back a copy lies, in time and on the odometer. */
 interface Shift {
