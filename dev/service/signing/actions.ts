@@ -100,13 +100,6 @@ const INFOTAINMENT: Record<number, Reader> = {
   ],
   43: count('set_charging_amps', 'charging_amps'),
   44: count('set_climate_keeper_mode', 'climate_keeper_mode'),
-  48: m => [
-    'remote_auto_seat_climate_request',
-    {
-      auto_climate_on: m.inner(1).flag(1),
-      auto_seat_position: m.inner(1).whole(2),
-    },
-  ],
   49: m => [
     'remote_seat_cooler_request',
     {

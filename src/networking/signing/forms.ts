@@ -127,9 +127,6 @@ export const FORMS: Record<string, Form> = {
     44,
     inOrder('climate_keeper_mode', 'manual_override'),
   ),
-  remote_auto_seat_climate_request: action(48, body => ({
-    1: { 1: body.auto_climate_on, 2: body.auto_seat_position },
-  })),
   set_cabin_overheat_protection: action(50, inOrder('on', 'fan_only')),
   // These two levels count from 0 in the body, and from 1 on the wire.
   remote_seat_cooler_request: action(49, body => ({

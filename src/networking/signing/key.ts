@@ -24,6 +24,8 @@ const PUBLIC_KEY_PREFIX =
   '3059301306072a8648ce3d020106082a8648ce3d030107034200';
 
 export function createKeyPair(random: Device['randomBytes']): KeyPair {
+  // The usual lookup table pays off over many keys. For one, it only stalls the screen.
+  p256.Point.BASE.precompute(1);
   const privateKey = p256.utils.randomSecretKey(random(SEED_BYTES));
   return {
     privateKey: bytesToHex(privateKey),
