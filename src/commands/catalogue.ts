@@ -19,8 +19,12 @@ export const FURTHER_GROUPS = [
   software,
 ];
 
-export const commandsOf = (row: Row): Command[] =>
-  'list' in row ? [row.save, row.remove] : [row].flat();
+export function commandsOf(row: Row): Command[] {
+  if ('list' in row) {
+    return [row.save, row.remove];
+  }
+  return ('seats' in row ? row.seats : [row]).flat();
+}
 
 export const COMMANDS = [...EVERYDAY_GROUPS, ...FURTHER_GROUPS]
   .flatMap(group => group.rows)
@@ -32,16 +36,23 @@ export const findCommand = (id: string) =>
 export const appliesTo = (command: Command, reading: Reading | undefined) =>
   !command.applies || Boolean(command.applies(reading));
 
+type Test = (command: Command) => boolean;
+
+function narrowRow(row: Row, passes: Test): Row {
+  if ('seats' in row) {
+    const benches = row.seats.map(bench => bench.filter(passes));
+    return { seats: benches.filter(bench => bench.length > 0) };
+  }
+  return Array.isArray(row) ? row.filter(passes) : row;
+}
+
 /** The groups with only the commands that pass, and no row or group left empty. */
-export const narrow = (
-  groups: Group[],
-  passes: (command: Command) => boolean,
-) =>
+export const narrow = (groups: Group[], passes: Test): Group[] =>
   groups
     .map(group => ({
       ...group,
       rows: group.rows
-        .map(row => (Array.isArray(row) ? row.filter(passes) : row))
-        .filter(row => commandsOf(row).some(passes)),
+        .filter(row => commandsOf(row).some(passes))
+        .map(row => narrowRow(row, passes)),
     }))
     .filter(group => group.rows.length > 0);

@@ -1,9 +1,10 @@
-import type { FontAwesome6SolidIconName } from '@react-native-vector-icons/fontawesome6/static';
+import type { TFunction } from 'i18next';
 import type { CommandRequest } from '../types/carApi';
 import type { CommandRoute } from '../types/commandLog';
 import type { Position } from '../types/common';
+import type { IconName } from '../types/icon';
 import type { Reading, Schedule } from '../types/reading';
-import type { Quantity } from '../utils/units';
+import type { Format } from '../utils/format';
 import type { Params, Values, ValuesOf, Worded } from './params';
 
 export type CommandId = Worded<'commands'>;
@@ -27,7 +28,7 @@ export interface RequestContext {
 export interface Command<P = Params, V = Values> {
   /** Names the command in the log, and its wording. */
   id: CommandId;
-  icon: FontAwesome6SolidIconName;
+  icon: IconName;
   /** The first one decides the control. A form asks for the others. */
   params?: P;
   /** Whether this car has the function. Left out, every car has. */
@@ -44,7 +45,13 @@ export interface Command<P = Params, V = Values> {
   warning?(car: CarFacts): Worded<'warnings'> | false;
   /** If so, the car's position is read afresh, and nothing is sent without one. */
   needsPosition?(values: V, route: CommandRoute): boolean;
-  request(values: V, context: RequestContext): CommandRequest;
+  /** The carmaker's name for it, by which its route is chosen. */
+  name: string;
+  /** Its name when `on` is false, if another. */
+  offName?: string;
+  /** Its name on the owner API, if another. */
+  ownerName?: string;
+  body?(values: V, context: RequestContext): CommandRequest['body'];
 }
 
 /** One of the car's lists of schedules, with the commands that change it. */
@@ -55,18 +62,23 @@ export interface ScheduleList {
   valuesOf(schedule: Schedule): Values;
 }
 
-/** Buttons side by side, one control, or a list. */
-export type Row = Command[] | Command | ScheduleList;
+/** A command per seat, laid out like the cabin. */
+export interface SeatPlan {
+  seats: Command[][];
+}
+
+/** An array is buttons side by side. */
+export type Row = Command | Command[] | SeatPlan | ScheduleList;
 
 export interface Group {
   id: Worded<'groups'>;
-  icon: FontAwesome6SolidIconName;
-  /** What the group's header says of the car. */
-  headline?: {
-    wording: Worded<'headlines'>;
-    quantity: Quantity;
-    value(reading: Reading): number | undefined;
-  };
+  icon: IconName;
+  /** What the header says of the car, or else of what a folded group holds. */
+  headline?(
+    reading: Reading | undefined,
+    t: TFunction,
+    format: Format,
+  ): string | false;
   rows: Row[];
 }
 
@@ -75,10 +87,15 @@ export const command = <const P extends Params>(
   description: Command<P, ValuesOf<P>>,
 ) => description as Command;
 
-export const call = (
-  name: string,
-  body: CommandRequest['body'] = {},
-): CommandRequest => ({ name, body });
+export const requestOf = (
+  { name, offName, ownerName, body }: Command,
+  values: Values,
+  context: RequestContext,
+): CommandRequest => ({
+  name:
+    (values.on === false && offName) || (context.ownerApi && ownerName) || name,
+  body: body?.(values, context) ?? {},
+});
 
 /** Keeps unknown apart from false. */
 export function either<const Yes, const No>(

@@ -1,5 +1,6 @@
+import type { Reading } from '../types/reading';
 import { metresBetween } from '../utils/geo';
-import { call, carPosition, command, type CarFacts } from './command';
+import { carPosition, command, either, type CarFacts } from './command';
 
 /** The car is the transmitter. Beyond this, its signal may not reach the door. */
 const REACH_M = 100;
@@ -9,21 +10,24 @@ export function metresToGarage({ reading, garage }: CarFacts) {
   return position && garage && metresBetween(position, garage);
 }
 
-export function reachWarning(car: CarFacts) {
+/** Cars with no opener saved have reported one near. */
+export const isOpenerNear = (reading: Reading | undefined) =>
+  reading?.openers.count !== 0 && reading?.openers.nearby;
+
+function reachWarning(car: CarFacts) {
   if ((metresToGarage(car) ?? 0) > REACH_M) {
     return 'farFromGarage';
   }
-  // Cars with no opener saved have reported one near.
-  const { nearby, count } = car.reading?.openers ?? {};
-  return (!nearby || count === 0) && 'noOpenerNear';
+  return !isOpenerNear(car.reading) && 'noOpenerNear';
 }
 
 export const triggerGarage = command({
   id: 'garage',
   icon: 'warehouse',
+  state: reading => either(isOpenerNear(reading), 'inRange', 'outOfRange'),
   confirm: () => 'garage',
   warning: reachWarning,
   needsPosition: () => true,
-  request: (_, context) =>
-    call('trigger_homelink', { ...carPosition(context) }),
+  name: 'trigger_homelink',
+  body: (_, context) => ({ ...carPosition(context) }),
 });

@@ -94,8 +94,29 @@ export const whenOn = (values: Values) => values.on;
 export const listParams = (params: Params = {}) =>
   Object.entries(params) as [ParamName, Param][];
 
-export const neededParams = (params: Params | undefined, values: Values) =>
+const neededParams = (params: Params | undefined, values: Values) =>
   listParams(params).filter(([, param]) => !param.when || param.when(values));
+
+/** What a form must ask for besides `given`, with its fields at `values`. */
+export const missingParams = (
+  params: Params | undefined,
+  given: Values,
+  values = given,
+) =>
+  neededParams(params, values).filter(
+    ([name, { kind }]) => kind !== 'id' && !(name in given),
+  );
+
+export const withInitials = (
+  params: Params | undefined,
+  values: Values,
+): Values =>
+  Object.fromEntries(
+    listParams(params).map(([name, { initial }]) => [
+      name,
+      values[name] ?? initial,
+    ]),
+  );
 
 const problem = (name: Worded<'problems'>) => ({ error: name });
 
@@ -133,7 +154,7 @@ function ruleOf(param: Param, reading: Reading | undefined) {
 export const schemaOf = (
   params: Params | undefined,
   values: Values,
-  reading: Reading | undefined,
+  reading?: Reading,
 ): z.ZodType<Values, Values> =>
   z.object(
     Object.fromEntries(

@@ -14,9 +14,19 @@ export const commandLogTable = defineTable<CommandLogEntry>('commandLog', {
 
 export const commandLog = (sql: Sql) => ({
   save: (entry: CommandLogEntry) => sql.write([commandLogTable.put(entry)]),
-  newest: (vin: string, limit: number) =>
-    commandLogTable.select(sql, 'WHERE vin = ? ORDER BY sentAt DESC LIMIT ?', [
-      vin,
-      limit,
+  /** Does not bring back an entry that was deleted while its command ran. */
+  finish: (id: string, end: Pick<CommandLogEntry, 'result' | 'reason'>) =>
+    sql.write([commandLogTable.update(end, 'id = ?', [id])]),
+  failPending: (reason: string) =>
+    sql.write([
+      commandLogTable.update({ result: 'failed', reason }, 'result = ?', [
+        'pending',
+      ]),
     ]),
+  newest: (vin: string, limit: number) =>
+    commandLogTable.select(
+      sql,
+      'WHERE vin = ? ORDER BY sentAt DESC, rowid DESC LIMIT ?',
+      [vin, limit],
+    ),
 });

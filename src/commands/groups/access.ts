@@ -1,5 +1,5 @@
 import type { Reading } from '../../types/reading';
-import { call, command, either, type Group } from '../command';
+import { command, either, type Group } from '../command';
 import { triggerGarage } from '../garage';
 import { flag } from '../params';
 
@@ -11,7 +11,7 @@ const lock = command({
   icon: 'lock',
   state: lockState,
   leadsTo: 'locked',
-  request: () => call('door_lock'),
+  name: 'door_lock',
 });
 
 const unlock = command({
@@ -20,19 +20,19 @@ const unlock = command({
   state: lockState,
   leadsTo: 'unlocked',
   confirm: () => 'unlock',
-  request: () => call('door_unlock'),
+  name: 'door_unlock',
 });
 
 const horn = command({
   id: 'horn',
   icon: 'bullhorn',
-  request: () => call('honk_horn'),
+  name: 'honk_horn',
 });
 
 const lights = command({
   id: 'lights',
   icon: 'lightbulb',
-  request: () => call('flash_lights'),
+  name: 'flash_lights',
 });
 
 const trunk = (end: 'front' | 'rear') =>
@@ -42,7 +42,8 @@ const trunk = (end: 'front' | 'rear') =>
     applies: reading => reading?.equipment.remoteTrunks !== false,
     state: ({ body }) => either(body[`${end}Trunk`], 'open', 'closed'),
     confirm: () => `${end}Trunk`,
-    request: () => call('actuate_trunk', { which_trunk: end }),
+    name: 'actuate_trunk',
+    body: () => ({ which_trunk: end }),
   });
 
 const sentry = command({
@@ -55,7 +56,8 @@ const sentry = command({
     (reading.equipment.sentry ?? reading.security.sentry !== undefined),
   present: ({ security }) => ({ on: security.sentry }),
   confirm: ({ on }) => !on && 'sentryOff',
-  request: ({ on }) => call('set_sentry_mode', { on }),
+  name: 'set_sentry_mode',
+  body: ({ on }) => ({ on }),
 });
 
 export const access: Group = {

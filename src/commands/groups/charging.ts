@@ -1,5 +1,6 @@
 import type { Reading } from '../../types/reading';
-import { call, command, either, type Group, type StateWord } from '../command';
+import { isKnown } from '../../utils/numbers';
+import { command, either, type Group, type StateWord } from '../command';
 
 const LOWEST_AMPS = 5;
 
@@ -26,7 +27,7 @@ const openPort = command({
   icon: 'plug',
   state: portState,
   leadsTo: 'open',
-  request: () => call('charge_port_door_open'),
+  name: 'charge_port_door_open',
 });
 
 const closePort = command({
@@ -35,20 +36,20 @@ const closePort = command({
   applies: reading => reading?.equipment.motorizedChargePort !== false,
   state: portState,
   leadsTo: 'closed',
-  request: () => call('charge_port_door_close'),
+  name: 'charge_port_door_close',
 });
 
 const startCharge = command({
   id: 'startCharge',
   icon: 'bolt',
   state: chargeState,
-  request: () => call('charge_start'),
+  name: 'charge_start',
 });
 
 const stopCharge = command({
   id: 'stopCharge',
   icon: 'stop',
-  request: () => call('charge_stop'),
+  name: 'charge_stop',
 });
 
 const chargeLimit = command({
@@ -63,8 +64,8 @@ const chargeLimit = command({
     },
   },
   present: reading => ({ percent: reading.charging.limit }),
-  request: ({ percent }) =>
-    call('set_charge_limit', { percent: Math.round(percent) }),
+  name: 'set_charge_limit',
+  body: ({ percent }) => ({ percent: Math.round(percent) }),
 });
 
 const chargeAmps = command({
@@ -82,18 +83,18 @@ const chargeAmps = command({
   },
   applies: reading => highestAmps(reading) > LOWEST_AMPS,
   present: reading => ({ amps: reading.charging.requestedAmps }),
-  request: ({ amps }) =>
-    call('set_charging_amps', { charging_amps: Math.round(amps) }),
+  name: 'set_charging_amps',
+  body: ({ amps }) => ({ charging_amps: Math.round(amps) }),
 });
 
 export const charging: Group = {
   id: 'charging',
   icon: 'bolt',
-  headline: {
-    wording: 'battery',
-    quantity: 'percent',
-    value: reading => reading.battery.level,
-  },
+  headline: (reading, t, format) =>
+    isKnown(reading?.battery.level) &&
+    t('controls.headlines.battery', {
+      value: format.text('percent', reading.battery.level),
+    }),
   rows: [
     [openPort, closePort],
     [startCharge, stopCharge],

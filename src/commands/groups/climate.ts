@@ -1,6 +1,6 @@
 import type { Reading } from '../../types/reading';
-import { round } from '../../utils/numbers';
-import { call, command, type CarFacts, type Group } from '../command';
+import { isKnown, round } from '../../utils/numbers';
+import { command, type CarFacts, type Group } from '../command';
 import { choice, flag, type RangeParam } from '../params';
 import { seatCoolers } from './seats';
 
@@ -14,11 +14,10 @@ const celsius: RangeParam = {
   limits: () => ({ min: 15, max: 28 }),
 };
 
-const setTemps = (driver: number, passenger: number) =>
-  call('set_temps', {
-    driver_temp: round(driver, 1),
-    passenger_temp: round(passenger, 1),
-  });
+const bothSides = (driver: number, passenger: number) => ({
+  driver_temp: round(driver, 1),
+  passenger_temp: round(passenger, 1),
+});
 
 const endsDogMode = ({ reading }: CarFacts) =>
   reading?.climate.keeperMode === 'dog' && 'dogModeOff';
@@ -29,8 +28,8 @@ const power = command({
   params: { on: flag },
   present: reading => ({ on: reading.climate.on }),
   confirm: ({ on }, car) => !on && endsDogMode(car),
-  request: ({ on }) =>
-    call(on ? 'auto_conditioning_start' : 'auto_conditioning_stop'),
+  name: 'auto_conditioning_start',
+  offName: 'auto_conditioning_stop',
 });
 
 const temperature = command({
@@ -38,7 +37,8 @@ const temperature = command({
   icon: 'temperature-half',
   params: { tempC: celsius },
   present: reading => ({ tempC: reading.climate.driverTempC }),
-  request: ({ tempC }) => setTemps(tempC, tempC),
+  name: 'set_temps',
+  body: ({ tempC }) => bothSides(tempC, tempC),
 });
 
 const passengerTemperature = command({
@@ -48,8 +48,9 @@ const passengerTemperature = command({
   // The car takes both sides at once, so the driver's must be known.
   applies: reading => reading?.climate.driverTempC !== undefined,
   present: reading => ({ tempC: reading.climate.passengerTempC }),
-  request: ({ tempC }, { reading }) =>
-    setTemps(reading?.climate.driverTempC ?? tempC, tempC),
+  name: 'set_temps',
+  body: ({ tempC }, { reading }) =>
+    bothSides(reading?.climate.driverTempC ?? tempC, tempC),
 });
 
 const defrost = command({
@@ -57,8 +58,8 @@ const defrost = command({
   icon: 'icicles',
   params: { on: flag },
   present: reading => ({ on: reading.climate.defrost }),
-  request: ({ on }) =>
-    call('set_preconditioning_max', { on, manual_override: false }),
+  name: 'set_preconditioning_max',
+  body: ({ on }) => ({ on, manual_override: false }),
 });
 
 const keeper = command({
@@ -68,10 +69,10 @@ const keeper = command({
   applies: reading => !reading || reading.climate.keeperMode,
   present: reading => ({ mode: reading.climate.keeperMode }),
   confirm: ({ mode }, car) => mode !== 'dog' && endsDogMode(car),
-  request: ({ mode }) =>
-    call('set_climate_keeper_mode', {
-      climate_keeper_mode: KEEPER_MODES.indexOf(mode),
-    }),
+  name: 'set_climate_keeper_mode',
+  body: ({ mode }) => ({
+    climate_keeper_mode: KEEPER_MODES.indexOf(mode),
+  }),
 });
 
 const overheat = command({
@@ -87,11 +88,11 @@ const overheat = command({
   applies: reading => reading?.climate.overheatProtection,
   present: reading => ({ mode: reading.climate.overheatProtection }),
   confirm: ({ mode }) => mode === 'off' && 'overheatOff',
-  request: ({ mode }) =>
-    call('set_cabin_overheat_protection', {
-      on: mode !== 'off',
-      fan_only: mode === 'fanOnly',
-    }),
+  name: 'set_cabin_overheat_protection',
+  body: ({ mode }) => ({
+    on: mode !== 'off',
+    fan_only: mode === 'fanOnly',
+  }),
 });
 
 const overheatLevel = command({
@@ -100,8 +101,8 @@ const overheatLevel = command({
   params: { level: choice(OVERHEAT_LEVELS) },
   applies: reading => reading?.equipment.overheatLevel,
   present: reading => ({ level: reading.climate.overheatLevel }),
-  request: ({ level }) =>
-    call('set_cop_temp', { cop_temp: OVERHEAT_LEVELS.indexOf(level) }),
+  name: 'set_cop_temp',
+  body: ({ level }) => ({ cop_temp: OVERHEAT_LEVELS.indexOf(level) }),
 });
 
 const bioweapon = command({
@@ -110,29 +111,30 @@ const bioweapon = command({
   params: { on: flag },
   applies: reading => reading?.climate.bioweapon !== undefined,
   present: reading => ({ on: reading.climate.bioweapon }),
-  request: ({ on }) =>
-    call('set_bioweapon_mode', { on, manual_override: false }),
+  name: 'set_bioweapon_mode',
+  body: ({ on }) => ({ on, manual_override: false }),
 });
 
 export const climate: Group = {
   id: 'climate',
   icon: 'fan',
-  headline: {
-    wording: 'inside',
-    quantity: 'temperature',
-    value: reading => reading.climate.insideTempC,
-  },
+  headline: (reading, t, format) =>
+    isKnown(reading?.climate.insideTempC) &&
+    t('controls.headlines.inside', {
+      value: format.text('temperature', reading.climate.insideTempC),
+    }),
   rows: [power, temperature],
 };
 
 export const moreClimate: Group = {
   id: 'moreClimate',
   icon: 'snowflake',
+  headline: (_, t) => t('controls.headlines.moreClimate'),
   rows: [
     defrost,
     keeper,
     passengerTemperature,
-    ...seatCoolers,
+    seatCoolers,
     overheat,
     overheatLevel,
     bioweapon,

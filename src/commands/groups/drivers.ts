@@ -1,7 +1,7 @@
 import type { Reading } from '../../types/reading';
 import { round } from '../../utils/numbers';
 import { fromMetric, toMetric } from '../../utils/units';
-import { call, command, either, type Group } from '../command';
+import { command, either, type Group } from '../command';
 import { flag, pin, whenOn } from '../params';
 
 const pinToTurnOn = { on: flag, pin: { ...pin, when: whenOn } };
@@ -15,7 +15,7 @@ const keylessStart = command({
   applies: reading => reading?.equipment.keylessStart !== false,
   state: ({ security }) => either(security.keylessStart, 'ready', 'inactive'),
   confirm: () => 'keylessStart',
-  request: () => call('remote_start_drive'),
+  name: 'remote_start_drive',
 });
 
 const valet = command({
@@ -24,8 +24,8 @@ const valet = command({
   params: pinToTurnOn,
   present: ({ security }) => ({ on: security.valet }),
   confirm: ({ on }) => !on && 'valetOff',
-  request: values =>
-    call('set_valet_mode', { on: values.on, password: values.pin }),
+  name: 'set_valet_mode',
+  body: values => ({ on: values.on, password: values.pin }),
 });
 
 const speedLimit = command({
@@ -35,10 +35,11 @@ const speedLimit = command({
   applies: hasSpeedLimit,
   present: ({ security }) => ({ on: security.speedLimitOn }),
   confirm: ({ on }) => !on && 'speedLimitOff',
-  request: values =>
-    call(values.on ? 'speed_limit_activate' : 'speed_limit_deactivate', {
-      pin: values.pin,
-    }),
+  name: 'speed_limit_activate',
+  offName: 'speed_limit_deactivate',
+  body: values => ({
+    pin: values.pin,
+  }),
 });
 
 const topSpeed = command({
@@ -56,10 +57,10 @@ const topSpeed = command({
   },
   applies: hasSpeedLimit,
   present: ({ security }) => ({ speedKmh: security.speedLimitKmh }),
-  request: ({ speedKmh }) =>
-    call('speed_limit_set_limit', {
-      limit_mph: round(fromMetric(speedKmh, 'mph'), 2),
-    }),
+  name: 'speed_limit_set_limit',
+  body: ({ speedKmh }) => ({
+    limit_mph: round(fromMetric(speedKmh, 'mph'), 2),
+  }),
 });
 
 const pinToDrive = command({
@@ -67,8 +68,8 @@ const pinToDrive = command({
   icon: 'hashtag',
   params: pinToTurnOn,
   confirm: ({ on }) => !on && 'pinToDriveOff',
-  request: values =>
-    call('set_pin_to_drive', { on: values.on, password: values.pin }),
+  name: 'set_pin_to_drive',
+  body: values => ({ on: values.on, password: values.pin }),
 });
 
 const guest = command({
@@ -77,14 +78,15 @@ const guest = command({
   params: { on: flag },
   // Either way lifts a protection: guests need no PIN, and have fewer rights.
   confirm: ({ on }) => (on ? 'guestOn' : 'guestOff'),
-  request: ({ on }) => call('guest_mode', { enable: on }),
+  name: 'guest_mode',
+  body: ({ on }) => ({ enable: on }),
 });
 
 const clearValetPin = command({
   id: 'clearValetPin',
   icon: 'eraser',
   confirm: () => 'clearPin',
-  request: () => call('reset_valet_pin'),
+  name: 'reset_valet_pin',
 });
 
 const clearSpeedLimitPin = command({
@@ -93,19 +95,21 @@ const clearSpeedLimitPin = command({
   params: { pin },
   applies: reading => reading?.security.speedLimitPinSet,
   confirm: () => 'clearPin',
-  request: values => call('speed_limit_clear_pin', { pin: values.pin }),
+  name: 'speed_limit_clear_pin',
+  body: values => ({ pin: values.pin }),
 });
 
 const clearDrivePin = command({
   id: 'clearDrivePin',
   icon: 'eraser',
   confirm: () => 'clearPin',
-  request: () => call('reset_pin_to_drive_pin'),
+  name: 'reset_pin_to_drive_pin',
 });
 
 export const drivers: Group = {
   id: 'drivers',
   icon: 'user-shield',
+  headline: (_, t) => t('controls.headlines.drivers'),
   rows: [
     keylessStart,
     valet,

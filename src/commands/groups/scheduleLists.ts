@@ -1,7 +1,6 @@
 import type { Schedule } from '../../types/reading';
 import { SECOND } from '../../utils/clock';
 import {
-  call,
   carPosition,
   command,
   type RequestContext,
@@ -58,7 +57,8 @@ const removal = (list: ListName) =>
     params: { id: repetition.id },
     applies: reading => reading?.schedules[list],
     confirm: () => 'removeSchedule',
-    request: ({ id }) => call(`remove_${list}_schedule`, { id: Number(id) }),
+    name: `remove_${list}_schedule`,
+    body: ({ id }) => ({ id: Number(id) }),
   });
 
 function spanOf({ startMinute, endMinute }: Schedule) {
@@ -81,14 +81,14 @@ export const chargeSchedules: ScheduleList = {
     },
     applies: reading => reading?.schedules.charge,
     needsPosition: ({ id }) => !id,
-    request: ({ start, end, ...values }, context) =>
-      call('add_charge_schedule', {
-        ...repetitionBody('charge', values, context),
-        start_enabled: start !== undefined,
-        start_time: start,
-        end_enabled: end !== undefined,
-        end_time: end,
-      }),
+    name: 'add_charge_schedule',
+    body: ({ start, end, ...values }, context) => ({
+      ...repetitionBody('charge', values, context),
+      start_enabled: start !== undefined,
+      start_time: start,
+      end_enabled: end !== undefined,
+      end_time: end,
+    }),
   }),
   remove: removal('charge'),
   valuesOf: schedule => ({
@@ -107,11 +107,11 @@ export const preconditionSchedules: ScheduleList = {
     params: { ready: time(7), ...repetition },
     applies: reading => reading?.schedules.precondition,
     needsPosition: ({ id }) => !id,
-    request: ({ ready, ...values }, context) =>
-      call('add_precondition_schedule', {
-        ...repetitionBody('precondition', values, context),
-        precondition_time: ready,
-      }),
+    name: 'add_precondition_schedule',
+    body: ({ ready, ...values }, context) => ({
+      ...repetitionBody('precondition', values, context),
+      precondition_time: ready,
+    }),
   }),
   remove: removal('precondition'),
   valuesOf: schedule => ({

@@ -1,5 +1,5 @@
 import type { Reading } from '../../types/reading';
-import { call, command, either, type Group } from '../command';
+import { command, either, type Group } from '../command';
 import { choice, flag, time, whenOn, type Values } from '../params';
 import { chargeSchedules, preconditionSchedules } from './scheduleLists';
 
@@ -22,11 +22,11 @@ const scheduledCharging = command({
   params: { on: flag, start: { ...time(22), when: whenOn } },
   applies: hasSingleSchedules,
   present: reading => ({
-    on: reading.schedules.mode === 'startAt',
+    on: reading.schedules.mode && reading.schedules.mode === 'startAt',
     start: reading.schedules.startMinute,
   }),
-  request: ({ on, start }) =>
-    call('set_scheduled_charging', { enable: on, time: start }),
+  name: 'set_scheduled_charging',
+  body: ({ on, start }) => ({ enable: on, time: start }),
 });
 
 const scheduledDeparture = command({
@@ -44,7 +44,7 @@ const scheduledDeparture = command({
   },
   applies: hasSingleSchedules,
   present: ({ schedules: set }) => ({
-    on: set.mode === 'departBy',
+    on: set.mode && set.mode === 'departBy',
     ready: set.departureMinute,
     precondition: whichDaysOf(
       set.preconditioning,
@@ -53,23 +53,24 @@ const scheduledDeparture = command({
     offPeak: whichDaysOf(set.offPeak, set.offPeakWeekdaysOnly),
     offPeakEnd: set.offPeakEndMinute,
   }),
-  request: ({ on, ready, precondition, offPeak, offPeakEnd }) =>
-    call('set_scheduled_departure', {
-      enable: on,
-      ...(on && {
-        departure_time: ready,
-        preconditioning_enabled: precondition !== 'off',
-        preconditioning_weekdays_only: precondition === 'weekdays',
-        off_peak_charging_enabled: offPeak !== 'off',
-        off_peak_charging_weekdays_only: offPeak === 'weekdays',
-        end_off_peak_time: offPeakEnd ?? 0,
-      }),
+  name: 'set_scheduled_departure',
+  body: ({ on, ready, precondition, offPeak, offPeakEnd }) => ({
+    enable: on,
+    ...(on && {
+      departure_time: ready,
+      preconditioning_enabled: precondition !== 'off',
+      preconditioning_weekdays_only: precondition === 'weekdays',
+      off_peak_charging_enabled: offPeak !== 'off',
+      off_peak_charging_weekdays_only: offPeak === 'weekdays',
+      end_off_peak_time: offPeakEnd ?? 0,
     }),
+  }),
 });
 
 export const schedules: Group = {
   id: 'schedules',
   icon: 'calendar-days',
+  headline: (_, t) => t('controls.headlines.schedules'),
   rows: [
     scheduledCharging,
     scheduledDeparture,

@@ -1,5 +1,5 @@
 import type { Reading, Seat } from '../../types/reading';
-import { call, command, type Group } from '../command';
+import { command, type Group, type SeatPlan } from '../command';
 import { choice, flag } from '../params';
 
 /** In the order of the car's own numbers for them. */
@@ -26,11 +26,11 @@ const heater = (seat: Seat, number: number) =>
     params: { level: choice(LEVELS) },
     applies: reading => isHeated(seat, reading),
     present: ({ climate }) => levelOf(climate.seatHeat?.[seat]),
-    request: ({ level }, { ownerApi }) =>
-      call('remote_seat_heater_request', {
-        [ownerApi ? 'heater' : 'seat_position']: number,
-        level: LEVELS.indexOf(level),
-      }),
+    name: 'remote_seat_heater_request',
+    body: ({ level }, { ownerApi }) => ({
+      [ownerApi ? 'heater' : 'seat_position']: number,
+      level: LEVELS.indexOf(level),
+    }),
   });
 
 const cooler = (seat: 'frontLeft' | 'frontRight', number: number) =>
@@ -40,11 +40,11 @@ const cooler = (seat: 'frontLeft' | 'frontRight', number: number) =>
     params: { level: choice(LEVELS) },
     applies: reading => reading?.equipment.seatCooling,
     present: ({ climate }) => levelOf(climate.seatCooling?.[seat]),
-    request: ({ level }) =>
-      call('remote_seat_cooler_request', {
-        seat_position: number,
-        seat_cooler_level: LEVELS.indexOf(level),
-      }),
+    name: 'remote_seat_cooler_request',
+    body: ({ level }) => ({
+      seat_position: number,
+      seat_cooler_level: LEVELS.indexOf(level),
+    }),
   });
 
 const wheelHeater = command({
@@ -53,23 +53,25 @@ const wheelHeater = command({
   params: { on: flag },
   applies: reading => reading?.climate.wheelHeater !== undefined,
   present: ({ climate }) => ({ on: climate.wheelHeater }),
-  request: ({ on }) => call('remote_steering_wheel_heater_request', { on }),
+  name: 'remote_steering_wheel_heater_request',
+  body: ({ on }) => ({ on }),
 });
 
-export const seatCoolers = [cooler('frontLeft', 1), cooler('frontRight', 2)];
+export const seatCoolers: SeatPlan = {
+  seats: [[cooler('frontLeft', 1), cooler('frontRight', 2)]],
+};
+
+const seatHeaters: SeatPlan = {
+  seats: [
+    [heater('frontLeft', 0), heater('frontRight', 1)],
+    // 3 and 6 are the rear backrests.
+    [heater('rearLeft', 2), heater('rearCenter', 4), heater('rearRight', 5)],
+    [heater('thirdLeft', 7), heater('thirdRight', 8)],
+  ],
+};
 
 export const seats: Group = {
   id: 'seats',
   icon: 'fire',
-  rows: [
-    heater('frontLeft', 0),
-    heater('frontRight', 1),
-    // 3 and 6 are the rear backrests.
-    heater('rearLeft', 2),
-    heater('rearCenter', 4),
-    heater('rearRight', 5),
-    heater('thirdLeft', 7),
-    heater('thirdRight', 8),
-    wheelHeater,
-  ],
+  rows: [seatHeaters, wheelHeater],
 };

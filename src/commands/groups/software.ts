@@ -1,5 +1,5 @@
 import { HOUR, SECOND } from '../../utils/clock';
-import { call, command, type Group } from '../command';
+import { command, type Group } from '../command';
 import { choice } from '../params';
 
 const DELAYS = { now: 0, inTwoHours: 2 * HOUR, inEightHours: 8 * HOUR };
@@ -11,15 +11,15 @@ const installUpdate = command({
   applies: reading =>
     ['available', 'scheduled'].includes(reading?.software.updateStatus ?? ''),
   confirm: () => 'installUpdate',
-  request: ({ delay }) =>
-    call('schedule_software_update', { offset_sec: DELAYS[delay] / SECOND }),
+  name: 'schedule_software_update',
+  body: ({ delay }) => ({ offset_sec: DELAYS[delay] / SECOND }),
 });
 
 const cancelUpdate = command({
   id: 'cancelUpdate',
   icon: 'ban',
   applies: reading => reading?.software.updateStatus === 'scheduled',
-  request: () => call('cancel_software_update'),
+  name: 'cancel_software_update',
 });
 
 const rename = command({
@@ -27,11 +27,19 @@ const rename = command({
   icon: 'pen',
   params: { name: { kind: 'text', maxLength: 50 } },
   present: ({ name }) => ({ name }),
-  request: ({ name }) => call('set_vehicle_name', { vehicle_name: name }),
+  name: 'set_vehicle_name',
+  body: ({ name }) => ({ vehicle_name: name }),
 });
 
 export const software: Group = {
   id: 'software',
   icon: 'microchip',
+  headline(reading, t) {
+    const { updateStatus: status, updateVersion: version } =
+      reading?.software ?? {};
+    return status === 'available' || status === 'scheduled'
+      ? [t(`controls.headlines.${status}`), version].filter(Boolean).join(' · ')
+      : t('controls.headlines.software');
+  },
   rows: [installUpdate, cancelUpdate, rename],
 };

@@ -1,5 +1,5 @@
 import type { Reading } from '../../types/reading';
-import { call, carPosition, command, either, type Group } from '../command';
+import { carPosition, command, either, type Group } from '../command';
 
 function windowState({ body }: Reading) {
   const known = Object.values(body.windows ?? {}).filter(
@@ -15,8 +15,8 @@ const ventWindows = command({
   icon: 'angles-down',
   state: windowState,
   leadsTo: 'open',
-  request: (_, context) =>
-    call('window_control', { command: 'vent', ...carPosition(context) }),
+  name: 'window_control',
+  body: (_, context) => ({ command: 'vent', ...carPosition(context) }),
 });
 
 const closeWindows = command({
@@ -26,8 +26,8 @@ const closeWindows = command({
   leadsTo: 'closed',
   confirm: () => 'closeWindows',
   needsPosition: (_, route) => route === 'plain',
-  request: (_, context) =>
-    call('window_control', { command: 'close', ...carPosition(context) }),
+  name: 'window_control',
+  body: (_, context) => ({ command: 'close', ...carPosition(context) }),
 });
 
 const sunroof = {
@@ -40,7 +40,8 @@ const ventSunroof = command({
   id: 'ventSunroof',
   icon: 'cloud-sun',
   leadsTo: 'open',
-  request: () => call('sun_roof_control', { state: 'vent' }),
+  name: 'sun_roof_control',
+  body: () => ({ state: 'vent' }),
 });
 
 const closeSunroof = command({
@@ -49,7 +50,8 @@ const closeSunroof = command({
   icon: 'umbrella',
   leadsTo: 'closed',
   confirm: () => 'closeSunroof',
-  request: () => call('sun_roof_control', { state: 'close' }),
+  name: 'sun_roof_control',
+  body: () => ({ state: 'close' }),
 });
 
 export const windows: Group = {
