@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { triggerGarage } from '../../../commands/garage';
+import { Banner, Button, Screen, Stack } from '../../../components/common';
+import CarStatus from '../../../components/controls/CarStatus';
+import { markOf } from '../../../components/controls/control';
+import GaragePlace from '../../../components/controls/GaragePlace';
+import Openers from '../../../components/controls/Openers';
+import KeyNeededCard from '../../../components/keys/KeyNeededCard';
+import { useCommand } from '../../../hooks/useCommand';
+import { useLiveReading } from '../../../hooks/useLiveReading';
+import { useRangeWatch, useRoutes } from '../../../hooks/useRoutes';
+import { useCarSettings } from '../../../hooks/useSettings';
+import type { Vehicle } from '../../../types/vehicle';
+
+const Garage = ({ vehicle }: { vehicle: Vehicle }) => {
+  const { t } = useTranslation();
+  const live = useLiveReading(vehicle.vin);
+  const { garage } = useCarSettings(vehicle.vin);
+  const control = useCommand(vehicle, triggerGarage);
+  const choice = useRoutes(vehicle)(triggerGarage.name);
+  useRangeWatch(vehicle);
+  const blocked = choice.route ? undefined : choice.reason;
+
+  const trigger = blocked !== 'keyNeeded' && (
+    <Button
+      icon={markOf(control, 'green').icon}
+      label={control.status ?? t('controls.garage.trigger')}
+      busy={control.busy}
+      disabled={control.disabled}
+      onPress={() => control.send()}
+    />
+  );
+
+  return (
+    <Screen onRefresh={live.refresh} footer={trigger}>
+      <Stack>
+        <CarStatus vehicle={vehicle} live={live} />
+        {blocked === 'offline' && (
+          <Banner tone="warning" title={t('keys.noRoute.offline')} />
+        )}
+        <KeyNeededCard vehicle={vehicle} />
+        <GaragePlace
+          vin={vehicle.vin}
+          car={{ reading: control.reading, garage }}
+        />
+      </Stack>
+      <Openers reading={control.reading} />
+    </Screen>
+  );
+};
+
+export default Garage;
