@@ -1,9 +1,9 @@
 import type { Connection } from '../types/carApi';
 import type { BilledCall, FleetMeter } from '../types/fleet';
-import type { FleetRegion } from '../types/ports';
 import { CarError, type CarErrorReason } from '../utils/carError';
-import { credentialsOf, endpointOf } from './endpoints';
+import { endpointOf } from './endpoints';
 import { reasonOf, refusalOf } from './refusals';
+import { moveRegion } from './region';
 import type { TokenSource } from './tokens';
 import { jsonHeaders, succeeded, type Reply } from './transport';
 import type { Wire } from './wire';
@@ -20,19 +20,15 @@ export interface Call {
   refusals?: Record<number, CarErrorReason>;
 }
 
-/** China's tokens are its own, so a token never moves there or back. */
-const SISTER_REGIONS: Partial<Record<FleetRegion, FleetRegion>> = {
-  na: 'eu',
-  eu: 'na',
-};
-
 /** Makes signed-in calls over one connection, and gives each reply's text. */
 export function createCaller(
-  { hosts, vault, send }: Wire,
+  wire: Wire,
   connection: Connection,
   token: TokenSource,
   meter?: FleetMeter,
 ) {
+  const { hosts, vault, send } = wire;
+
   async function attempt(call: Call, accessToken: string): Promise<Reply> {
     const { api } = endpointOf(hosts, connection, await vault.open());
     const reply = await send(`${api}/api/1${call.path}`, {
@@ -47,18 +43,6 @@ export function createCaller(
     return reply;
   }
 
-  /** Follows a 421, if the address that it names is one of ours. */
-  async function moveRegion({ text }: Reply): Promise<boolean> {
-    const credentials = credentialsOf(await vault.open());
-    const region = SISTER_REGIONS[credentials.region];
-    const named = /base URL: ([^\s,"]+)/.exec(text)?.[1];
-    if (!region || named !== hosts.fleet[region].api) {
-      return false;
-    }
-    await vault.update({ credentials: { ...credentials, region } });
-    return true;
-  }
-
   return async (call: Call): Promise<string> => {
     if (call.capped && meter?.capReached()) {
       throw new CarError('capReached');
@@ -69,7 +53,7 @@ export function createCaller(
       reply = await attempt(call, await token(first));
     }
     const misplaced = connection === 'fleet' && reply.status === 421;
-    if (misplaced && (await moveRegion(reply))) {
+    if (misplaced && (await moveRegion(wire, reply))) {
       reply = await attempt(call, await token());
     }
     if (succeeded(reply)) {

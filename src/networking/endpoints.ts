@@ -2,6 +2,7 @@ import type { Connection } from '../types/carApi';
 import type { AuthorizeRequest } from '../types/device';
 import type { CarHosts } from '../types/ports';
 import { CarError } from '../utils/carError';
+import { APP_REDIRECT } from '../utils/fleetSetup';
 import type { Account } from './vault';
 
 /** Where a connection signs in and calls, and as which client. */
@@ -40,7 +41,7 @@ export function endpointOf(
       ...oauthUrls(auth),
       api,
       clientId: 'ownerapi',
-      redirectUri: 'tesla://auth/callback',
+      redirectUri: APP_REDIRECT,
       scopes: ['openid', 'email', 'offline_access'],
       pkce: true,
     };

@@ -8,6 +8,7 @@ import {
   type Endpoint,
 } from './endpoints';
 import { refusalOf } from './refusals';
+import { moveRegion } from './region';
 import { requestTokens } from './tokens';
 import { encodeForm, jsonHeaders, succeeded } from './transport';
 import type { Wire } from './wire';
@@ -45,9 +46,45 @@ export function createSignIn(wire: Wire, browser: Browser) {
     return { endpoint, proof, domain };
   }
 
+  /** Makes the application's domain, and the key on it, known in its region. */
+  async function registerFleet(): Promise<void> {
+    const { endpoint, proof, domain } = await fleetClient();
+    const scope = ['openid', ...FLEET_CAR_SCOPES].join(' ');
+    const partner = await requestTokens(
+      wire,
+      endpoint,
+      { grant_type: 'client_credentials', scope, ...proof },
+      'credentialsRefused',
+    );
+    const reply = await send(`${endpoint.api}/api/1/partner_accounts`, {
+      method: 'POST',
+      headers: jsonHeaders(partner.accessToken),
+      body: JSON.stringify({ domain }),
+    });
+    if (!succeeded(reply)) {
+      throw refusalOf(reply);
+    }
+    await vault.update({ registered: true });
+  }
+
+  /** The account may be in another region than the one that the owner chose. */
+  async function settleRegion(accessToken: string): Promise<void> {
+    const { endpoint } = await fleetClient();
+    const reply = await send(`${endpoint.api}/api/1/users/region`, {
+      method: 'GET',
+      headers: jsonHeaders(accessToken),
+    });
+    if (await moveRegion(wire, reply)) {
+      await registerFleet();
+    }
+  }
+
   async function fleetWithCode(code: string): Promise<void> {
     const { endpoint, proof } = await fleetClient();
-    await vault.update({ fleet: await redeem(endpoint, { ...proof, code }) });
+    const fleet = await redeem(endpoint, { ...proof, code });
+    await vault.update({ fleet, awaitedState: undefined });
+    // If this fails, a later 421 moves the region, and set-up asks to register.
+    await settleRegion(fleet.accessToken).catch(() => undefined);
   }
 
   return {
@@ -88,26 +125,7 @@ export function createSignIn(wire: Wire, browser: Browser) {
     },
 
     fleetWithCode,
-
-    /** Makes the application's domain, and the key on it, known in its region. */
-    async registerFleet(): Promise<void> {
-      const { endpoint, proof, domain } = await fleetClient();
-      const scope = ['openid', ...FLEET_CAR_SCOPES].join(' ');
-      const partner = await requestTokens(
-        wire,
-        endpoint,
-        { grant_type: 'client_credentials', scope, ...proof },
-        'credentialsRefused',
-      );
-      const reply = await send(`${endpoint.api}/api/1/partner_accounts`, {
-        method: 'POST',
-        headers: jsonHeaders(partner.accessToken),
-        body: JSON.stringify({ domain }),
-      });
-      if (!succeeded(reply)) {
-        throw refusalOf(reply);
-      }
-    },
+    registerFleet,
   };
 }
 

@@ -77,8 +77,13 @@ export function createTokenSource(
     );
     // The owner may have signed out, or in again, in the meantime.
     if (vault.peek()?.[connection] === old) {
-      // The vault saves again on its next use.
-      await vault.update({ [connection]: fresh }).catch(() => undefined);
+      // If this save fails, the vault tries again on its next use.
+      await vault
+        .update({
+          [connection]: fresh,
+          ...(!fresh && { rejected: connection }),
+        })
+        .catch(() => undefined);
     }
   }
 

@@ -1,3 +1,4 @@
+import type { Connection } from '../types/carApi';
 import type { Secrets } from '../types/device';
 import type { FleetCredentials } from '../types/fleet';
 import type { CarHosts } from '../types/ports';
@@ -19,6 +20,11 @@ export interface Account {
   realm?: keyof CarHosts['owner'];
   fleet?: Tokens;
   credentials?: FleetCredentials;
+  registered?: boolean;
+  /** The `state` of a Fleet sign-in under way. The app may be closed meanwhile. */
+  awaitedState?: string;
+  /** The connection whose grant the service last rejected. */
+  rejected?: Connection;
 }
 
 /** The account's secrets: one keychain entry, and its copy in memory. */

@@ -6,6 +6,7 @@ import { createAccountStore, isSignedIn } from '../store/accountStore';
 import { createActivity } from '../store/activity';
 import { createCarsStore } from '../store/carsStore';
 import { createConnectionStore } from '../store/connectionStore';
+import { createFleetStore } from '../store/fleetStore';
 import { createFleetUsageStore } from '../store/fleetUsageStore';
 import { recoverByItself } from '../store/recovery';
 import type { CoreServices } from './core';
@@ -51,8 +52,16 @@ export async function withCars(services: CoreServices) {
   account.subscribe(tidyIfSignedOut);
   await tidyIfSignedOut();
 
-  const activity = createActivity(parts);
-  return { ...services, api, account, cars, connection, fleetUsage, activity };
+  return {
+    ...services,
+    api,
+    account,
+    cars,
+    connection,
+    fleetUsage,
+    fleet: createFleetStore(parts),
+    activity: createActivity(parts),
+  };
 }
 
 export type CarServices = Awaited<ReturnType<typeof withCars>>;

@@ -1,8 +1,84 @@
+import { isSignedIn } from '../store/accountStore';
+import { isListed } from '../utils/vin';
 import type { HistoryServices } from './history';
 
-/** Sign-out and deletion, which reach into every other service. */
+/** Set once the owner has chosen to delete all recordings. */
+const DELETED_ALL = 'deletedAll';
+
+/**
+ * Sign-out and deletion, which reach into every other service. Signing out
+ * and deleting all recordings, in either order, leave the app empty.
+ */
 export async function withRemoval(services: HistoryServices) {
-  return { ...services };
+  const {
+    account,
+    cars,
+    database,
+    device,
+    fleetUsage,
+    keys,
+    recorder,
+    settings,
+  } = services;
+
+  async function forgetSecrets() {
+    await keys.getState().forgetAll();
+    await account.getState().forget();
+  }
+
+  async function eraseEverything() {
+    // Resetting saves the defaults, so it comes before the erasing.
+    await settings.getState().reset();
+    await cars.getState().reload(database.erase.everything);
+    fleetUsage.getState().reset();
+    await device.files.clear();
+  }
+
+  async function signOutEmptiesApp(): Promise<boolean> {
+    const recordings = await database.recordings.list({ limit: 1 });
+    const chosen = await database.settings.getItem(DELETED_ALL);
+    return recordings.length === 0 && chosen !== null;
+  }
+
+  return {
+    ...services,
+    signOutEmptiesApp,
+
+    async signOut() {
+      // Asked first, as the dialog did: stopping may drop a recording that is empty.
+      const emptiesApp = await signOutEmptiesApp();
+      await recorder.getState().stopAll();
+      await forgetSecrets();
+      await (emptiesApp ? eraseEverything() : cars.getState().leaveAccount());
+    },
+
+    async deleteAllRecordings() {
+      const emptiesApp = !isSignedIn(account.getState());
+      await recorder.getState().discard();
+      if (emptiesApp) {
+        await eraseEverything();
+        await forgetSecrets();
+      } else {
+        await database.erase.allRecordings();
+        await database.settings.setItem(DELETED_ALL, 'true');
+        await device.files.clear();
+      }
+    },
+
+    /** A car that is on the account stays listed, and keeps its key. */
+    async deleteCar(vin: string) {
+      const car = cars.getState().vehicles.find(known => known.vin === vin);
+      await recorder.getState().discard(vin);
+      await cars.getState().reload(async () => {
+        await database.erase.car(vin);
+        await (car && isListed(car)
+          ? database.vehicles.save([car])
+          : keys.getState().forgetCar(vin));
+      });
+      await settings.getState().forgetCar(vin);
+      await device.files.clear();
+    },
+  };
 }
 
 export type RemovalServices = Awaited<ReturnType<typeof withRemoval>>;

@@ -9,8 +9,8 @@ import type { ConnectionStore } from './connectionStore';
 export interface AccountState {
   /** The signed-in connections. The first serves reads. */
   connections: Connection[];
-  /** Whether the service, and not the owner, ended the last sign-in. */
-  expired: boolean;
+  /** A connection whose sign-in the service, and not the owner, has ended. */
+  ended?: Connection;
   /** Signs in to the owner API and loads its cars. False if cancelled. */
   signIn(): Promise<boolean>;
   /** Empties the keychain. */
@@ -28,9 +28,8 @@ interface Parts {
 export function createAccountStore(parts: Parts) {
   const { api, vault, signIn, cars, connection } = parts;
 
-  const store = createStore<AccountState>()(set => ({
-    connections: api.connections(),
-    expired: false,
+  const store = createStore<AccountState>()(() => ({
+    connections: [],
     async signIn() {
       const signedIn = await signIn.owner();
       if (signedIn) {
@@ -39,18 +38,21 @@ export function createAccountStore(parts: Parts) {
       }
       return signedIn;
     },
-    async forget() {
-      await vault.clear();
-      set({ expired: false });
-    },
+    forget: vault.clear,
   }));
 
   function follow() {
+    const before = store.getState();
     const connections = api.connections();
-    if (!shallow(connections, store.getState().connections)) {
-      store.setState({ connections, expired: connections.length === 0 });
+    const rejected = vault.peek()?.rejected;
+    const ended = connections.some(name => name === rejected)
+      ? undefined
+      : rejected;
+    if (ended !== before.ended || !shallow(connections, before.connections)) {
+      store.setState({ connections, ended });
     }
   }
+  follow();
   vault.onChange(follow);
   connection.subscribe(follow);
   return store;

@@ -1,9 +1,10 @@
 import type { Cancel, Clock } from '../types/common';
 import type { Signal } from '../types/device';
 import { MINUTE, SECOND } from '../utils/clock';
+import { POLL_SECONDS } from '../utils/polling';
 import type { CarsStore } from './carsStore';
 import type { ConnectionStore } from './connectionStore';
-import { POLL_SECONDS, settingsOf, type SettingsStore } from './settingsStore';
+import { settingsOf, type SettingsStore } from './settingsStore';
 
 const ATTENTION_MS = 5 * MINUTE;
 /** Longer than the recorder ever takes between two snapshots. */

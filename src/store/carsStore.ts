@@ -1,14 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
-import type { Database } from '../database';
 import type { CarApi } from '../types/carApi';
-import type { Clock } from '../types/common';
 import type { Snapshot, Vehicle, VehicleState } from '../types/vehicle';
-import { CarError, failedWith } from '../utils/carError';
-import { MINUTE } from '../utils/clock';
-import { createQueue } from '../utils/queue';
-import { isListed, unlisted } from '../utils/vin';
-import type { SettingsStore } from './settingsStore';
+import { failedWith } from '../utils/carError';
+import {
+  createStoredCars,
+  type CarStorage,
+  type StoredCars,
+} from './storedCars';
 import { wakeCar } from './wakeCar';
 
 /** How the last request for something went. */
@@ -17,11 +15,7 @@ interface Attempt {
   error?: unknown;
 }
 
-export interface CarsState {
-  /** Every stored car, also those known only from the history. */
-  vehicles: Vehicle[];
-  /** By VIN: the newest, then the one before it. */
-  snapshots: Record<string, Snapshot[]>;
+export interface CarsState extends StoredCars {
   /** Undefined until this account's list has been asked for. */
   listing?: Attempt;
   reads: Record<string, Attempt>;
@@ -46,107 +40,25 @@ export interface CarsState {
   setNeedsSigning(vin: string, needsSigning: boolean): Promise<void>;
   /** Keeps the cars as history, and drops any list that is still on its way. */
   leaveAccount(): Promise<void>;
-  /** Reads cars and snapshots from the database again. */
-  reload(): Promise<void>;
+  /** Reads cars and snapshots from the database again, after a `change` to it. */
+  reload(change?: () => Promise<void>): Promise<void>;
 }
 
-interface Parts {
-  api: CarApi;
-  database: Database;
-  settings: SettingsStore;
-  clock: Clock;
-}
-
-const CLOCK_SKEW_MS = 5 * MINUTE;
-
-/** A held reading from the future has a wrong time, and must not block all others. */
-const isOlder = (next: Snapshot, held: Snapshot) =>
-  next.reading.t < held.reading.t &&
-  held.reading.t < next.takenAt + CLOCK_SKEW_MS;
-
-/** A list entry, with what the car itself has told before. */
-const withKnown = (listed: Vehicle, known = listed): Vehicle => ({
-  ...listed,
-  displayName: listed.displayName ?? known.displayName,
-  lastSeenAt: listed.lastSeenAt ?? known.lastSeenAt,
-  needsSigning: listed.needsSigning || (isListed(known) && known.needsSigning),
-});
-
-export async function createCarsStore(parts: Parts) {
-  const { api, database, settings, clock } = parts;
-  const inTurn = createQueue();
+export async function createCarsStore(parts: CarStorage & { api: CarApi }) {
+  const { api, clock } = parts;
   const wakes = new Map<string, Promise<boolean>>();
   let pendingList: Promise<Vehicle[]> | undefined;
 
   const get = (): CarsState => store.getState();
-  const find = (vin: string) => get().vehicles.find(car => car.vin === vin);
-
-  function carOf(vin: string): Vehicle {
-    const car = find(vin);
-    if (!car) {
-      throw new CarError('notFound');
-    }
-    return car;
-  }
-
-  /** An unchanged car keeps its object, so that screens do not load again. */
-  async function loadVehicles(): Promise<void> {
-    const vehicles = (await database.vehicles.all()).map(car =>
-      shallow(car, find(car.vin)) ? carOf(car.vin) : car,
-    );
-    if (!shallow(vehicles, get().vehicles)) {
-      store.setState({ vehicles });
-    }
-  }
-
-  const saveVehicles = (make: () => Vehicle[]) =>
-    inTurn(async () => {
-      const changed = make().filter(car => !shallow(car, find(car.vin)));
-      if (changed.length > 0) {
-        await database.vehicles.save(changed);
-        await loadVehicles();
-      }
-    });
-
-  const saveList = (listed: Vehicle[]) =>
-    saveVehicles(() => [
-      ...get()
-        .vehicles.filter(({ vin }) => !listed.some(car => car.vin === vin))
-        .map(unlisted),
-      ...listed.map(car => withKnown(car, find(car.vin))),
-    ]);
-
-  const saveState = (vin: string, state: VehicleState, name?: string) =>
-    saveVehicles(() => {
-      const car = find(vin);
-      if (!car || !isListed(car)) {
-        return [];
-      }
-      const woke = state === 'online' && car.state !== 'online';
-      const lastSeenAt = woke ? clock.now() : car.lastSeenAt;
-      const displayName = name ?? car.displayName;
-      return [{ ...car, state, lastSeenAt, displayName }];
-    });
-
-  async function keep(snapshot: Snapshot): Promise<void> {
-    const { vin, reading } = snapshot;
-    const [held] = get().snapshots[vin] ?? [];
-    if (!find(vin)?.id || (held && isOlder(snapshot, held))) {
-      return;
-    }
-    const latest = held ? [snapshot, held] : [snapshot];
-    store.setState({ snapshots: { ...get().snapshots, [vin]: latest } });
-    await Promise.all([
-      settings.getState().adoptCar(vin, reading.display),
-      database.snapshots.save(snapshot),
-      saveState(vin, 'online', reading.name),
-    ]);
-  }
+  const stored = createStoredCars(parts, get, (changes): void =>
+    store.setState(changes),
+  );
+  const { carOf, saveList, saveState, saveSnapshot } = stored;
 
   async function readOnline(vin: string, options = { byHand: true }) {
     try {
       const snapshot = await api.readData(carOf(vin), options);
-      await keep(snapshot);
+      await saveSnapshot(snapshot);
       return snapshot;
     } catch (error) {
       if (!failedWith(error, 'carUnavailable')) {
@@ -241,11 +153,8 @@ export async function createCarsStore(parts: Parts) {
     takeSnapshot(snapshot) {
       set({ fedAt: { ...get().fedAt, [snapshot.vin]: clock.now() } });
       noteRead(snapshot.vin, { pending: false });
-      return keep(snapshot);
+      return saveSnapshot(snapshot);
     },
-
-    setNeedsSigning: (vin, needsSigning) =>
-      saveVehicles(() => [{ ...carOf(vin), needsSigning }]),
 
     leaveAccount() {
       pendingList = undefined;
@@ -253,20 +162,11 @@ export async function createCarsStore(parts: Parts) {
       return saveList([]);
     },
 
-    reload: () =>
-      inTurn(async () => {
-        await loadVehicles();
-        const snapshots: CarsState['snapshots'] = {};
-        for (const { vin } of get().vehicles) {
-          snapshots[vin] = await database.snapshots.latest(vin);
-        }
-        set({ snapshots, fedAt: {} });
-      }),
+    setNeedsSigning: stored.setNeedsSigning,
+    reload: stored.reload,
   }));
 
-  await get().reload();
-  // An import or a restore adds cars too.
-  database.onChange(['vehicles'], () => inTurn(loadVehicles));
+  await stored.reload();
   return store;
 }
 

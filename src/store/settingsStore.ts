@@ -8,9 +8,8 @@ import type {
   Units,
 } from '../types/settings';
 import { clamp } from '../utils/numbers';
+import { POLL_SECONDS } from '../utils/polling';
 import { METRIC } from '../utils/units';
-
-export const POLL_SECONDS = { min: 5, max: 60, usual: 10 };
 
 const FIRST_PREFERENCES: CarPreferences = {
   ...METRIC,
@@ -36,7 +35,8 @@ const EMPTY: StoredSettings = {
 /** Each action takes effect at once, and rejects if it could not be saved. */
 export interface SettingsState extends StoredSettings {
   change(changes: Partial<AppSettings>): Promise<void>;
-  changeCar(vin: string, changes: Partial<CarSettings>): Promise<void>;
+  /** With no car, changes only what the next one starts from. */
+  changeCar(vin: string | null, changes: Partial<CarSettings>): Promise<void>;
   /** Gives a new car its settings: those last used, or else its own display's. */
   adoptCar(vin: string, display: Partial<Units>): Promise<void>;
   forgetCar(vin: string): Promise<void>;
@@ -70,8 +70,8 @@ export async function createSettingsStore(database: Database) {
           changeCar(vin, changes) {
             const car = { ...settingsOf(get(), vin), ...changes };
             const lastUsed = preferencesOf(car);
-            const cars = { ...get().cars, [vin]: { ...car, ...lastUsed } };
-            return save({ cars, lastUsed });
+            const changed = vin && { [vin]: { ...car, ...lastUsed } };
+            return save({ cars: { ...get().cars, ...changed }, lastUsed });
           },
           async adoptCar(vin, display) {
             const { cars, lastUsed, changeCar } = get();

@@ -1,1 +1,3 @@
-export const pages = {};
+import WelcomeScreen from './WelcomeScreen';
+
+export const pages = { Welcome: WelcomeScreen };

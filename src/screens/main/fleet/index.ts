@@ -1,1 +1,3 @@
-export const pages = {};
+import FleetSetupScreen from './FleetSetupScreen';
+
+export const pages = { FleetSetup: FleetSetupScreen };

@@ -1,2 +1,5 @@
-export const tab = {};
-export const pages = {};
+import AboutScreen from './AboutScreen';
+import SettingsScreen from './SettingsScreen';
+
+export const tab = { Settings: SettingsScreen };
+export const pages = { About: AboutScreen };

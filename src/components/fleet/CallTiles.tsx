@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import type { BilledCall } from '../../types/fleet';
+import { BILLED_CALLS } from '../../utils/fleetBill';
+import { MetricTile, TileGrid } from '../common';
+
+/** A number for each kind of billed call. */
+const CallTiles = ({ counts }: { counts: Record<BilledCall, number> }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <TileGrid columns={3}>
+      {BILLED_CALLS.map(call => (
+        <MetricTile
+          key={call}
+          label={t(`fleet.calls.${call}`)}
+          measure={format.number(counts[call])}
+        />
+      ))}
+    </TileGrid>
+  );
+};
+
+export default CallTiles;

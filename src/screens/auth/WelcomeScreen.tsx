@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Brand from '../../components/account/Brand';
+import SignInPanel from '../../components/account/SignInPanel';
+import {
+  Button,
+  Row,
+  Screen,
+  Stack,
+  StatusRow,
+  Text,
+} from '../../components/common';
+import { useKnownVehicles } from '../../hooks/useCars';
+import { space } from '../../theme';
+
+const FEATURES = [
+  { name: 'values', icon: 'gauge-high', hue: 'green' },
+  { name: 'controls', icon: 'sliders', hue: 'sky' },
+  { name: 'recordings', icon: 'route', hue: 'orange' },
+] as const;
+
+const WelcomeScreen = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasHistory = useKnownVehicles().length > 0;
+
+  const linkTo = (route: 'RecordingList' | 'FleetSetup' | 'About') => (
+    <Button
+      variant="link"
+      size="small"
+      label={t(`frame.titles.${route}`)}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
+
+  return (
+    <Screen headerless centered>
+      <Stack gap="xxl" style={styles.gutter}>
+        <Brand line={t('account.welcome.tagline')} />
+        <Stack>
+          {FEATURES.map(({ name, ...look }) => (
+            <StatusRow
+              key={name}
+              label={t(`account.welcome.features.${name}`)}
+              {...look}
+            />
+          ))}
+        </Stack>
+        <SignInPanel />
+      </Stack>
+      <Stack gap="xs" style={styles.gutter}>
+        <Row wrap gap="xs" style={styles.links}>
+          {hasHistory && linkTo('RecordingList')}
+          {linkTo('FleetSetup')}
+          {linkTo('About')}
+        </Row>
+        <Text variant="label" color="muted" center>
+          {t('account.disclaimer')}
+        </Text>
+      </Stack>
+    </Screen>
+  );
+};
+
+export default WelcomeScreen;
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: space.md },
+  links: { justifyContent: 'center' },
+});
