@@ -53,8 +53,10 @@ export function useDeleteAll() {
   const { t } = useTranslation();
   const scope = useSignedIn() ? 'recordings' : 'everything';
   return useRemoval(useServices().deleteAllRecordings, () => ({
-    ...t(`settings.deleteAll.${scope}`, { returnObjects: true }),
+    title: t(`settings.deleteAll.${scope}.title`),
+    message: t(`settings.deleteAll.${scope}.message`),
     confirmLabel: t('settings.deleteAll.confirm'),
+    done: t(`settings.deleteAll.${scope}.done`),
   }));
 }
 

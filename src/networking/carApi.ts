@@ -8,9 +8,9 @@ import { createCaller, type Call } from './calls';
 import { parseReading } from './reading';
 import {
   parseCommandReply,
+  parseList,
   parseSignedReply,
   parseState,
-  parseVehicles,
 } from './replies';
 import { createStreams } from './stream';
 import { createTokenSource } from './tokens';
@@ -59,17 +59,15 @@ export function createCarApi(
   }
 
   /** Prefers the free owner API, and moves on to the Fleet API once that is closed. */
-  async function overBest(
-    run: (connection: Connection) => Promise<string>,
-  ): Promise<string> {
+  async function overBest<T>(run: (connection: Connection) => Promise<T>): Promise<T> {
     await vault.open();
     if (connections()[0] === 'fleet') {
       return run('fleet');
     }
     try {
-      const text = await run('owner');
+      const result = await run('owner');
       status.setOwnerClosed(false);
-      return text;
+      return result;
     } catch (error) {
       if (failedWith(error, 'apiClosed')) {
         status.setOwnerClosed(true);
@@ -81,11 +79,15 @@ export function createCarApi(
     }
   }
 
+  async function listFrom(connection: Connection, page = 1): Promise<Vehicle[]> {
+    const path = LIST_PATHS[connection] + (page > 1 ? `?page=${page}` : '');
+    const text = await callers[connection]({ path });
+    const { cars, pages } = parseList(text, clock.now());
+    return page < pages ? cars.concat(await listFrom(connection, page + 1)) : cars;
+  }
+
   async function listVehicles(): Promise<Vehicle[]> {
-    const text = await overBest(connection =>
-      callers[connection]({ path: LIST_PATHS[connection] }),
-    );
-    lastList = parseVehicles(text, clock.now());
+    lastList = await overBest(listFrom);
     return lastList;
   }
 

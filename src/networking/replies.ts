@@ -32,12 +32,13 @@ function carsIn(product: Fields, now: number): Vehicle[] {
   ];
 }
 
-export function parseVehicles(text: string, now: number): Vehicle[] {
-  const products = parseFields(text).list('response');
+export function parseList(text: string, now: number) {
+  const reply = parseFields(text);
+  const products = reply.list('response');
   if (!products) {
     throw new CarError('badReply');
   }
-  return products.flatMap(product => carsIn(product, now));
+  return { cars: products.flatMap(product => carsIn(product, now)), pages: reply.group('pagination').number('pages') ?? 1 };
 }
 
 export function parseState(text: string): VehicleState {
