@@ -59,7 +59,9 @@ export function createCarApi(
   }
 
   /** Prefers the free owner API, and moves on to the Fleet API once that is closed. */
-  async function overBest<T>(run: (connection: Connection) => Promise<T>): Promise<T> {
+  async function overBest<T>(
+    run: (connection: Connection) => Promise<T>,
+  ): Promise<T> {
     await vault.open();
     if (connections()[0] === 'fleet') {
       return run('fleet');
@@ -79,11 +81,16 @@ export function createCarApi(
     }
   }
 
-  async function listFrom(connection: Connection, page = 1): Promise<Vehicle[]> {
+  async function listFrom(
+    connection: Connection,
+    page = 1,
+  ): Promise<Vehicle[]> {
     const path = LIST_PATHS[connection] + (page > 1 ? `?page=${page}` : '');
     const text = await callers[connection]({ path });
     const { cars, pages } = parseList(text, clock.now());
-    return page < pages ? cars.concat(await listFrom(connection, page + 1)) : cars;
+    return page < pages
+      ? cars.concat(await listFrom(connection, page + 1))
+      : cars;
   }
 
   async function listVehicles(): Promise<Vehicle[]> {

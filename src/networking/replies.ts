@@ -38,7 +38,10 @@ export function parseList(text: string, now: number) {
   if (!products) {
     throw new CarError('badReply');
   }
-  return { cars: products.flatMap(product => carsIn(product, now)), pages: reply.group('pagination').number('pages') ?? 1 };
+  return {
+    cars: products.flatMap(product => carsIn(product, now)),
+    pages: reply.group('pagination').number('pages') ?? 1,
+  };
 }
 
 export function parseState(text: string): VehicleState {
