@@ -14,10 +14,11 @@ const START = Date.UTC(2026, 5, 1, 8);
 
 const PACE = {
   stream: { stepMs: 250, jitterMs: 2, pollMs: 30 * SECOND },
-  poll: { stepMs: 2030, jitterMs: 15, pollMs: 10 * SECOND },
+  poll: { stepMs: 2530, jitterMs: 15, pollMs: 20 * SECOND },
 };
 
-const CHARGE_POLL_MS = { AC: MINUTE, DC: 10 * SECOND };
+/** Sparse, so that a year loads quickly, yet short of a gap. */
+const CHARGE_POLL_MS = { AC: 110 * SECOND, DC: 30 * SECOND };
 
 interface Drive {
   /** Visited in turn. */
