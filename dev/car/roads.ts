@@ -18,12 +18,11 @@ function streets(from: Point, to: Point, random: Random): Waypoint[] {
   const grid = bearing - random.between(0.4, 1.1);
   const points: Waypoint[] = [];
   let at = from;
-  while (metresApart(at, to) > 250) {
-    const street =
-      grid + (random.chance(0.5) ? 0 : Math.PI / 2) + random.noise(0.05);
+  for (let turns = 0; metresApart(at, to) > 250; turns++) {
+    const street = grid + (turns * Math.PI) / 2 + random.noise(0.05);
     const [east, north] = [Math.cos(street), Math.sin(street)];
     const ahead = (to.x - at.x) * east + (to.y - at.y) * north;
-    const block = Math.min(Math.abs(ahead), random.between(250, 700));
+    const block = Math.min(Math.abs(ahead), random.between(180, 750));
     if (block > 100) {
       const metres = Math.sign(ahead) * block;
       at = { x: at.x + east * metres, y: at.y + north * metres };
