@@ -7,7 +7,8 @@ import { useServices } from './useServices';
 export function useConnection() {
   const { connection, fleetUsage, clock } = useServices();
   const { offline, retryAt, apiClosed } = useStore(connection);
-  const onFleet = useConnections().includes('fleet');
+  // The cap stops nothing while the owner API serves the reads.
+  const onFleet = useConnections()[0] === 'fleet';
   const cap = useStore(fleetUsage, ({ usage }) =>
     onFleet ? billOf(usage, clock.now()).cap : 'ok',
   );

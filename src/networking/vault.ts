@@ -28,7 +28,7 @@ export interface Account {
 }
 
 /** The account's secrets: one keychain entry, and its copy in memory. */
-export function createVault(secrets: Secrets) {
+export function createVault(secrets: Secrets, freshInstall: boolean) {
   const changes = createEmitter();
   const inTurn = createQueue();
   let account: Account | undefined;
@@ -47,8 +47,14 @@ export function createVault(secrets: Secrets) {
 
   const load = () =>
     inKeychain(async () => {
-      const stored = await secrets.get(ENTRY);
-      return account ?? hold(stored ? JSON.parse(stored) : {});
+      if (account) {
+        return account;
+      }
+      // The keychain outlives an uninstall.
+      const stored = await (freshInstall
+        ? secrets.clear()
+        : secrets.get(ENTRY));
+      return hold(stored ? JSON.parse(stored) : {});
     });
 
   const save = () =>

@@ -15,9 +15,9 @@ import type { CoreServices } from './core';
 export async function withCars(services: CoreServices) {
   const { device, hosts, clock, database } = services;
 
-  const vault = createVault(device.secrets);
-  // The keychain outlives an uninstall. If it is locked, it is read again later.
-  await Promise.allSettled([database.isNew ? vault.clear() : vault.open()]);
+  const vault = createVault(device.secrets, database.isNew);
+  // A locked keychain is read again later.
+  await vault.open().catch(() => undefined);
 
   const connection = createConnectionStore(device.connected, clock);
   const status = connection.getState();

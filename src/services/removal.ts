@@ -69,13 +69,13 @@ export async function withRemoval(services: HistoryServices) {
     async deleteCar(vin: string) {
       const car = cars.getState().vehicles.find(known => known.vin === vin);
       await recorder.getState().discard(vin);
+      await settings.getState().forgetCar(vin);
       await cars.getState().reload(async () => {
         await database.erase.car(vin);
         await (car && isListed(car)
           ? database.vehicles.save([car])
           : keys.getState().forgetCar(vin));
       });
-      await settings.getState().forgetCar(vin);
       await device.files.clear();
     },
   };

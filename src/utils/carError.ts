@@ -62,3 +62,14 @@ export const failedWith = (
   error: unknown,
   ...reasons: CarErrorReason[]
 ): boolean => error instanceof CarError && reasons.includes(error.reason);
+
+/** Whether it concerns every call, so that the connection banner already says it. */
+export const isConnectionFault = (error: unknown): boolean =>
+  failedWith(
+    error,
+    'unreachable',
+    'timeout',
+    'rateLimited',
+    'apiClosed',
+    'capReached',
+  );

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import ConnectionBanner from '../../../components/account/ConnectionBanner';
 import { Screen } from '../../../components/common';
 import NoVehicles from '../../../components/vehicles/NoVehicles';
+import StaleListNotice from '../../../components/vehicles/StaleListNotice';
 import VehicleCard from '../../../components/vehicles/VehicleCard';
 import { useAction } from '../../../hooks/useAction';
 import { useCars, useVehicles } from '../../../hooks/useCars';
@@ -16,7 +17,7 @@ const VehiclesScreen = () => {
   const refresh = useAction(refreshAll);
 
   useEffect(() => {
-    // The banner, or the empty list, shows why.
+    // The store keeps the error, and the list shows it.
     refreshAll().catch(() => undefined);
   }, [refreshAll]);
 
@@ -33,6 +34,7 @@ const VehiclesScreen = () => {
     <>
       <ConnectionBanner />
       <Screen onRefresh={refreshAll}>
+        {vehicles.length > 0 && <StaleListNotice />}
         {vehicles.map(vehicle => (
           <VehicleCard
             key={vehicle.vin}
