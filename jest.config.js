@@ -13,7 +13,19 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/out/'],
 };
 
-const under = folder => [`<rootDir>/__tests__/${folder}/**/*.test.ts?(x)`];
+const withScreens = {
+  ...shared,
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/__tests__/support/screenSetup.ts',
+  ],
+};
+
+const under = (folder, extension = 'ts?(x)') => [
+  `<rootDir>/__tests__/${folder}/**/*.test.${extension}`,
+];
 
 module.exports = {
   testTimeout: 120_000,
@@ -24,18 +36,17 @@ module.exports = {
       testMatch: under('!(screens|acceptance|release|reference)'),
       setupFiles: ['<rootDir>/__tests__/support/likeHermes.ts'],
     },
+    { ...withScreens, displayName: 'screens', testMatch: under('screens') },
+    { ...shared, displayName: 'release', testMatch: under('release') },
     {
       ...shared,
-      displayName: 'screens',
-      preset: '@react-native/jest-preset',
-      testMatch: under('screens'),
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '<rootDir>/__tests__/support/screenSetup.ts',
-      ],
+      displayName: 'reference',
+      testMatch: under('reference', 'ts'),
     },
-    { ...shared, displayName: 'release', testMatch: under('release') },
-    { ...shared, displayName: 'reference', testMatch: under('reference') },
+    {
+      ...withScreens,
+      displayName: 'reference',
+      testMatch: under('reference', 'tsx'),
+    },
   ],
 };

@@ -35,7 +35,7 @@ export function createStandInPhone(keychain = new Map<string, string>()) {
     locationAllowed: true,
     locationWatchers: 0,
     /** The notice of the running background service. */
-    notice: null as Notice | null,
+    notice: null as Parameters<BackgroundService['show']>[0] | null,
     announced: [] as Notice[],
     clipboard: '',
   };
