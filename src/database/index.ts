@@ -10,6 +10,7 @@ import { samples } from './samples';
 import { settings } from './settings';
 import { snapshots } from './snapshots';
 import type { Sql } from './table';
+import { transfer } from './transfer';
 import { vehicles } from './vehicles';
 
 /** A module per table, under the table's name. */
@@ -48,6 +49,7 @@ export async function openDatabase(driver: SqlDriver) {
     /** True on the first launch after installing. */
     isNew: versionFound === 0,
     erase: erase(sql),
+    transfer: transfer(sql),
     /** For modules of this folder whose work spans tables. */
     sql,
     onChange: (tables: readonly TableName[], listener: () => void) =>

@@ -58,20 +58,22 @@ export function defineTable<Row extends object>(
   const insert = (conflict: 'REPLACE' | 'IGNORE') => {
     const marks = columns.map(() => '?').join();
     const sql = `INSERT OR ${conflict} INTO ${name} (${columns.join()}) VALUES (${marks})`;
-    return (row: Row): Write => ({
-      table: name,
-      sql,
-      params: values(row, columns),
-    });
+    return (params: SqlValue[]): Write => ({ table: name, sql, params });
   };
+  const put = insert('REPLACE');
+  const add = insert('IGNORE');
 
   return {
     name,
     columns,
+    decode,
     /** Inserts the row, in place of one with its key. */
-    put: insert('REPLACE'),
+    put: (row: Row) => put(values(row, columns)),
     /** Inserts the row, unless one has its key. */
-    add: insert('IGNORE'),
+    add: (row: Row) => add(values(row, columns)),
+    /** As `add`, for a row in its stored form. A column that it lacks is null. */
+    addStored: (stored: SqlRow) =>
+      add(columns.map(column => stored[column] ?? null)),
     update(changes: Partial<Row>, where: string, params: SqlValue[]): Write {
       const changed = columns.filter(column => column in changes);
       const list = changed.map(column => `${column} = ?`).join();

@@ -1,1 +1,3 @@
-export const pages = {};
+import YourDataScreen from './YourDataScreen';
+
+export const pages = { YourData: YourDataScreen };
