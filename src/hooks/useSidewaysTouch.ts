@@ -10,27 +10,30 @@ import {
  */
 export const useSidewaysTouch = (
   onTouch: (x: number) => void,
-  onRelease?: () => void,
-) =>
-  useCompetingGestures(
+  onRelease?: (end: { x: number; canceled: boolean }) => void,
+  enabled = true,
+) => {
+  const follow = ({ x }: { x: number }) => {
+    'worklet';
+    onTouch(x);
+  };
+  const release = (end: { x: number; canceled: boolean }) => {
+    'worklet';
+    onRelease?.(end);
+  };
+  return useCompetingGestures(
     usePanGesture({
+      enabled,
       activeOffsetX: [-4, 4],
       failOffsetY: [-12, 12],
-      onUpdate: ({ x }) => {
-        'worklet';
-        onTouch(x);
-      },
-      onDeactivate: () => {
-        'worklet';
-        onRelease?.();
-      },
+      onUpdate: follow,
+      onDeactivate: release,
     }),
     useTapGesture({
+      enabled,
       maxDistance: 8,
-      onActivate: ({ x }) => {
-        'worklet';
-        onTouch(x);
-        onRelease?.();
-      },
+      onActivate: follow,
+      onDeactivate: release,
     }),
   );
+};

@@ -12,7 +12,7 @@ import type { Tally } from './tally';
 import type { Totals } from './totals';
 
 /** Over a shorter distance, consumption means nothing. */
-const LEAST_KM = 0.1;
+export const LEAST_KM = 0.1;
 
 /** Finer than anything shown, and short in the JSON that every list row parses. */
 const short = (value: number) => round(value, 5);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { radius, space, type Hue } from '../../theme';
+import { radius, space } from '../../theme';
 import type { Maybe } from '../../types/common';
 import type { Measure } from '../../utils/format';
 import { clamp, isKnown } from '../../utils/numbers';
@@ -12,15 +12,14 @@ const STOPS = ['min', 'avg', 'max'] as const;
 
 interface Props extends Record<(typeof STOPS)[number], Maybe<number>> {
   label: string;
-  /** The bar's colours, from the least value to the greatest. */
-  hues: Hue[];
   measure(value: Maybe<number>): Measure;
 }
 
 const POINTER = 14;
+const LOW_TO_HIGH = ['green', 'yellow', 'red'] as const;
 
 /** The least, average and greatest value, with the average marked on a bar. */
-const RangeTile = ({ label, hues, measure, ...values }: Props) => {
+const RangeTile = ({ label, measure, ...values }: Props) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { min, avg, max } = values;
@@ -32,7 +31,7 @@ const RangeTile = ({ label, hues, measure, ...values }: Props) => {
   return (
     <Tile label={label}>
       <View style={styles.bar}>
-        {hues.map(hue => (
+        {LOW_TO_HIGH.map(hue => (
           <View
             key={hue}
             style={[

@@ -1,1 +1,7 @@
-export const pages = {};
+import RecordingDetailScreen from './RecordingDetailScreen';
+import ReplayScreen from './ReplayScreen';
+
+export const pages = {
+  RecordingDetail: RecordingDetailScreen,
+  Replay: ReplayScreen,
+};

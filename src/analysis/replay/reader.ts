@@ -1,0 +1,124 @@
+import type { Database } from '../../database';
+import type { Sample } from '../../types/sample';
+import type { RecordingStats } from '../../types/summary';
+import { SECOND } from '../../utils/clock';
+import { unpackJson } from '../../utils/packedJson';
+import { isPlaced } from '../geometry/route';
+import type { OpenRecording } from '../openRecording';
+import { GAP_MS, isGap } from '../steps';
+import { statsOf } from '../summary/stats';
+import { addToTally, emptyTally, type Tally } from '../summary/tally';
+import { trackOf, type Waypoint } from './track';
+
+/** A recording as it stood at one time. */
+export interface Moment {
+  t: number;
+  inGap: boolean;
+  /** The latest reading of each value. None in a gap. */
+  values: Partial<Sample>;
+  soFar: RecordingStats;
+  /** The exact way round this time, for the marker to glide along. */
+  track: Waypoint[];
+}
+
+/** The marker's way is known for a second ahead at the fastest rate. */
+const AHEAD_MS = 16 * SECOND;
+const TRACK_BEHIND = 8;
+const TRACK_AHEAD = 64;
+
+const SHOWN = [
+  'speedKmh',
+  'powerKw',
+  'soc',
+  'elevationM',
+  'outsideTempC',
+  'ratedRangeKm',
+  'chargerPowerKw',
+  'chargerVolts',
+  'chargerAmps',
+] as const;
+
+/** Polls and stream frames each lack some values, so a value stands for a while. */
+function valuesAt(samples: Sample[], index: number): Partial<Sample> {
+  const since = (samples[index]?.t ?? 0) - GAP_MS;
+  const values: Partial<Sample> = {};
+  for (const field of SHOWN) {
+    for (let n = index; values[field] === undefined; n--) {
+      const sample = samples[n];
+      if (!sample || sample.t < since) {
+        break;
+      }
+      values[field] = sample[field];
+    }
+  }
+  return values;
+}
+
+/**
+ * Gives the moment at any time, one call after another. It holds only a window
+ * of samples, and resumes the statistics from the checkpoint before a jump.
+ */
+export function createReplayReader(
+  { samples: stored }: Pick<Database, 'samples'>,
+  { recording: { id, kind }, stats, overview }: OpenRecording,
+) {
+  const end = stats.toT ?? 0;
+  let tally = emptyTally(kind);
+  let window: Sample[] = [];
+  /** The tally holds the window's samples before this one. */
+  let next = 0;
+  let reached = Infinity;
+
+  async function resumeBefore(t: number) {
+    const [from = 0, packed] =
+      overview.checkpoints.filter(([at]) => at <= t).pop() ?? [];
+    if (t < reached || from > reached + GAP_MS) {
+      window = await stored.covering(
+        id,
+        Math.min(from, t - GAP_MS),
+        t + AHEAD_MS,
+      );
+      tally = packed ? unpackJson<Tally>(packed) : emptyTally(kind);
+      next = window.filter(sample => sample.t < from).length;
+    }
+  }
+
+  async function readAhead(t: number) {
+    const loaded = window[window.length - 1]?.t ?? Infinity;
+    if (loaded < Math.min(t + AHEAD_MS, end)) {
+      const more = await stored.covering(id, loaded, t + GAP_MS);
+      const passed = window
+        .slice(0, Math.max(next - 1, 0))
+        .filter(sample => sample.t < t - 2 * GAP_MS).length;
+      window = window.slice(passed).concat(more.filter(s => s.t > loaded));
+      next -= passed;
+    }
+  }
+
+  return async function momentAt(t: number): Promise<Moment> {
+    await resumeBefore(t);
+    await readAhead(t);
+    let after = window[next];
+    while (after && after.t <= t) {
+      addToTally(tally, after);
+      after = window[++next];
+    }
+    reached = t;
+
+    const before = window[next - 1];
+    const inGap =
+      !!before && before.t < t && isGap(before, after ?? { t: end });
+    const near = window.slice(
+      Math.max(next - TRACK_BEHIND, 0),
+      next + TRACK_AHEAD,
+    );
+    return {
+      t,
+      inGap,
+      values: inGap ? {} : valuesAt(window, next - 1),
+      // The statistics also use exact readings that came after the stop.
+      soFar: t < end ? statsOf(tally) : stats,
+      track: trackOf(near.filter(isPlaced), isGap),
+    };
+  };
+}

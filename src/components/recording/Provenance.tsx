@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecorder } from '../../hooks/useRecorder';
+import type { Recording } from '../../types/recording';
+import { Text } from '../common';
+
+/** Where the samples came from, and how many there are. */
+const Provenance = ({ recording }: { recording: Recording }) => {
+  const { t } = useTranslation();
+  const format = useFormat(recording.vin);
+  const count = useRecorder(({ live }) => {
+    const running = live[recording.vin]?.recording;
+    return (running?.id === recording.id ? running : recording).sampleCount;
+  });
+  const samples = t('detail.samples', { count, shown: format.number(count) });
+  return (
+    <Text variant="label" color="muted" center>
+      {`${t(`detail.sources.${recording.source}`)} · ${samples}`}
+    </Text>
+  );
+};
+
+export default Provenance;
