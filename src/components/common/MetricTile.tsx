@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
 import { spokenAsOne, type Figure } from './figure';
 import Icon from './Icon';
 import MeasureText from './MeasureText';
@@ -18,23 +19,26 @@ const MetricTile = ({
   icon,
   hue = 'green',
   children,
-}: Props) => (
-  <View
-    {...spokenAsOne(label, measure)}
-    style={[useSurface('smallTile'), styles.tile]}
-  >
-    <Row gap="xs">
-      {icon && <Icon name={icon} size={11} color={hue} />}
-      <Text variant="label" color="muted">
-        {label}
-      </Text>
-    </Row>
-    {children ?? <MeasureText measure={measure} />}
-  </View>
-);
+}: Props) => {
+  const variant = useCramped() ? 'strong' : 'value';
+  return (
+    <View
+      {...spokenAsOne(label, measure)}
+      style={[useSurface('smallTile'), styles.tile]}
+    >
+      <Row gap="xs">
+        {icon && <Icon name={icon} size={11} color={hue} />}
+        <Text variant="label" color="muted">
+          {label}
+        </Text>
+      </Row>
+      {children ?? <MeasureText measure={measure} variant={variant} />}
+    </View>
+  );
+};
 
 export default MetricTile;
 
 const styles = StyleSheet.create({
-  tile: { justifyContent: 'space-between', gap: 2 },
+  tile: { gap: 2 },
 });

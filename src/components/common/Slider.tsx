@@ -49,7 +49,7 @@ const Slider = (props: SliderProps) => {
         >
           <View style={[styles.track, { backgroundColor: colors.track }]}>
             <Animated.View
-              style={[styles.track, { backgroundColor: colors.green }, filled]}
+              style={[styles.fill, { backgroundColor: colors.green }, filled]}
             >
               <View
                 style={[
@@ -71,10 +71,17 @@ const styles = StyleSheet.create({
   target: {
     height: TOUCH,
     justifyContent: 'center',
-    paddingHorizontal: THUMB / 2,
   },
   disabled: { opacity: opacity.disabled },
-  track: { height: TRACK, borderRadius: radius.full },
+  // The thumb's centre stops half its width short of each end.
+  track: { paddingHorizontal: THUMB / 2, borderRadius: radius.full },
+  fill: {
+    boxSizing: 'content-box',
+    height: TRACK,
+    marginLeft: -THUMB / 2,
+    paddingLeft: THUMB / 2,
+    borderRadius: radius.full,
+  },
   thumb: {
     position: 'absolute',
     top: (TRACK - THUMB) / 2,

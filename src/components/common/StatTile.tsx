@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
 import { spokenAsOne, type Figure } from './figure';
 import HueBar from './HueBar';
 import Icon from './Icon';
@@ -11,28 +12,31 @@ interface Props extends Figure {
   note?: string;
 }
 
-const StatTile = ({ label, measure, icon, hue = 'green', note }: Props) => (
-  <Row
-    {...spokenAsOne(label, measure, note)}
-    style={[useSurface('tile'), styles.tile]}
-  >
-    <HueBar hue={hue} />
-    <View style={styles.words}>
-      <Text variant="label" color="muted">
-        {label}
-      </Text>
-      <Row spread gap="xs">
-        <MeasureText measure={measure} />
-        {icon && <Icon name={icon} size={16} color={hue} />}
-      </Row>
-      {!!note && (
+const StatTile = ({ label, measure, icon, hue = 'green', note }: Props) => {
+  const cramped = useCramped();
+  return (
+    <Row
+      {...spokenAsOne(label, measure, note)}
+      style={[useSurface('tile'), styles.tile]}
+    >
+      <HueBar hue={hue} />
+      <View style={styles.words}>
         <Text variant="label" color="muted">
-          {note}
+          {label}
         </Text>
-      )}
-    </View>
-  </Row>
-);
+        <Row spread gap="xs">
+          <MeasureText measure={measure} />
+          {icon && !cramped && <Icon name={icon} size={16} color={hue} />}
+        </Row>
+        {!!note && (
+          <Text variant="label" color="muted">
+            {note}
+          </Text>
+        )}
+      </View>
+    </Row>
+  );
+};
 
 export default StatTile;
 

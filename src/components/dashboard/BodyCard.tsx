@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
 import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../theme';
 import type { Corner, Reading } from '../../types/reading';
@@ -8,13 +9,10 @@ import { Badge, MetricTile, Row, SectionCard, Text, TileGrid } from '../common';
 import CarDrawing from './CarDrawing';
 import { alertsOf, CORNERS } from './carStatus';
 
-/** Text larger than this no longer fits beside the car. */
-const LARGE_TEXT = 1.2;
-
 const BodyCard = ({ reading }: { reading: Reading }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const cramped = useCramped();
   const { pressureBar, recommendedFrontBar, recommendedRearBar } =
     reading.tyres;
   const alerts = alertsOf(reading, t);
@@ -30,8 +28,8 @@ const BodyCard = ({ reading }: { reading: Reading }) => {
   const car = <CarDrawing reading={reading} />;
 
   return (
-    <SectionCard title={t('dashboard.sections.tyres')}>
-      {fontScale > LARGE_TEXT ? (
+    <SectionCard icon="car-side" title={t('dashboard.sections.tyres')}>
+      {cramped ? (
         <>
           {car}
           <TileGrid>{CORNERS.map(tyre)}</TileGrid>

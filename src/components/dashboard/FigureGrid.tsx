@@ -1,7 +1,12 @@
 import { StatTile, TileGrid, type Figure } from '../common';
 
-const FigureGrid = ({ figures }: { figures: Figure[] }) => (
-  <TileGrid>
+interface Props {
+  figures: Figure[];
+  columns?: number;
+}
+
+const FigureGrid = ({ figures, columns }: Props) => (
+  <TileGrid columns={columns}>
     {figures.map(figure => (
       <StatTile key={figure.label} {...figure} />
     ))}

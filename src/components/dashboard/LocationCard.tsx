@@ -25,7 +25,11 @@ const LocationCard = ({
     hue: 'blue',
   });
   return (
-    <SectionCard title={t('dashboard.sections.location')}>
+    <SectionCard
+      icon="location-dot"
+      hue="blue"
+      title={t('dashboard.sections.location')}
+    >
       {position ? (
         <>
           <PositionMap position={position} headingDeg={headingDeg} />

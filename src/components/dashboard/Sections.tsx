@@ -9,6 +9,12 @@ import { figuresOf } from './figures';
 import LocationCard from './LocationCard';
 import SoftwareUpdate from './SoftwareUpdate';
 
+const PLAIN_SECTIONS = [
+  ['charging', 'bolt', 'green'],
+  ['climate', 'fan', 'sky'],
+  ['locks', 'key', 'green'],
+] as const;
+
 const Sections = ({ reading }: { reading: Reading }) => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -17,7 +23,11 @@ const Sections = ({ reading }: { reading: Reading }) => {
   return (
     <>
       {Object.keys(route).length > 0 && (
-        <SectionCard title={t('dashboard.sections.route')}>
+        <SectionCard
+          icon="diamond-turn-right"
+          hue="blue"
+          title={t('dashboard.sections.route')}
+        >
           {!!route.destination && (
             <StatusRow icon="flag-checkered" label={route.destination} />
           )}
@@ -25,7 +35,10 @@ const Sections = ({ reading }: { reading: Reading }) => {
         </SectionCard>
       )}
       <BodyCard reading={reading} />
-      <SectionCard title={t('dashboard.sections.battery')}>
+      <SectionCard
+        icon="battery-three-quarters"
+        title={t('dashboard.sections.battery')}
+      >
         <FigureGrid figures={figures.battery} />
         <StatTile
           icon="arrows-up-to-line"
@@ -35,14 +48,23 @@ const Sections = ({ reading }: { reading: Reading }) => {
           note={t('dashboard.chargesToMaxNote')}
         />
       </SectionCard>
-      {(['charging', 'climate', 'locks'] as const).map(section => (
-        <SectionCard key={section} title={t(`dashboard.sections.${section}`)}>
+      {PLAIN_SECTIONS.map(([section, icon, hue]) => (
+        <SectionCard
+          key={section}
+          icon={icon}
+          hue={hue}
+          title={t(`dashboard.sections.${section}`)}
+        >
           <FigureGrid figures={figures[section]} />
         </SectionCard>
       ))}
       <LocationCard drive={drive} motion={figures.motion} />
-      <SectionCard title={t('dashboard.sections.car')}>
-        <FigureGrid figures={figures.car} />
+      <SectionCard
+        icon="gauge-high"
+        hue="purple"
+        title={t('dashboard.sections.car')}
+      >
+        <FigureGrid figures={figures.car} columns={1} />
         <SoftwareUpdate software={software} />
       </SectionCard>
     </>

@@ -36,11 +36,16 @@ export function figuresOf(reading: Reading, t: TFunction, format: Format) {
       on ? hue : 'grey',
       either(on, t('common.on'), t('common.off')),
     );
-  const lid = (name: Name, icon: IconName, open?: boolean) =>
+  const lid = (
+    name: Name,
+    icon: IconName,
+    open?: boolean,
+    hue: Hue = 'orange',
+  ) =>
     figure(
       name,
       icon,
-      open ? 'orange' : 'grey',
+      open ? hue : 'grey',
       either(open, t('dashboard.open'), t('dashboard.closed')),
     );
 
@@ -165,7 +170,12 @@ export function figuresOf(reading: Reading, t: TFunction, format: Format) {
         'yellow',
         measure('energy', charging.energyAddedKwh, 1),
       ),
-      lid('chargePort', 'plug-circle-bolt', charging.portOpen),
+      lid(
+        'chargePort',
+        'plug-circle-bolt',
+        charging.portOpen,
+        isPluggedIn(reading) ? 'green' : 'orange',
+      ),
     ],
     climate: [
       ...temperatures,

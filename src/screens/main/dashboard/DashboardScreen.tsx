@@ -13,14 +13,11 @@ import {
   withActiveCar,
   type CarProps,
 } from '../../../components/frame/withActiveCar';
+import RecorderBanners from '../../../components/recordings/RecorderBanners';
 import { useConnection } from '../../../hooks/useConnection';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useLiveReading } from '../../../hooks/useLiveReading';
-import { CarError, failedWith } from '../../../utils/carError';
-
-/** The banner under the header tells of these already. */
-const toldByBanner = (error: unknown) =>
-  failedWith(error, 'unreachable', 'rateLimited', 'apiClosed', 'capReached');
+import { CarError, isConnectionFault } from '../../../utils/carError';
 
 const DashboardScreen = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
@@ -51,7 +48,8 @@ const DashboardScreen = ({ vehicle }: CarProps) => {
 
   return (
     <Screen onRefresh={refresh}>
-      {snapshot && !!error && !offline && !toldByBanner(error) && (
+      <RecorderBanners />
+      {snapshot && !!error && !offline && !isConnectionFault(error) && (
         <Banner
           tone="warning"
           title={t('dashboard.stale')}
