@@ -24,7 +24,7 @@ export interface CarsState extends StoredCars {
   /** The VINs of the cars that are being woken. */
   waking: string[];
   refreshList(): Promise<void>;
-  /** Refreshes the list, then reads each online car once. */
+  /** Refreshes the list, then reads each online car once. Never rejects. */
   refreshAll(): Promise<void>;
   checkState(vin: string): Promise<VehicleState>;
   /** Checks the state first, and gives null for a car that is not online. */
@@ -84,6 +84,13 @@ export async function createCarsStore(parts: CarStorage & { api: CarApi }) {
     }
   }
 
+  async function readEachOnline(): Promise<void> {
+    const online = get().vehicles.filter(car => car.state === 'online');
+    await Promise.allSettled(
+      online.map(({ vin }) => noted(vin, () => readOnline(vin))),
+    );
+  }
+
   const store = createStore<CarsState>()(set => ({
     vehicles: [],
     snapshots: {},
@@ -112,14 +119,10 @@ export async function createCarsStore(parts: CarStorage & { api: CarApi }) {
       }
     },
 
-    async refreshAll() {
-      await get().refreshList();
-      await Promise.allSettled(
-        get()
-          .vehicles.filter(car => car.state === 'online')
-          .map(({ vin }) => noted(vin, () => readOnline(vin))),
-      );
-    },
+    refreshAll: () =>
+      get()
+        .refreshList()
+        .then(readEachOnline, () => undefined),
 
     async checkState(vin) {
       const state = await api.readState(carOf(vin));

@@ -9,6 +9,8 @@ import type { CarsStore } from './carsStore';
 export interface FleetState {
   credentials?: FleetCredentials;
   registered?: boolean;
+  /** Why these credentials could not be registered. */
+  registerError?: unknown;
   /** Starts the set-up anew. */
   saveCredentials(credentials: FleetCredentials): Promise<void>;
   register(): Promise<void>;
@@ -46,10 +48,18 @@ export function createFleetStore({ vault, signIn, cars, newId }: Parts) {
   // The vehicle list shows why, if this fails.
   const loadCars = () => Promise.allSettled([cars.getState().refreshList()]);
 
-  const store = createStore<FleetState>()(() => ({
+  const store = createStore<FleetState>()(set => ({
     ...progress(),
-    saveCredentials: credentials => vault.update({ ...NO_FLEET, credentials }),
-    register: signIn.registerFleet,
+    saveCredentials(credentials) {
+      set({ registerError: undefined });
+      return vault.update({ ...NO_FLEET, credentials });
+    },
+    register() {
+      set({ registerError: undefined });
+      return signIn
+        .registerFleet()
+        .catch(registerError => set({ registerError }));
+    },
     async signIn() {
       const signedIn = await signIn.fleet();
       if (signedIn) {

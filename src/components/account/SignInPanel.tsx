@@ -51,7 +51,7 @@ const SignInPanel = () => {
       />
       <Text variant="label" color="muted" center>
         {t('account.welcome.password')}
-        {platform === 'android' && ` ${t('account.welcome.androidHint')}`}
+        {platform === 'android' && `\n${t('account.welcome.androidHint')}`}
       </Text>
     </Stack>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useErrorText } from '../../hooks/useErrorText';
@@ -12,11 +11,10 @@ import { Banner, Button, Row, Text, Tile } from '../common';
 const KeyStep = ({ domain }: { domain: string }) => {
   const { t } = useTranslation();
   const { files, copyText } = useServices().device;
-  const { registered, register } = useFleet();
+  const { registered, registerError, register } = useFleet();
   const publicKey = useKeys(state => state.fleetPublicKey);
   const errorText = useErrorText();
   const toast = useToast();
-  const [error, setError] = useState<unknown>();
 
   const share = useAction(async () => {
     const file = await files.create(KEY_FILE_NAME);
@@ -27,10 +25,7 @@ const KeyStep = ({ domain }: { domain: string }) => {
     copyText(await publicKey());
     toast.success(t('common.copied'));
   });
-  const submit = useAction(() => {
-    setError(undefined);
-    return register().catch(setError);
-  });
+  const submit = useAction(register);
 
   return (
     <>
@@ -62,11 +57,11 @@ const KeyStep = ({ domain }: { domain: string }) => {
       {!registered && (
         <>
           <Text color="muted">{t('fleet.key.registerHelp')}</Text>
-          {!!error && (
+          {!!registerError && (
             <Banner
               tone="danger"
               title={t('fleet.key.failed')}
-              message={errorText(error)}
+              message={errorText(registerError)}
             />
           )}
           <Button

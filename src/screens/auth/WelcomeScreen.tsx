@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import Brand from '../../components/account/Brand';
 import SignInPanel from '../../components/account/SignInPanel';
 import {
+  Avatar,
   Button,
+  Caption,
   Row,
   Screen,
   Stack,
-  StatusRow,
   Text,
 } from '../../components/common';
 import { useKnownVehicles } from '../../hooks/useCars';
@@ -38,13 +39,15 @@ const WelcomeScreen = () => {
     <Screen headerless centered>
       <Stack gap="xxl" style={styles.gutter}>
         <Brand line={t('account.welcome.tagline')} />
-        <Stack>
+        <Stack gap="md" style={styles.features}>
           {FEATURES.map(({ name, ...look }) => (
-            <StatusRow
-              key={name}
-              label={t(`account.welcome.features.${name}`)}
-              {...look}
-            />
+            <Row key={name} gap="md">
+              <Avatar {...look} />
+              <Caption
+                title={t(`account.welcome.features.${name}`)}
+                notes={[t(`account.welcome.features.${name}Note`)]}
+              />
+            </Row>
           ))}
         </Stack>
         <SignInPanel />
@@ -67,5 +70,6 @@ export default WelcomeScreen;
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: space.md },
+  features: { alignSelf: 'center', maxWidth: '100%' },
   links: { justifyContent: 'center' },
 });

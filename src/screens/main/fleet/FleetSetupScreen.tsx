@@ -64,7 +64,7 @@ const FleetSetupScreen = () => {
         <Button
           variant="outline"
           icon="link-slash"
-          label={t('fleet.disconnect.label')}
+          label={t(`fleet.disconnect.${connected ? 'label' : 'unfinished'}`)}
           onPress={disconnect.run}
           busy={disconnect.busy}
         />

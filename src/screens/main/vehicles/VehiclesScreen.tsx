@@ -5,6 +5,7 @@ import { Screen } from '../../../components/common';
 import NoVehicles from '../../../components/vehicles/NoVehicles';
 import StaleListNotice from '../../../components/vehicles/StaleListNotice';
 import VehicleCard from '../../../components/vehicles/VehicleCard';
+import { useConnections } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { useCars, useVehicles } from '../../../hooks/useCars';
 import { useSettings } from '../../../hooks/useSettings';
@@ -13,13 +14,13 @@ const VehiclesScreen = () => {
   const navigation = useNavigation();
   const vehicles = useVehicles();
   const refreshAll = useCars(state => state.refreshAll);
+  const connectionCount = useConnections().length;
   const change = useSettings(state => state.change);
-  const refresh = useAction(refreshAll);
 
+  // A connection that was added meanwhile may reach cars that the first could not.
   useEffect(() => {
-    // The store keeps the error, and the list shows it.
-    refreshAll().catch(() => undefined);
-  }, [refreshAll]);
+    void refreshAll();
+  }, [refreshAll, connectionCount]);
 
   const openTab = (screen: 'Dashboard' | 'Settings') =>
     navigation.dispatch(StackActions.popTo('Tabs', { screen }));
@@ -44,7 +45,7 @@ const VehiclesScreen = () => {
         ))}
         {vehicles.length === 0 && (
           <NoVehicles
-            onRefresh={refresh.run}
+            onRefresh={refreshAll}
             onSettings={() => openTab('Settings')}
           />
         )}
