@@ -143,8 +143,6 @@ export function prepareWorld(options: WorldOptions) {
   return world;
 }
 
-export type World = ReturnType<typeof prepareWorld>;
-
 /** A world with the real app running in it, by default on an empty database in memory. */
 export async function createWorld(options: Partial<WorldOptions> = {}) {
   const driver =

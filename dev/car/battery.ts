@@ -6,7 +6,7 @@ const MAINS_VOLTS = 240;
 const AC_EFFICIENCY = 0.92;
 
 /** Usable capacity. A pack wears fast at first, then steadily. */
-export function capacityKwh({ profile, state }: Car) {
+function capacityKwh({ profile, state }: Car) {
   const wear =
     0.02 * Math.sqrt(state.odometerKm / 25_000) + state.odometerKm * 4e-7;
   return profile.newCapacityKwh * (1 - wear);

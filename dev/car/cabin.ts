@@ -6,7 +6,7 @@ export const isConditioning = (state: CarState) =>
 
 /** What the electronics, the heating and the cooling draw on the road. */
 export const cabinKw = ({ outsideTempC }: CarState) =>
-  0.35 + Math.max((16 - outsideTempC) * 0.12, (outsideTempC - 21) * 0.1, 0);
+  0.35 + Math.max((14 - outsideTempC) * 0.22, (outsideTempC - 21) * 0.1, 0);
 
 /** Moves the car's time on, and with it the weather and the cabin's temperature. */
 export function passTime(state: CarState, ms: number) {

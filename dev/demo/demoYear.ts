@@ -25,24 +25,21 @@ const WEEKEND_CAR: Habit[] = [
   { stops: OUTINGS.market, weekdays: [0] },
 ];
 
+const MISHAPS: Record<number, Luck> = { 4: 'gap', 7: 'killed' };
+
 /** Only the latest drives are streamed, which keeps the year quick to load. */
-function usualLuck(drivesAgo: number): Luck {
-  if (drivesAgo % 29 === 16) {
+function luck(drivesAgo: number): Luck {
+  if (drivesAgo % 17 === 12) {
     return 'missed';
   }
-  return drivesAgo < 4 ? 'stream' : 'poll';
+  return MISHAPS[drivesAgo] ?? (drivesAgo < 2 ? 'stream' : 'poll');
 }
 
-const MISHAPS: Record<number, Luck> = { 4: 'gap', 5: 'killed' };
-
-const badLuck = (drivesAgo: number) =>
-  MISHAPS[drivesAgo] ?? usualLuck(drivesAgo);
-
 const LIVES: Life[] = [
-  { profile: CARS.s, habits: COMMUTER, luck: badLuck },
-  { profile: CARS.three, habits: SECOND_CAR, luck: usualLuck },
-  { profile: CARS.x, habits: WEEKEND_CAR, luck: usualLuck },
-  { profile: CARS.y, habits: COMMUTER, luck: badLuck },
+  { profile: CARS.s, habits: COMMUTER, luck },
+  { profile: CARS.three, habits: SECOND_CAR, luck },
+  { profile: CARS.x, habits: WEEKEND_CAR, luck },
+  { profile: CARS.y, habits: COMMUTER, luck },
 ];
 
 /**

@@ -3,7 +3,7 @@ import type { Clock } from '../../src/types/common';
 import { SECOND } from '../../src/utils/clock';
 import { parseJson, refusal } from './wire';
 
-export interface LoggedRequest {
+interface LoggedRequest {
   t: number;
   method: string;
   /** From the host's name on, such as `/owner/api/1/products`. */
