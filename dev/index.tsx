@@ -4,29 +4,33 @@ import { name } from '../app.json';
 import App from '../src/App';
 import { createServices } from '../src/services';
 import type { NativeViews } from '../src/types/nativeViews';
+import { loadDemoYear } from './demo/demoYear';
 import { createBrowserPhone } from './preview/phone/browserPhone';
 import DatePicker from './preview/phone/DatePicker';
-import { present } from './preview/phone/present';
 import { openServiceLink } from './preview/phone/serviceLink';
-import SystemLayer from './preview/phone/SystemLayer';
+import { offerReset, showSurroundings } from './preview/surroundings';
 
 const views: NativeViews = { Map: null, DatePicker };
 
 async function launch() {
   const link = await openServiceLink();
   const phone = await createBrowserPhone(link);
-  const services = createServices(phone.ports);
+  const launching = createServices(phone.ports);
 
   AppRegistry.registerComponent(name, () => () => (
-    <App services={services} views={views} />
+    <App services={launching} views={views} />
   ));
   AppRegistry.runApplication(name, {
     rootTag: document.getElementById('root'),
   });
-  void present(() => <SystemLayer phone={phone} link={link} />);
 
+  launching.catch(() => offerReset(link));
+  const services = await launching;
+  showSurroundings(phone, link, services);
   // For tests, and for the browser's console.
-  Object.assign(window, { preview: { phone, services: await services } });
+  Object.assign(window, {
+    preview: { phone, services, loadDemoYear: () => loadDemoYear(services) },
+  });
 }
 
 void launch();

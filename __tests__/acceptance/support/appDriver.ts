@@ -46,6 +46,8 @@ export function appDriver(page) {
       await page.waitForFunction(() => 'preview' in window);
     },
 
+    loadDemoYear: () => page.evaluate(() => window.preview.loadDemoYear()),
+
     /** Rows from the app's database. */
     query: (...statement) =>
       page.evaluate(

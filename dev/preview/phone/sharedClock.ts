@@ -8,6 +8,8 @@ const STRIDE_MS = 2 * SECOND;
 /** How often, in real time, the clock looks for work. */
 const TICK_MS = 50;
 
+const pause = (realMs: number) => sleep(systemClock, realMs);
+
 export interface SharedClock extends Clock {
   /** Moves time on. Each timer fires at its own moment, and what it starts ends. */
   advance(ms: number): Promise<void>;
@@ -32,7 +34,7 @@ export function createSharedClock(
   leadService: (now: number) => Promise<{ held: number }>,
 ): SharedClock {
   const timers = new Set<{ due: number; run(): void }>();
-  const pending = new Set<Promise<unknown>>();
+  const pending = new Set<Promise<boolean>>();
   const inTurn = createQueue();
   let speed = 1;
   let time = start;
@@ -47,9 +49,13 @@ export function createSharedClock(
 
   const byDue = () => [...timers].sort((a, b) => a.due - b.due);
 
+  /** Waits for all pending work, and for the work that it starts in turn. */
   async function settle() {
-    while ((await leadService(now())).held < pending.size) {
-      await Promise.race([...pending, sleep(systemClock, TICK_MS)]);
+    for (await pause(0); pending.size > 0; await pause(0)) {
+      const ended = await Promise.race([...pending, pause(TICK_MS)]);
+      if (!ended && (await leadService(now())).held >= pending.size) {
+        return;
+      }
     }
   }
 
@@ -57,6 +63,7 @@ export function createSharedClock(
     const from = now();
     const nextDue = byDue()[0]?.due ?? end;
     time = Math.max(time, Math.min(end, nextDue, from + STRIDE_MS));
+    await leadService(now());
     await settle();
     const overdue = byDue().filter(timer => timer.due <= time);
     // As with real timers, one that throws is reported and stops no other.
@@ -87,7 +94,7 @@ export function createSharedClock(
       };
     },
     waitFor(work) {
-      const ended: Promise<unknown> = Promise.allSettled([work]).then(() =>
+      const ended: Promise<boolean> = Promise.allSettled([work]).then(() =>
         pending.delete(ended),
       );
       pending.add(ended);
@@ -98,9 +105,12 @@ export function createSharedClock(
       speed = next;
     },
     async run() {
-      for (;;) {
-        await sleep(systemClock, TICK_MS);
-        await advance(TICK_MS * Math.max(0, speed - 1));
+      for (let realMs = 0; ;) {
+        const begun = performance.now();
+        await advance(realMs * Math.max(0, speed - 1));
+        await pause(TICK_MS);
+        // A machine that cannot keep up builds no backlog.
+        realMs = Math.min(performance.now() - begun, 4 * TICK_MS);
       }
     },
   };
