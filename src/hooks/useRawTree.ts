@@ -1,10 +1,13 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { filterTree, rowsOf, type RawFilter } from '../analysis/rawData/rows';
+import { countValues, filterTree, rowsOf, type RawFilter } from '../analysis/rawData/rows';
 import { buildTree } from '../analysis/rawData/tree';
 
 export const NO_FILTER: RawFilter = { query: '', changedOnly: false };
 
-/** A reply's rows. Branches start shut, or open while a filter is on. */
+/** A reply with no more values than this is easier to read opened up. */
+const FEW_VALUES = 60;
+
+/** A reply's rows. A long one starts shut, unless a filter is on. */
 export function useRawTree(text: string | undefined, previous?: string) {
   const [typed, setTyped] = useState(NO_FILTER);
   const [flipped, setFlipped] = useState<string[]>([]);
@@ -16,9 +19,10 @@ export function useRawTree(text: string | undefined, previous?: string) {
     [text, previous],
   );
   const shown = useMemo(() => filterTree(tree, filter), [tree, filter]);
+  const startOpen = filtering || countValues(shown) <= FEW_VALUES;
   const rows = useMemo(
-    () => rowsOf(shown, path => filtering !== flipped.includes(path)),
-    [shown, filtering, flipped],
+    () => rowsOf(shown, path => startOpen !== flipped.includes(path)),
+    [shown, startOpen, flipped],
   );
 
   const toggle = useCallback(

@@ -4,13 +4,9 @@ import type {
   LayoutChangeEvent,
   NativeSyntheticEvent,
 } from 'react-native';
-import {
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useSidewaysTouch } from '../../hooks/useSidewaysTouch';
 import { clamp } from '../../utils/numbers';
 import { DIRECTIONS, snap, type RangeProps } from './range';
 
@@ -69,6 +65,11 @@ export function useSlider({
     'worklet';
     return snap(trackMin + shareAt(x) * span, min, max, step);
   };
+  const follow = (x: number) => {
+ 'worklet';
+ share.set(shareAt(x));
+ scheduleOnRN(setDraft, { value: valueAt(x), dragging: true });
+};
   const release = ({ x, canceled }: { x: number; canceled: boolean }) => {
     'worklet';
     if (canceled) {
@@ -77,25 +78,7 @@ export function useSlider({
       scheduleOnRN(commit, valueAt(x));
     }
   };
-  const gesture = useCompetingGestures(
-    usePanGesture({
-      enabled: !disabled,
-      // A vertical swipe that starts on the slider scrolls the page.
-      activeOffsetX: [-4, 4],
-      failOffsetY: [-12, 12],
-      onUpdate: ({ x }) => {
-        'worklet';
-        share.set(shareAt(x));
-        scheduleOnRN(setDraft, { value: valueAt(x), dragging: true });
-      },
-      onDeactivate: release,
-    }),
-    useTapGesture({
-      enabled: !disabled,
-      maxDistance: 8,
-      onDeactivate: release,
-    }),
-  );
+  const gesture = useSidewaysTouch(follow, release, !disabled);
 
   const nudged = (name: string) => {
     const direction = DIRECTIONS[name];

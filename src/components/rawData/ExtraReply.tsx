@@ -1,12 +1,11 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { useLoaded } from '../../hooks/useLoaded';
-import { useServices } from '../../hooks/useServices';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useExtraReply } from '../../hooks/useExtraReply';
 import { useWake } from '../../hooks/useWake';
 import type { ExtraData } from '../../types/carApi';
 import type { Vehicle } from '../../types/vehicle';
 import { failedWith } from '../../utils/carError';
 import { ErrorCard, Skeleton, StateCard } from '../common';
-import { useTranslation } from 'react-i18next';
 import ReplyBrowser from './ReplyBrowser';
 
 interface Props {
@@ -15,21 +14,10 @@ interface Props {
   header: ReactNode;
 }
 
-/** Asks the car when it is opened, and keeps nothing. */
 const ExtraReply = ({ vehicle, kind, header }: Props) => {
   const { t } = useTranslation();
-  const { api, clock } = useServices();
   const wake = useWake(vehicle);
-  const [busy, setBusy] = useState(false);
-  const { data, error, reload } = useLoaded(
-    useCallback(async () => {
-      setBusy(true);
-      const raw = await api
-        .readExtra(vehicle, kind)
-        .finally(() => setBusy(false));
-      return { raw, takenAt: clock.now() };
-    }, [api, clock, vehicle, kind]),
-  );
+  const { data, error, reload, busy } = useExtraReply(vehicle, kind);
 
   const failure =
     wake && failedWith(error, 'carUnavailable') ? (
