@@ -1,5 +1,6 @@
 import { findCommand } from '../../src/commands/catalogue';
-import { aWorld, S } from './world';
+import { aSignedInWorld, carOf, carsOf } from './account';
+import { S } from './world';
 
 /** An owner at the controls of one car, who says yes unless given other answers. */
 export function ownerOf(world, vin) {
@@ -7,9 +8,7 @@ export function ownerOf(world, vin) {
   const answers = [];
   const begin = (id, values = {}) =>
     world.services.commands.getState().run({
-      vehicle: world.services.cars
-        .getState()
-        .vehicles.find(car => car.vin === vin),
+      vehicle: carOf(world, vin),
       command: findCommand(id),
       values,
       async ask(question) {
@@ -22,16 +21,15 @@ export function ownerOf(world, vin) {
     answers,
     begin,
     send: (id, values = {}) => world.clock.until(begin(id, values)),
-    read: () => world.services.cars.getState().refreshCar(vin),
-    reading: () => world.services.cars.getState().snapshots[vin][0].reading,
+    read: () => carsOf(world).refreshCar(vin),
+    reading: () => carsOf(world).snapshots[vin][0].reading,
     log: () => world.services.database.commandLog.newest(vin, 100),
   };
 }
 
 /** Signed in, with the car read once and no request counted yet. */
 export async function atTheControls(vin = S) {
-  const world = await aWorld();
-  await world.signIn();
+  const world = await aSignedInWorld();
   const owner = ownerOf(world, vin);
   await owner.read();
   world.control.clearRequests();

@@ -39,14 +39,12 @@ export function useCommand(
     const message = [reason, !logged && t('controls.failures.notLogged')]
       .filter(Boolean)
       .join(' ');
-    if (result !== 'done') {
-      toast.error(wording.label(command), message);
-    } else if (reason) {
-      toast.success(wording.label(command), message);
-    } else {
-      toast.success(wording.done(command, values), message);
-    }
-    return result === 'done';
+    const done = result === 'done';
+    toast[done ? 'success' : 'error'](
+      reason ? wording.label(command) : wording.done(command, values),
+      message,
+    );
+    return done;
   }
 
   const busy = !!attempt && !attempt.endedAt;
@@ -67,9 +65,7 @@ export function useCommand(
     label: wording.label(command),
     status:
       attempt?.phase &&
-      t(`controls.phases.${attempt.phase}`, {
-        context: command.id === 'garage' ? 'signal' : undefined,
-      }),
+      t(`controls.phases.${attempt.phase}`, { context: command.id }),
     busy,
     disabled: !routeOf(command.name).route,
     send,

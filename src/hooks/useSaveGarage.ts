@@ -1,32 +1,41 @@
 import { useTranslation } from 'react-i18next';
-import type { CarFacts } from '../commands/command';
 import { useAction } from './useAction';
 import { useConfirm } from './useConfirm';
 import { useServices } from './useServices';
+import { useCarSettings } from './useSettings';
 import { useToast } from './useToast';
 import { useWording } from './useWording';
 
 /** Keeps the car's position as the place of its garage, or forgets that place. */
-export function useSaveGarage(vin: string, { reading, garage }: CarFacts) {
+export function useSaveGarage(vin: string) {
   const { t } = useTranslation();
   const { cars, settings } = useServices();
+  const { garage } = useCarSettings(vin);
   const { question } = useWording();
   const confirm = useConfirm();
   const toast = useToast();
   const { changeCar } = settings.getState();
+  const { refreshCar, wake } = cars.getState();
 
   const save = useAction(async () => {
     if (garage && !(await confirm(question('moveGarage')))) {
       return;
     }
-    // A sleeping car is not woken for this: its last position stands.
-    const fresh = await cars.getState().refreshCar(vin);
-    const position = (fresh?.reading ?? reading)?.drive.position;
+    let fresh = await refreshCar(vin);
+    // A sleeping car may have been driven since it was last read.
+    if (!fresh) {
+      if (!(await confirm(question('wake')))) {
+        return;
+      }
+      await wake(vin);
+      fresh = await refreshCar(vin);
+    }
+    const position = fresh?.reading.drive.position;
     if (position) {
       await changeCar(vin, { garage: position });
       toast.success(t('controls.garage.saved'));
     } else {
-      toast.error(t('controls.garage.noPosition'));
+      toast.error(t(`controls.garage.${fresh ? 'noPosition' : 'didNotWake'}`));
     }
   });
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../hooks/useConnection';
 import { useErrorText } from '../../hooks/useErrorText';
@@ -8,10 +9,11 @@ import { AgeLine, Banner, IconButton, Row, Text } from '../common';
 interface Props {
   vehicle: Vehicle;
   live: ReturnType<typeof useLiveReading>;
+  action?: ReactNode;
 }
 
 /** How old the state on the controls is, and why it could not be read again. */
-const CarStatus = ({ vehicle, live }: Props) => {
+const CarStatus = ({ vehicle, live, action }: Props) => {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { offline, retryAt, apiClosed } = useConnection();
@@ -19,7 +21,7 @@ const CarStatus = ({ vehicle, live }: Props) => {
 
   return (
     <>
-      <Row spread>
+      <Row spread wrap>
         {live.snapshot ? (
           <AgeLine
             at={live.snapshot.takenAt}
@@ -30,12 +32,15 @@ const CarStatus = ({ vehicle, live }: Props) => {
             {t('controls.notRead')}
           </Text>
         )}
-        <IconButton
-          icon="rotate"
-          label={t('common.refresh')}
-          busy={live.refreshing}
-          onPress={live.refresh}
-        />
+        <Row gap="xs">
+          {action}
+          <IconButton
+            icon="rotate"
+            label={t('common.refresh')}
+            busy={live.refreshing}
+            onPress={live.refresh}
+          />
+        </Row>
       </Row>
       {!!live.error && !hasBanner && (
         <Banner

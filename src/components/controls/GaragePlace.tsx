@@ -7,8 +7,7 @@ import { SectionCard, SettingsRow, StatTile } from '../common';
 const GaragePlace = ({ vin, car }: { vin: string; car: CarFacts }) => {
   const { t } = useTranslation();
   const wording = useWording();
-  const { save, forget } = useSaveGarage(vin, car);
-  const located = !!car.reading?.drive.position;
+  const { save, forget } = useSaveGarage(vin);
 
   return (
     <SectionCard
@@ -25,8 +24,7 @@ const GaragePlace = ({ vin, car }: { vin: string; car: CarFacts }) => {
       <SettingsRow
         icon="location-crosshairs"
         label={t(`controls.garage.${car.garage ? 'move' : 'save'}`)}
-        note={t(`controls.garage.${located ? 'saveHint' : 'noPosition'}`)}
-        disabled={!located}
+        note={t('controls.garage.saveHint')}
         busy={save.busy}
         onPress={save.run}
       />

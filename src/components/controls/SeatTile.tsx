@@ -13,13 +13,17 @@ const SeatTile = ({ vehicle, command, hue, chosen, onChoose }: Props) => {
   const { t } = useTranslation();
   const wording = useWording();
   const control = useCommand(vehicle, command);
-  const { level = 'off' } = control.values;
+  const on = (control.values.level ?? 'off') !== 'off';
   const caption =
     wording.detail(command, control.values) || t('controls.states.unknown');
 
   return (
     <CountTile
-      {...markOf(control, level === 'off' ? 'grey' : hue)}
+      {...markOf(
+        control,
+        on || chosen ? hue : 'grey',
+        on ? command.icon : 'chair',
+      )}
       value={wording.label(command, 'short')}
       caption={caption}
       role="radio"

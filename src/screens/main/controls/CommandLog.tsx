@@ -6,10 +6,10 @@ import {
   Text,
 } from '../../../components/common';
 import LogRow from '../../../components/controls/LogRow';
+import type { CarProps } from '../../../components/frame/withActiveCar';
 import { LOG_ENTRIES_SHOWN, useCommandLog } from '../../../hooks/useCommandLog';
-import type { Vehicle } from '../../../types/vehicle';
 
-const CommandLog = ({ vehicle }: { vehicle: Vehicle }) => {
+const CommandLog = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
   const log = useCommandLog(vehicle.vin);
 

@@ -7,19 +7,19 @@ import {
   narrow,
 } from '../../../commands/catalogue';
 import type { Command } from '../../../commands/command';
-import { Screen, SettingsRow, Stack } from '../../../components/common';
+import { Pill, Screen, SettingsRow, Stack } from '../../../components/common';
 import CarStatus from '../../../components/controls/CarStatus';
 import ControlGroup from '../../../components/controls/ControlGroup';
+import type { CarProps } from '../../../components/frame/withActiveCar';
 import KeyNeededCard from '../../../components/keys/KeyNeededCard';
 import { useLiveReading } from '../../../hooks/useLiveReading';
 import { useRangeWatch, useRoutes } from '../../../hooks/useRoutes';
 import type { NoRoute } from '../../../types/routing';
-import type { Vehicle } from '../../../types/vehicle';
 
 /** These do not pass by themselves, so their controls are left out, not disabled. */
 const LASTING: NoRoute[] = ['keyNeeded', 'fleetNeeded', 'unsupported'];
 
-const Controls = ({ vehicle }: { vehicle: Vehicle }) => {
+const Controls = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const live = useLiveReading(vehicle.vin);
@@ -34,10 +34,17 @@ const Controls = ({ vehicle }: { vehicle: Vehicle }) => {
     );
   };
 
+  const logLink = (
+    <Pill
+      label={t('frame.titles.CommandLog')}
+      onPress={() => navigation.navigate('CommandLog')}
+    />
+  );
+
   return (
     <Screen onRefresh={live.refresh}>
       <Stack gap="xs">
-        <CarStatus vehicle={vehicle} live={live} />
+        <CarStatus vehicle={vehicle} live={live} action={logLink} />
         <Stack gap="xl">
           <KeyNeededCard vehicle={vehicle} />
           {narrow(EVERYDAY_GROUPS, isOffered).map(group => (
@@ -54,11 +61,6 @@ const Controls = ({ vehicle }: { vehicle: Vehicle }) => {
             collapsible
           />
         ))}
-        <SettingsRow
-          icon="clock-rotate-left"
-          label={t('frame.titles.CommandLog')}
-          onPress={() => navigation.navigate('CommandLog')}
-        />
         {vehicle.needsSigning && (
           <SettingsRow
             icon="key"

@@ -5,14 +5,14 @@ import CarStatus from '../../../components/controls/CarStatus';
 import { markOf } from '../../../components/controls/control';
 import GaragePlace from '../../../components/controls/GaragePlace';
 import Openers from '../../../components/controls/Openers';
+import type { CarProps } from '../../../components/frame/withActiveCar';
 import KeyNeededCard from '../../../components/keys/KeyNeededCard';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLiveReading } from '../../../hooks/useLiveReading';
 import { useRangeWatch, useRoutes } from '../../../hooks/useRoutes';
 import { useCarSettings } from '../../../hooks/useSettings';
-import type { Vehicle } from '../../../types/vehicle';
 
-const Garage = ({ vehicle }: { vehicle: Vehicle }) => {
+const Garage = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
   const live = useLiveReading(vehicle.vin);
   const { garage } = useCarSettings(vehicle.vin);

@@ -1,0 +1,53 @@
+import { CARS } from '../../dev/car/profiles';
+import { COMMANDS } from '../../src/commands/catalogue';
+import { ownerOf } from '../support/commands';
+import { connectFleet } from '../support/account';
+import { aWorld } from '../support/world';
+import { body as bodywork } from './cases/body';
+import { climate } from './cases/climate';
+import { drivers } from './cases/drivers';
+import { schedules } from './cases/schedules';
+import { screen } from './cases/screen';
+import { seats } from './cases/seats';
+
+const CASES = [bodywork, climate, seats, schedules, screen, drivers].flat();
+
+test('the cases cover each command of the catalogue, under each of its names', () => {
+  const offered = COMMANDS.flatMap(({ id, name, offName, ownerName }) =>
+    [name, offName, ownerName].filter(Boolean).map(each => `${id} ${each}`),
+  );
+  const covered = new Set(CASES.map(({ id, name }) => `${id} ${name}`));
+  expect([...covered].sort()).toEqual(offered.sort());
+});
+
+test.each(CASES)('$id sends $name $body', async example => {
+  const { id, values, name, body = {}, before = {}, after = {} } = example;
+  const { vin, id: carId } = CARS[example.car ?? 'x'];
+  const world = await aWorld();
+  await (example.fleet ? connectFleet(world) : world.signIn());
+  world.control.set(vin, before);
+  const owner = ownerOf(world, vin);
+  await owner.read();
+
+  await owner.send(id, values);
+
+  const car = example.fleet
+    ? `/fleet-na/api/1/vehicles/${carId}`
+    : `/owner/api/1/vehicles/${carId}`;
+  expect(world.control.requests('/command/')).toEqual([
+    expect.objectContaining({
+      method: 'POST',
+      path: `${car}/command/${name}`,
+      body,
+    }),
+  ]);
+  expect(world.control.state(vin)).toMatchObject(after);
+  expect(owner.questions.map(({ title }) => title)).toEqual(
+    example.asks ? [example.asks] : [],
+  );
+  const log = await owner.log();
+  expect(log).toMatchObject([
+    { command: id, route: 'plain', result: 'ok', reason: null },
+  ]);
+  expect(JSON.stringify(log[0].params)).not.toMatch(/0937|52\.26/);
+});
