@@ -64,8 +64,9 @@ export function useCommand(
     phase: attempt?.phase,
     label: wording.label(command),
     status:
-      attempt?.phase &&
-      t(`controls.phases.${attempt.phase}`, { context: command.id }),
+      attempt?.phase === 'done' && command.id === 'garage'
+        ? t('controls.phases.signalSent')
+        : attempt?.phase && t(`controls.phases.${attempt.phase}`),
     busy,
     disabled: !routeOf(command.name).route,
     send,
