@@ -1,2 +1,4 @@
-export const tab = {};
+import ReportsScreen from './ReportsScreen';
+
+export const tab = { Reports: ReportsScreen };
 export const pages = {};

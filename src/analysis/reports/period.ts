@@ -1,0 +1,57 @@
+import type { Dayjs } from 'dayjs';
+import type { TFunction } from 'i18next';
+import { calendarDay, DAY_FORMAT } from '../../utils/zone';
+
+export const PERIOD_UNITS = ['week', 'month', 'year'] as const;
+
+export type PeriodUnit = (typeof PERIOD_UNITS)[number];
+
+/** An inclusive range of `YYYY-MM-DD` days. It has no time zone. */
+export interface DayRange {
+  from: string;
+  to: string;
+}
+
+/** A calendar week (Monday to Sunday), month or year. */
+export interface Period extends DayRange {
+  unit: PeriodUnit;
+}
+
+function getFirstDay(unit: PeriodUnit, day: Dayjs): Dayjs {
+  const daysSinceMonday = (day.day() + 6) % 7;
+  return unit === 'week'
+    ? day.subtract(daysSinceMonday, 'day')
+    : day.startOf(unit);
+}
+
+/** Returns the period of `unit` that contains `day`. */
+export function getPeriod(unit: PeriodUnit, day: string): Period {
+  const firstDay = getFirstDay(unit, calendarDay(day));
+  return {
+    unit,
+    from: firstDay.format(DAY_FORMAT),
+    to: firstDay.add(1, unit).subtract(1, 'day').format(DAY_FORMAT),
+  };
+}
+
+/** Returns the period `offset` periods later; a negative `offset` is earlier. */
+export const shiftPeriod = ({ unit, from }: Period, offset: number): Period =>
+  getPeriod(unit, calendarDay(from).add(offset, unit).format(DAY_FORMAT));
+
+/** Returns the period of `unit` that contains the last day of `period` up to `today`. */
+export const changePeriodUnit = (
+  period: Period,
+  unit: PeriodUnit,
+  today: string,
+): Period => getPeriod(unit, period.to < today ? period.to : today);
+
+/** Such as "19 Oct – 25 Oct 2026", "October 2026" or "2026". */
+export function formatPeriod(t: TFunction, { unit, from, to }: Period): string {
+  if (unit === 'week') {
+    return t('reports.period.range', {
+      from: calendarDay(from).format(t('reports.dateFormats.dayOfYear')),
+      to: calendarDay(to).format(t('units.day')),
+    });
+  }
+  return calendarDay(from).format(t(`reports.dateFormats.${unit}`));
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getPeriod } from '../../../analysis/reports/period';
+import { FilterPills } from '../../../components/common';
+import { useColumn } from '../../../components/common/usePage';
+import {
+  withActiveCar,
+  type CarProps,
+} from '../../../components/frame/withActiveCar';
+import { useToday } from '../../../hooks/useToday';
+import { space } from '../../../theme';
+import { SECTIONS, type SectionName } from './sections';
+
+const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
+
+const ReportsScreen = ({ vehicle }: CarProps) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [sectionName, setSectionName] = useState<SectionName>('totals');
+  const [period, setPeriod] = useState(() => getPeriod('month', today));
+  const Section = SECTIONS[sectionName];
+
+  return (
+    <>
+      <View style={[useColumn(), styles.pills]}>
+        <FilterPills
+          fill
+          label={t('reports.sections.label')}
+          options={SECTION_NAMES.map(value => ({
+            value,
+            label: t(`reports.sections.${value}`),
+          }))}
+          value={sectionName}
+          onChange={setSectionName}
+        />
+      </View>
+      <Section vehicle={vehicle} period={period} onPeriodChange={setPeriod} />
+    </>
+  );
+};
+
+export default withActiveCar(ReportsScreen);
+
+const styles = StyleSheet.create({
+  pills: { paddingVertical: space.xs },
+});
