@@ -1,4 +1,5 @@
 import type { SqlValue } from '../types/sql';
+import { gapMarksTable } from './gapMarks';
 import { recordingsTable } from './recordings';
 import type { Sql, Write } from './table';
 import { TABLES } from './tables';
@@ -30,7 +31,9 @@ export function erase(sql: Sql) {
       ]),
     allRecordings: () =>
       wipe(
-        [...TABLES.ofRecording, recordingsTable].map(table => table.remove()),
+        [...TABLES.ofRecording, recordingsTable, gapMarksTable].map(table =>
+          table.remove(),
+        ),
       ),
     everything: () =>
       wipe(

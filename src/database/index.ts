@@ -1,11 +1,16 @@
 import type { SqlDriver } from '../types/sql';
 import { createEmitter } from '../utils/emitter';
 import { batteryReadings } from './batteryReadings';
+import { chargeTotals } from './chargeTotals';
 import { commandLog } from './commandLog';
+import { driveMarks } from './driveMarks';
 import { erase } from './erase';
+import { gapMarks } from './gapMarks';
 import { migrate } from './migrations';
 import { overviews } from './overviews';
+import { places } from './places';
 import { recordings } from './recordings';
+import { routeMarks } from './routeMarks';
 import { samples } from './samples';
 import { settings } from './settings';
 import { snapshots } from './snapshots';
@@ -23,6 +28,11 @@ const tableModules = (sql: Sql) => ({
   samples: samples(sql),
   commandLog: commandLog(sql),
   settings: settings(sql),
+  places: places(sql),
+  chargeTotals: chargeTotals(sql),
+  driveMarks: driveMarks(sql),
+  gapMarks: gapMarks(sql),
+  routeMarks: routeMarks(sql),
 });
 
 export type TableName = keyof ReturnType<typeof tableModules>;

@@ -1,8 +1,9 @@
 import type { SqlDriver } from '../../types/sql';
 import history from './001-history';
+import logbook from './002-logbook';
 
 /** Append only: a database's version is the number of these that it has run. */
-const MIGRATIONS: string[][] = [history];
+const MIGRATIONS: string[][] = [history, logbook];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -1,0 +1,17 @@
+import { defineTable, plain, type Sql } from './table';
+
+/** The total that the owner entered for one charge, which overrides its tariff. */
+export const chargeTotalsTable = defineTable<{
+  recordingId: string;
+  amount: number;
+}>('chargeTotals', { recordingId: plain, amount: plain });
+
+export const chargeTotals = (sql: Sql) => ({
+  /** A null `amount` deletes the total. */
+  save: (recordingId: string, amount: number | null) =>
+    sql.write([
+      amount === null
+        ? chargeTotalsTable.remove('recordingId = ?', [recordingId])
+        : chargeTotalsTable.put({ recordingId, amount }),
+    ]),
+});
