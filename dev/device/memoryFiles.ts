@@ -44,6 +44,7 @@ export function createMemoryFiles(system: {
       await page.append(html);
       return { ...page, share: () => page.share('text/html') };
     },
+    getFontUrl: fontName => `/preview/fonts/${fontName}.ttf`,
     pick: system.pick,
     clear: async () => folder.clear(),
     names: () => [...folder.keys()],

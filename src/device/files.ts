@@ -20,6 +20,9 @@ const PAPER = ['US', 'CA', 'MX'].includes(getCountry())
   ? { width: 612, height: 792 }
   : { width: 595, height: 842 };
 
+/** The base URL of a printed page on Android. On iOS it is always the app bundle, which holds the fonts. */
+const ANDROID_FONTS_URL = 'file:///android_asset/fonts/';
+
 async function remove(path: string) {
   if (await RNFS.exists(path)) {
     await RNFS.unlink(path);
@@ -86,6 +89,7 @@ export const files: Files = {
   async printPdf(name, html) {
     const printed = await generatePDF({
       html,
+      baseURL: ANDROID_FONTS_URL,
       ...PAPER,
       padding: 36,
       bgColor: '#ffffff',
@@ -95,6 +99,7 @@ export const files: Files = {
     await RNFS.moveFile(printed.filePath, path);
     return exportFile(path);
   },
+  getFontUrl: fontName => `${fontName}.ttf`,
   async pick({ several }) {
     try {
       const chosen = await pick({ allowMultiSelection: several });

@@ -2,12 +2,13 @@ import type { Ports } from '../types/ports';
 import { withCars } from './cars';
 import { withCommands } from './commands';
 import { withCore } from './core';
+import { withExports, type ExportServices } from './exports';
 import { withHistory } from './history';
 import { withKeys } from './keys';
 import { withRecorder } from './recorder';
-import { withRemoval, type RemovalServices } from './removal';
+import { withRemoval } from './removal';
 
-export type Services = RemovalServices;
+export type Services = ExportServices;
 
 /**
  * Joins client, database, recorder and stores. Each stage may use the ones
@@ -20,4 +21,5 @@ export const createServices = (ports: Ports): Promise<Services> =>
     .then(withCommands)
     .then(withRecorder)
     .then(withHistory)
-    .then(withRemoval);
+    .then(withRemoval)
+    .then(withExports);

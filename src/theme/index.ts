@@ -1,3 +1,4 @@
+export * from './logo';
 export * from './metrics';
 export * from './palette';
 export * from './typography';

@@ -24,6 +24,8 @@ export interface Files {
   create(name: string): Promise<OutputFile>;
   /** Prints a page to `<name>.pdf`. One at a time. */
   printPdf(name: string, html: string): Promise<ExportFile>;
+  /** The URL from which a page passed to `printPdf` can load a bundled font. */
+  getFontUrl(fontName: string): string;
   /** Opens the system's file picker. Empty if cancelled. */
   pick(options: { several: boolean }): Promise<InputFile[]>;
   /** Removes every export file and every copy of a picked file. */

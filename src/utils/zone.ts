@@ -77,3 +77,17 @@ export const dayOf = (t: number, zone: string): string =>
 
 /** A `YYYY-MM-DD` day, for calendar arithmetic and formatting. */
 export const calendarDay = (day: string): Dayjs => dayjs.utc(day);
+
+const padTwoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** ISO 8601 with milliseconds and the zone's offset, such as `2026-10-25T02:30:00.250+02:00`. */
+export function formatIsoTime(t: number, zone: string): string {
+  const offset = offsetAt(t, zone);
+  const offsetMinutes = Math.abs(offset) / MINUTE;
+  const sign = offset < 0 ? '-' : '+';
+  const hours = padTwoDigits(Math.floor(offsetMinutes / 60));
+  const minutes = padTwoDigits(offsetMinutes % 60);
+  return new Date(t + offset)
+    .toISOString()
+    .replace('Z', `${sign}${hours}:${minutes}`);
+}
