@@ -1,4 +1,8 @@
-import type { Recording, RecordingKind } from '../types/recording';
+import type {
+  Recording,
+  RecordingKind,
+  RecordingStatsRow,
+} from '../types/recording';
 import type { Sample } from '../types/sample';
 import type { SqlValue } from '../types/sql';
 import type { Overview } from '../types/summary';
@@ -62,6 +66,20 @@ function conditions({ vin, kind, days, after }: RecordingFilter) {
   };
 }
 
+/** Bounds the JSON that `listStats` parses between two awaits. */
+const STATS_PAGE_SIZE = 200;
+
+async function selectStatsPage(sql: Sql, filter: RecordingFilter) {
+  const { where, params } = conditions(filter);
+  const rows = await sql.query(
+    `SELECT id, kind, startedAt, zone, day, stats FROM recordings
+      WHERE ${where} AND stats IS NOT NULL
+      ORDER BY startedAt DESC, id DESC LIMIT ${STATS_PAGE_SIZE}`,
+    params,
+  );
+  return rows.map(recordingsTable.decode) as RecordingStatsRow[];
+}
+
 const putOverview = (recordingId: string, overview?: Overview) =>
   overview ? [overviewsTable.put({ recordingId, overview })] : [];
 
@@ -78,6 +96,17 @@ export const recordings = (sql: Sql) => ({
       `WHERE ${where} ORDER BY startedAt DESC, id DESC LIMIT ?`,
       [...params, filter.limit ?? -1],
     );
+  },
+  /** The statistics of completed and failed recordings, oldest first. */
+  async listStats(filter: Pick<RecordingFilter, 'vin' | 'kind' | 'days'>) {
+    const rows: RecordingStatsRow[] = [];
+    let page: RecordingStatsRow[];
+    do {
+      const after = rows[rows.length - 1];
+      page = await selectStatsPage(sql, { ...filter, after });
+      rows.push(...page);
+    } while (page.length === STATS_PAGE_SIZE);
+    return rows.reverse();
   },
   /** Those still open, and those cut short that have no figures yet. */
   unfinished: (): Promise<Recording[]> =>

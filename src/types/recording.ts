@@ -23,3 +23,13 @@ export interface Recording {
   stats: RecordingStats | null;
   thumbnail: Thumbnail | null;
 }
+
+/** The part of an ended recording that reports read. */
+export interface RecordingStatsRow extends Pick<
+  Recording,
+  'id' | 'kind' | 'startedAt' | 'zone'
+> {
+  /** The `YYYY-MM-DD` day of `startedAt` in `zone`. */
+  day: string;
+  stats: RecordingStats;
+}
