@@ -1,11 +1,12 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { readInput, runCommand } from './command';
+import { callersPath, readInput, runCommand } from './command';
+import { writeExportFiles } from './exportFiles';
 import { figuresOf } from './figures';
 import { playLog } from './playLog';
 
 const USAGE =
-  'Usage: npm run -s play -- FILE --kind drive|charge [--source poll|stream] [--from ROW]';
+  'Usage: npm run -s play -- FILE --kind drive|charge [--source poll|stream] [--from ROW] [--export DIR]';
 
 const ARGUMENTS = z.object({
   files: z.tuple([z.string('Name one log file.')], 'Name one log file.'),
@@ -18,18 +19,32 @@ const ARGUMENTS = z.object({
     .regex(/^0*[1-9]\d*$/, '--from must be a row number, counted from 1.')
     .transform(Number)
     .default(1),
+  export: z.string().min(1, '--export must name a directory.').optional(),
 });
 
 runCommand(async () => {
   const text = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { kind: text, source: text, from: text },
+    options: { kind: text, source: text, from: text, export: text },
   });
-  const { data, error } = ARGUMENTS.safeParse({ ...values, files: positionals });
+  const { data, error } = ARGUMENTS.safeParse({
+    ...values,
+    files: positionals,
+  });
   if (error) {
     throw new Error(`${error.issues[0]?.message}\n${USAGE}`);
   }
-  const { recording } = await playLog(readInput(data.files[0]).toString(), data);
+  const { world, recording } = await playLog(
+    readInput(data.files[0]).toString(),
+    data,
+  );
+  if (data.export) {
+    await writeExportFiles(
+      world.services,
+      recording.id,
+      callersPath(data.export),
+    );
+  }
   return figuresOf(recording);
 });

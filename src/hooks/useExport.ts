@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Exporter, ExportResult } from '../store/exporter';
 import type { Job } from '../types/common';
+import { useAction } from './useAction';
 import { useJob } from './useJob';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
@@ -27,5 +28,8 @@ export function useExport() {
     }
   }
 
-  return { exportAndShare, cancel, progress };
+  // `useAction` ignores a second tap, which would replace the file while the share sheet opens.
+  const action = useAction(exportAndShare);
+
+  return { exportAndShare: action.run, cancel, progress };
 }

@@ -52,3 +52,5 @@ export interface PdfDocument {
   subtitle: string;
   blocks: PdfBlock[];
 }
+
+export type RecordingExportKind = 'samples' | 'statistics' | 'report' | 'route';

@@ -2,7 +2,14 @@ import { light as colors } from '../../theme';
 import type { PdfFigure } from '../../types/exports';
 import { markup, type Markup } from '../markup';
 
-const MAX_COLUMN_COUNT = 4;
+/** In order of preference. */
+const COLUMN_COUNTS = [4, 5, 3];
+const DEFAULT_COLUMN_COUNT = 4;
+
+/** Prefers a column count that leaves no empty cell. */
+const chooseColumnCount = (tileCount: number) =>
+  COLUMN_COUNTS.find(count => tileCount % count === 0) ??
+  Math.min(tileCount, DEFAULT_COLUMN_COUNT);
 
 const renderTile = ({
   label,
@@ -16,10 +23,8 @@ const renderTile = ({
     ${note && markup`<p class="muted">${note}</p>`}
   </div></div>`;
 
-/** Lays the tiles out in the fewest rows, with the column count that fills them most evenly. */
 export function renderFigures(figures: PdfFigure[], title?: string): Markup {
-  const rowCount = Math.ceil(figures.length / MAX_COLUMN_COUNT);
-  const columnCount = Math.ceil(figures.length / rowCount);
+  const columnCount = chooseColumnCount(figures.length);
   return markup`
 <section class="figures">
   ${title && markup`<h2>${title}</h2>`}

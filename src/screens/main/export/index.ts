@@ -1,1 +1,3 @@
-export const pages = {};
+import ExportScreen from './ExportScreen';
+
+export const pages = { Export: ExportScreen };

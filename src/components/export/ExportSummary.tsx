@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import type { OpenRecording } from '../../analysis/openRecording';
+import { useFormat } from '../../hooks/useFormat';
+import { Banner, ListCard } from '../common';
+import { KIND_LOOKS } from '../recordings/kinds';
+import RowFigures from '../recordings/RowFigures';
+import { useCarName } from '../recordings/useCarName';
+
+/** Identifies the recording that will be exported. */
+const ExportSummary = ({ recording, stats }: OpenRecording) => {
+  const { vin, kind, zone } = recording;
+  const { t } = useTranslation();
+  const format = useFormat(vin);
+  const carName = useCarName(vin);
+  const start = format.dateTime(stats.fromT ?? recording.startedAt, zone);
+  return (
+    <>
+      <ListCard
+        {...KIND_LOOKS[kind]}
+        title={t(`common.kinds.${kind}`)}
+        subtitle={`${carName} · ${start}`}
+      >
+        <RowFigures recording={{ ...recording, stats }} />
+      </ListCard>
+      {recording.endedAt === null && (
+        <Banner
+          title={t('exports.running.title')}
+          message={t('exports.running.message')}
+        />
+      )}
+    </>
+  );
+};
+
+export default ExportSummary;
