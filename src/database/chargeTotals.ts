@@ -1,3 +1,4 @@
+import { selectByRecordingId, type RecordingStarts } from './annotations';
 import { defineTable, plain, type Sql } from './table';
 
 /** The total that the owner entered for one charge, which overrides its tariff. */
@@ -7,6 +8,8 @@ export const chargeTotalsTable = defineTable<{
 }>('chargeTotals', { recordingId: plain, amount: plain });
 
 export const chargeTotals = (sql: Sql) => ({
+  getByRecordingId: (vin: string, recordings: RecordingStarts) =>
+    selectByRecordingId(sql, chargeTotalsTable, vin, recordings),
   /** A null `amount` deletes the total. */
   save: (recordingId: string, amount: number | null) =>
     sql.write([

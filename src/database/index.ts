@@ -7,6 +7,7 @@ import { driveMarks } from './driveMarks';
 import { erase } from './erase';
 import { gapMarks } from './gapMarks';
 import { migrate } from './migrations';
+import { odometer } from './odometer';
 import { overviews } from './overviews';
 import { places } from './places';
 import { recordings } from './recordings';
@@ -15,6 +16,7 @@ import { samples } from './samples';
 import { settings } from './settings';
 import { snapshots } from './snapshots';
 import type { Sql } from './table';
+import { tariffs } from './tariffs';
 import { transfer } from './transfer';
 import { vehicles } from './vehicles';
 
@@ -29,6 +31,7 @@ const tableModules = (sql: Sql) => ({
   commandLog: commandLog(sql),
   settings: settings(sql),
   places: places(sql),
+  tariffs: tariffs(sql),
   chargeTotals: chargeTotals(sql),
   driveMarks: driveMarks(sql),
   gapMarks: gapMarks(sql),
@@ -59,6 +62,7 @@ export async function openDatabase(driver: SqlDriver) {
     /** True on the first launch after installing. */
     isNew: versionFound === 0,
     erase: erase(sql),
+    odometer: odometer(sql),
     transfer: transfer(sql),
     /** For modules of this folder whose work spans tables. */
     sql,

@@ -1,7 +1,7 @@
 import type { Place } from '../types/places';
 import { routeMarksTable } from './routeMarks';
 import { defineTable, plain, type Sql } from './table';
-import { tariffsTable } from './tariffs';
+import { tariffs, tariffsTable } from './tariffs';
 
 export const placesTable = defineTable<Omit<Place, 'tariffs'>>('places', {
   id: plain,
@@ -20,21 +20,21 @@ export const places = (sql: Sql) => ({
       sql,
       'ORDER BY name COLLATE NOCASE, id',
     );
-    const tariffs = await tariffsTable.select(sql, 'ORDER BY fromDay');
+    const tariffRows = await tariffs(sql).list();
     return rows.map(row => ({
       ...row,
-      tariffs: tariffs
+      tariffs: tariffRows
         .filter(({ placeId }) => placeId === row.id)
         .map(({ fromDay, rates }) => ({ fromDay, rates })),
     }));
   },
   /** Inserts or replaces the place and all of its tariffs. */
-  save: ({ tariffs, ...row }: Place) =>
+  save: (place: Place) =>
     sql.write([
-      placesTable.put(row),
-      tariffsTable.remove('placeId = ?', [row.id]),
-      ...tariffs.map(tariff =>
-        tariffsTable.put({ ...tariff, placeId: row.id }),
+      placesTable.put(place),
+      tariffsTable.remove('placeId = ?', [place.id]),
+      ...place.tariffs.map(tariff =>
+        tariffsTable.put({ ...tariff, placeId: place.id }),
       ),
     ]),
   /** Also deletes the tariffs and route marks that refer to the place. */

@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { openDatabase } from '../database';
 import { i18n } from '../locales';
+import { createPlacesStore } from '../store/placesStore';
 import { createSettingsStore, settingsOf } from '../store/settingsStore';
 import type { Ports } from '../types/ports';
 import { withPulse } from '../utils/clock';
@@ -15,6 +16,7 @@ export async function withCore(ports: Ports) {
     ...ports,
     database,
     settings,
+    places: await createPlacesStore(database),
     clock: withPulse(device.clock),
     t: i18n.t,
     newId: () => uuid({ random: device.randomBytes(16) }),

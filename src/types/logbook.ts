@@ -41,5 +41,5 @@ export interface RouteMark extends Mark, PlacePair {}
 export interface OdometerReading {
   t: number;
   odometerKm: number;
-  position?: Position;
+  position: Position | null;
 }

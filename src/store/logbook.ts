@@ -1,0 +1,135 @@
+import {
+  buildEntries,
+  containsDay,
+  selectEntries,
+  type EntryContext,
+  type LogbookEntry,
+} from '../analysis/logbook/entries';
+import {
+  buildSegments,
+  isLogbookDrive,
+  type Segment,
+} from '../analysis/logbook/segments';
+import type { DayRange } from '../analysis/reports/period';
+import type { Database } from '../database';
+import type { CoreServices } from '../services/core';
+import type { GapMark, Mark, OdometerRange } from '../types/logbook';
+import { DAY } from '../utils/clock';
+import { mapWithYields } from '../utils/mapWithYields';
+import { dayOf } from '../utils/zone';
+
+export interface LogbookQuery extends Pick<EntryContext, 'distanceUnit'> {
+  vin: string;
+  days: DayRange;
+}
+
+const ALL_DAYS: DayRange = { from: '1970-01-01', to: '9999-01-01' };
+
+/**
+ * Extends `days` past the nearest drive on each side, in any time zone. Entries
+ * between two drives do not depend on anything outside those drives.
+ */
+async function extendToDrives(
+  { odometer }: Database,
+  vin: string,
+  days: DayRange,
+): Promise<DayRange> {
+  const [before, after] = await Promise.all([
+    odometer.findRecording(
+      vin,
+      'before',
+      Date.parse(days.from) - DAY,
+      isLogbookDrive,
+    ),
+    odometer.findRecording(
+      vin,
+      'after',
+      Date.parse(days.to) + 2 * DAY,
+      isLogbookDrive,
+    ),
+  ]);
+  return {
+    from: before ? dayOf(before.startedAt - DAY, 'UTC') : ALL_DAYS.from,
+    to: after ? dayOf(after.startedAt + DAY, 'UTC') : ALL_DAYS.to,
+  };
+}
+
+/** Excludes readings from a drive that is still being recorded, which is not a gap. */
+async function loadReadings(database: Database, vin: string, days: DayRange) {
+  const [readings, latestReading, unfinished] = await Promise.all([
+    database.odometer.listDailyReadings(vin, days.from, days.to),
+    database.odometer.getLatestReading(vin),
+    database.recordings.unfinished(),
+  ]);
+  if (latestReading && containsDay(days, dayOf(latestReading.t, 'UTC'))) {
+    readings.push(latestReading);
+  }
+  const openDrive = unfinished.find(
+    recording =>
+      recording.vin === vin &&
+      recording.kind === 'drive' &&
+      recording.status !== 'failed',
+  );
+  return readings.filter(({ t }) => t < (openDrive?.startedAt ?? Infinity));
+}
+
+const getOdometerRange = (segments: Segment[]): OdometerRange => ({
+  fromKm: segments.reduce(
+    (min, { start }) => Math.min(min, start.odometerKm),
+    Infinity,
+  ),
+  toKm: segments.reduce((max, { end }) => Math.max(max, end.odometerKm), 0),
+});
+
+/** Returns the entries of `days`, oldest first. It reads no samples. */
+export async function loadLogbook(
+  { database, device }: Pick<CoreServices, 'database' | 'device'>,
+  { vin, days, distanceUnit }: LogbookQuery,
+): Promise<LogbookEntry[]> {
+  const extendedDays = await extendToDrives(database, vin, days);
+  const [recordings, readings] = await Promise.all([
+    database.recordings.listStats({ vin, days: extendedDays }),
+    loadReadings(database, vin, extendedDays),
+  ]);
+  const segments = buildSegments(
+    recordings,
+    readings,
+    device.region.timeZone(),
+  );
+  if (segments.length === 0) {
+    return [];
+  }
+  const [places, routeMarks, driveMarks, gapMarks] = await Promise.all([
+    database.places.list(),
+    database.routeMarks.list(),
+    database.driveMarks.getByRecordingId(vin, recordings),
+    database.gapMarks.listOverlapping(vin, getOdometerRange(segments)),
+  ]);
+  const context = { places, routeMarks, driveMarks, gapMarks, distanceUnit };
+  const entries = await mapWithYields(
+    segments,
+    segment => buildEntries(segment, context),
+    device.nextTurn,
+  );
+  return selectEntries(entries.flat(), days);
+}
+
+/** `mark.day` applies only to an unrecorded entry. */
+export const saveEntryMark = (
+  database: Database,
+  vin: string,
+  { recordingId, range }: LogbookEntry,
+  mark: Mark & Pick<GapMark, 'day'>,
+) =>
+  recordingId
+    ? database.driveMarks.save({ ...mark, recordingId })
+    : database.gapMarks.save({ ...mark, ...range, vin });
+
+export const removeEntryMark = (
+  database: Database,
+  vin: string,
+  { recordingId, range }: LogbookEntry,
+) =>
+  recordingId
+    ? database.driveMarks.remove(recordingId)
+    : database.gapMarks.remove(vin, range);
