@@ -38,7 +38,7 @@ test.each([
   expect(keys().paired).toEqual([THREE]);
 });
 
-test.each(['off', 'refused', 'unsupported'])(
+test.each(['off', 'refused', 'unsupported', 'locationOff'])(
   'pairing says when Bluetooth is %s',
   async failure => {
     world.bluetooth.setState(failure);
@@ -126,4 +126,25 @@ test('range is looked for only while watched and on screen, and takes no link', 
   stop();
   world.phone.ports.foreground.set(true);
   expect(await rangeAfterMoving(false)).toBe('near');
+});
+
+test('pairing requests the Bluetooth permission, and range checks do not', async () => {
+  const requestPermission = jest.spyOn(world.bluetooth, 'requestPermission');
+  await pair(world);
+  world.bluetooth.setState('refused');
+  keys().watchRange(THREE);
+  await world.clock.advance(60_000);
+  expect(keys().range[THREE]).toBe('refused');
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('a range check every second starts at most five scans in 30 s', async () => {
+  const scan = jest.spyOn(world.bluetooth, 'scan');
+  for (let second = 0; second < 30; second++) {
+    const stopWatching = keys().watchRange(THREE);
+    await world.clock.advance(1000);
+    stopWatching();
+  }
+  expect(keys().range[THREE]).toBe('near');
+  expect(scan).toHaveBeenCalledTimes(5);
 });

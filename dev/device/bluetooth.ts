@@ -5,12 +5,19 @@ import type {
   OpenSocket,
 } from '../../src/types/transports';
 
+type StandInState = BluetoothState | 'locationOff';
+
+interface StandInBluetooth extends Bluetooth {
+  peekState(): StandInState;
+  setState(state: StandInState): void;
+}
+
 /** Bluetooth that reaches the stand-in cars through the stand-in service's socket. */
 export function createStandInBluetooth(
   openSocket: OpenSocket,
   url: string,
-): Bluetooth & { setState(state: BluetoothState): void } {
-  let state: BluetoothState = 'ready';
+): StandInBluetooth {
+  let state: StandInState = 'ready';
 
   function open(
     greeting: string,
@@ -32,9 +39,21 @@ export function createStandInBluetooth(
     setState(next) {
       state = next;
     },
-    prepare: async () => state,
-    scan(onFound) {
-      const socket = open('scan', (_, name) => onFound({ id: name, name }));
+    peekState: () => state,
+    requestPermission: async () => {},
+    getState: async () => (state === 'locationOff' ? 'ready' : state),
+    /** Simulates an owner who grants the permission there. */
+    async openSettings() {
+      state = 'ready';
+    },
+    scan(listener) {
+      if (state === 'locationOff') {
+        listener.onLocationOff();
+        return () => {};
+      }
+      const socket = open('scan', (_, name) =>
+        listener.onFound({ id: name, name }),
+      );
       return () => socket.close();
     },
     connect: (id, _channel, listener) =>

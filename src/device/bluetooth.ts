@@ -1,6 +1,16 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import { Platform } from 'react-native';
-import { BleManager, ScanMode, State } from 'react-native-ble-plx';
+import {
+  Linking,
+  PermissionsAndroid,
+  Platform,
+  type Permission,
+} from 'react-native';
+import {
+  BleErrorCode,
+  BleManager,
+  ScanMode,
+  State,
+} from 'react-native-ble-plx';
 import type { Bluetooth, BluetoothState } from '../types/transports';
 import { askAndroidFor, LOCATION_PERMISSIONS } from './androidPermissions';
 
@@ -23,19 +33,18 @@ const manager = () => (instance ??= new BleManager());
 /** Stopping what has stopped already is reported as a failure. */
 const ignore = () => undefined;
 
-async function isAllowed(): Promise<boolean> {
+/** The car advertises as an iBeacon, which Android hides without precise location. */
+function getAndroidPermissions(): Permission[] {
   if (Platform.OS !== 'android') {
-    return true;
+    return [];
   }
-  const answers = await askAndroidFor(
-    Platform.Version >= 31
-      ? [
-          'android.permission.BLUETOOTH_SCAN',
-          'android.permission.BLUETOOTH_CONNECT',
-        ]
-      : LOCATION_PERMISSIONS,
-  );
-  return answers.every(Boolean);
+  return Platform.Version >= 31
+    ? [
+        'android.permission.BLUETOOTH_SCAN',
+        'android.permission.BLUETOOTH_CONNECT',
+        ...LOCATION_PERMISSIONS,
+      ]
+    : LOCATION_PERMISSIONS;
 }
 
 const settledState = () =>
@@ -50,16 +59,31 @@ const settledState = () =>
   });
 
 export const bluetooth: Bluetooth = {
-  prepare: async () => ((await isAllowed()) ? settledState() : 'refused'),
-  scan(onFound) {
+  async requestPermission() {
+    await (Platform.OS === 'android'
+      ? askAndroidFor(getAndroidPermissions())
+      : settledState());
+  },
+  async getState() {
+    const grants = await Promise.all(
+      getAndroidPermissions().map(name => PermissionsAndroid.check(name)),
+    );
+    return grants.every(Boolean) ? settledState() : 'refused';
+  },
+  openSettings: () => Linking.openSettings(),
+  scan(listener) {
     manager()
       .startDeviceScan(
         null,
         { scanMode: ScanMode.LowLatency, allowDuplicates: true },
-        (_, found) => {
+        (error, found) => {
           const name = found?.localName ?? found?.name;
           if (found && name) {
-            onFound({ id: found.id, name });
+            listener.onFound({ id: found.id, name });
+          } else if (
+            error?.errorCode === BleErrorCode.LocationServicesDisabled
+          ) {
+            listener.onLocationOff();
           }
         },
       )
@@ -84,11 +108,17 @@ export const bluetooth: Bluetooth = {
     };
     try {
       const { mtu } = await car.discoverAllServicesAndCharacteristics();
-      car.monitorCharacteristicForService(service, indicate, (_, received) => {
-        if (received?.value) {
-          listener.onData(toByteArray(received.value));
-        }
-      });
+      car.monitorCharacteristicForService(
+        service,
+        indicate,
+        (_, received) => {
+          if (received?.value) {
+            listener.onData(toByteArray(received.value));
+          }
+        },
+        undefined,
+        'indication',
+      );
       return {
         mtu: Math.min(mtu, LARGEST_MTU),
         async write(bytes) {

@@ -1,7 +1,8 @@
 import type { BluetoothState } from './transports';
 
 /** Whether a car is within Bluetooth range, or why the phone cannot tell. */
-export type Range = 'near' | 'away' | Exclude<BluetoothState, 'ready'>;
+export type Range =
+  'near' | 'away' | 'locationOff' | Exclude<BluetoothState, 'ready'>;
 
 export type PairingFailure =
   | Exclude<Range, 'near'>

@@ -51,11 +51,21 @@ export interface BluetoothLink {
   close(): void;
 }
 
+export interface ScanListener {
+  onFound(advertisement: Advertisement): void;
+  /** Android refuses to scan while the system's location switch is off. */
+  onLocationOff(): void;
+}
+
 export interface Bluetooth {
-  /** Asks for permission, unless it was answered before. */
-  prepare(): Promise<BluetoothState>;
+  /** Shows the system's permission dialog, unless permission is granted. */
+  requestPermission(): Promise<void>;
+  /** Shows no dialog once `requestPermission` has been answered. */
+  getState(): Promise<BluetoothState>;
+  /** Opens the system settings page that holds this app's permissions. */
+  openSettings(): Promise<void>;
   /** One scan at a time, with no service filter. */
-  scan(onFound: (advertisement: Advertisement) => void): Cancel;
+  scan(listener: ScanListener): Cancel;
   connect(
     id: string,
     channel: BluetoothChannel,

@@ -4,13 +4,16 @@ import { useKeys } from '../../hooks/useKeys';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { Vehicle } from '../../types/vehicle';
 import { Banner, StateCard } from '../common';
+import BluetoothBanner from './BluetoothBanner';
 
 /** Says what stands between the phone and a car that needs a key. Otherwise nothing. */
 const KeyNeededCard = ({ vehicle }: { vehicle: Vehicle }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const choice = useRoutes(vehicle)('door_lock');
-  const range = useKeys(state => state.range[vehicle.vin] ?? 'away');
+  const range = useKeys(state =>
+    state.paired.includes(vehicle.vin) ? state.range[vehicle.vin] : undefined,
+  );
   const reason = choice.route === null && choice.reason;
 
   if (reason === 'keyNeeded') {
@@ -26,14 +29,23 @@ const KeyNeededCard = ({ vehicle }: { vehicle: Vehicle }) => {
       />
     );
   }
-  return reason === 'outOfRange' && range !== 'near' ? (
+  if (!reason || !range || range === 'near') {
+    return null;
+  }
+  return reason === 'outOfRange' && range === 'away' ? (
     <Banner
       tone="warning"
       icon="tower-broadcast"
-      title={t(`keys.status.${range}.title`)}
-      message={t(`keys.status.${range}.message`)}
+      title={t('keys.status.away.title')}
+      message={t('keys.distant.message')}
+      action={{
+        label: t('keys.distant.action'),
+        onPress: () => navigation.navigate('FleetSetup'),
+      }}
     />
-  ) : null;
+  ) : (
+    <BluetoothBanner tone="warning" failure={range} />
+  );
 };
 
 export default KeyNeededCard;

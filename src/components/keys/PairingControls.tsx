@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useKeys } from '../../hooks/useKeys';
-import { Banner, Button, Row, Spinner, Text } from '../common';
+import { Button, Row, Spinner, Text } from '../common';
+import BluetoothBanner from './BluetoothBanner';
 
 /** Starts pairing, and says how it goes. Leaving the screen cancels it. */
 const PairingControls = ({ vin }: { vin: string }) => {
@@ -27,13 +28,7 @@ const PairingControls = ({ vin }: { vin: string }) => {
   }
   return (
     <>
-      {pairing && (
-        <Banner
-          tone="danger"
-          title={t(`keys.status.${pairing.failure}.title`)}
-          message={t(`keys.status.${pairing.failure}.message`)}
-        />
-      )}
+      {pairing && <BluetoothBanner tone="danger" failure={pairing.failure} />}
       <Button
         label={t(pairing ? 'common.retry' : 'keys.pair.start')}
         onPress={() => pair(vin)}

@@ -9,7 +9,7 @@ import { createQueue } from '../../utils/queue';
 import type { Carrier } from '../signing/carrier';
 import { firstEvent } from './firstEvent';
 import { createJoiner, toPieces } from './framing';
-import type { LookFor } from './scanner';
+import type { Scanner } from './scanner';
 
 const CHANNEL = {
   service: '00000211-b2d1-43f0-9b88-960cebf8b91e',
@@ -17,7 +17,6 @@ const CHANNEL = {
   indicate: '00000213-b2d1-43f0-9b88-960cebf8b91e',
 };
 
-const SEARCH_MS = 4 * SECOND;
 const REPLY_MS = 8 * SECOND;
 
 /** A car holds about three links, and its phone keys and fobs need them too. */
@@ -27,7 +26,7 @@ const IDLE_MS = 10 * SECOND;
 export function createCarLink(
   vin: string,
   { bluetooth, clock }: Pick<Device, 'bluetooth' | 'clock'>,
-  lookFor: LookFor,
+  scanner: Scanner,
   onRange: (range: Range) => void,
 ) {
   /** Null when the link ends. */
@@ -44,34 +43,23 @@ export function createCarLink(
     messages.emit(null);
   }
 
-  async function search(): Promise<{ range: Range; id?: string }> {
-    const state = await bluetooth.prepare().catch(() => 'off' as const);
-    if (state !== 'ready') {
-      return { range: state };
-    }
-    const id = await firstEvent<string>(clock, SEARCH_MS, seen =>
-      lookFor(vin, seen),
-    );
-    return { id, range: id || link ? 'near' : 'away' };
-  }
-
-  async function connectTo(id: string) {
-    const onData = createJoiner(clock, messages.emit);
-    try {
-      return await bluetooth.connect(id, CHANNEL, { onData, onClose: close });
-    } catch {
-      return undefined;
-    }
-  }
-
   async function connect(): Promise<BluetoothLink> {
-    const { id, range } = await search();
-    const opened = id ? await connectTo(id) : undefined;
-    onRange(id && !opened ? 'away' : range);
-    if (!opened) {
+    const { range, deviceId } = await scanner.findCar(vin);
+    onRange(range);
+    if (!deviceId) {
       throw new CarError('outOfRange');
     }
-    return opened;
+    const onData = createJoiner(clock, messages.emit);
+    try {
+      return await bluetooth.connect(deviceId, CHANNEL, {
+        onData,
+        onClose: close,
+      });
+    } catch {
+      scanner.invalidateResult(vin);
+      onRange('away');
+      throw new CarError('outOfRange');
+    }
   }
 
   async function open(): Promise<BluetoothLink> {
@@ -120,7 +108,9 @@ export function createCarLink(
       inTurn(async () => write(await open(), message)),
     /** Listens for the car, without taking one of its links. */
     async checkRange(): Promise<Range> {
-      const range = link ? 'near' : (await search()).range;
+      const scanned = link ? 'near' : (await scanner.findCar(vin)).range;
+      // A car can stop advertising once connected, and a link can open during the scan.
+      const range = link ? 'near' : scanned;
       onRange(range);
       return range;
     },

@@ -17,7 +17,7 @@ const ASK_EVERY_MS = 2 * SECOND;
 const CARD_WAIT_MS = 90 * SECOND;
 
 export function createPairing(
-  device: Pick<Device, 'clock' | 'randomBytes' | 'platform'>,
+  device: Pick<Device, 'bluetooth' | 'clock' | 'randomBytes' | 'platform'>,
   radio: Radio,
   keyring: Keyring,
 ): PairCar {
@@ -59,6 +59,7 @@ export function createPairing(
   }
 
   const pair: PairCar = async (vin, watcher) => {
+    await device.bluetooth.requestPermission();
     const range = await radio.linkTo(vin).checkRange();
     if (range !== 'near') {
       return range;

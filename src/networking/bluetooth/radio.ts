@@ -6,19 +6,18 @@ import { createEmitter } from '../../utils/emitter';
 import { createCarLink, type CarLink } from './carLink';
 import { createScanner } from './scanner';
 
-/** Android silences an app that starts more than five scans in 30 s. */
 const LOOK_EVERY_MS = 8 * SECOND;
 
 /** The phone's Bluetooth, as one link for each car. */
 export function createRadio(
   device: Pick<Device, 'bluetooth' | 'clock' | 'foreground'>,
 ) {
-  const lookFor = createScanner(device.bluetooth);
+  const scanner = createScanner(device);
   const ranges = createEmitter<{ vin: string; range: Range }>();
   const links: Record<string, CarLink> = {};
 
   const linkTo = (vin: string) =>
-    (links[vin] ??= createCarLink(vin, device, lookFor, range =>
+    (links[vin] ??= createCarLink(vin, device, scanner, range =>
       ranges.emit({ vin, range }),
     ));
 
