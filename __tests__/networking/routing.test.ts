@@ -1,4 +1,4 @@
-import { connectFleet } from '../support/fleet';
+import { connectFleet } from '../support/account';
 import { pair } from '../support/keys';
 import { aWorld, S, THREE } from '../support/world';
 
@@ -42,11 +42,14 @@ describe('with no key', () => {
   });
 
   test('a refused plain command is remembered for the car', async () => {
-    await world.services.cars.getState().setNeedsSigning(THREE, false);
+    world.control.setListedSigning(THREE, 'allowed');
+    await world.services.signOut();
+    await world.signIn();
     await expect(send('door_lock')).rejects.toMatchObject({
       reason: 'signingRequired',
     });
     await world.relaunch();
+    await world.services.cars.getState().refreshList();
     expect(await plan('door_lock')).toEqual(blocked('keyNeeded'));
     expect(world.control.requests('command/')).toHaveLength(1);
   });
@@ -82,6 +85,13 @@ describe('over Bluetooth', () => {
       await world.clock.until(world.services.router.wake(car(), 'bluetooth')),
     ).toBe(true);
     expect(await send('honk_horn')).toEqual({ ok: true });
+  });
+
+  test('a handshake that the booting car drops is repeated', async () => {
+    world.control.sleep(THREE);
+    world.clock.after(3000, () => world.control.wake(THREE));
+    expect(await sendBy('bluetooth', 'honk_horn')).toEqual({ ok: true });
+    expect(heard()).toEqual(['honk_horn by bluetooth']);
   });
 
   test('waking is given up after a minute', async () => {

@@ -51,6 +51,10 @@ function carControl(backend: Backend) {
     /** Gives the new id. */
     changeId: (vin: string) =>
       (served(vin).id = String(BigInt(served(vin).id) + BigInt(1000))),
+    /** Changes only the list entry: a newer car still refuses plain commands. */
+    setListedSigning(vin: string, value: 'required' | 'allowed' | 'off') {
+      served(vin).listedSigning = value;
+    },
     serveData(vin: string, text: string | null) {
       served(vin).fixedData = text;
     },

@@ -37,6 +37,8 @@ export function serveCar(profile: Profile, clock: Clock, seed?: number) {
         })
       : null,
     id: profile.id,
+    /** The `command_signing` field of the owner API's list. */
+    listedSigning: profile.needsSigning ? 'required' : 'off',
     /** Served as `vehicle_data` in place of the car's own. */
     fixedData: null as string | null,
     /** Calls that restart the car's idle timer. */

@@ -19,7 +19,7 @@ export const summaryOf = ({ id, profile, car, feed }: ServedCar) => ({
 
 export const listEntryOf = (served: ServedCar) => ({
   ...summaryOf(served),
-  command_signing: served.profile.needsSigning ? 'required' : 'off',
+  command_signing: served.listedSigning,
 });
 
 /** Stands among the cars in the list of products. */

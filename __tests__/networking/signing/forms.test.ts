@@ -4,6 +4,7 @@ import {
 } from '../../../dev/service/signing/actions';
 import { Received } from '../../../dev/service/signing/wire';
 import { COMMANDS } from '../../../src/commands/catalogue';
+import { requestOf } from '../../../src/commands/command';
 import { schemaOf } from '../../../src/commands/params';
 import { FORMS } from '../../../src/networking/signing/forms';
 import { payloadOf } from '../../../src/networking/signing/payload';
@@ -37,7 +38,8 @@ const combinationsOf = (params = {}) =>
 
 const requests = COMMANDS.flatMap(command =>
   combinationsOf(command.params).map(values =>
-    command.request(
+    requestOf(
+      command,
       schemaOf(command.params, values, reading).parse(values),
       context,
     ),

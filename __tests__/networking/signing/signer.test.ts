@@ -1,6 +1,7 @@
 import { createPublicKey, randomBytes } from 'node:crypto';
 import { createFakeClock } from '../../../dev/device/fakeClock';
 import { createCarKeys } from '../../../dev/service/signing';
+import { signatureOf } from '../../../dev/service/signing/verifier';
 import { put, Received } from '../../../dev/service/signing/wire';
 import { fleetCarrier } from '../../../src/networking/signing/carrier';
 import {
@@ -11,6 +12,7 @@ import {
 import { payloadOf } from '../../../src/networking/signing/payload';
 import { createSigner } from '../../../src/networking/signing/signer';
 import { CarError } from '../../../src/utils/carError';
+import { MINUTE, sleep } from '../../../src/utils/clock';
 import { aVehicle, VIN } from '../../support/builders';
 
 /** A signer and a car that knows its key. `way.carry` stands for all that lies between. */
@@ -127,7 +129,49 @@ test('a command that the network delivers twice runs once', async () => {
   expect(run).toHaveBeenCalledTimes(1);
 });
 
+test('a command delivered again after its expiry is not signed again', async () => {
+  const { send, way, answer, clock, faults, run } = await afterHandshake();
+  way.carry = async message => {
+    way.carry = answer;
+    answer(message);
+    await sleep(clock, 12_000);
+    return answer(message);
+  };
+  await expect(send('honk_horn')).rejects.toMatchObject({ mayHaveRun: true });
+  expect(faults).toEqual([0, 17]);
+  expect(run).toHaveBeenCalledTimes(1);
+});
+
+test('a command is not signed again after the app was suspended for ten minutes', async () => {
+  const { send, way, answer, clock, run } = await afterHandshake();
+  way.carry = async message => {
+    way.carry = answer;
+    await sleep(clock, 10 * MINUTE);
+    return answer(message);
+  };
+  await expect(send('honk_horn')).rejects.toMatchObject({
+    reason: 'commandExpired',
+    mayHaveRun: false,
+  });
+  expect(run).not.toHaveBeenCalled();
+});
+
+test('the counter of a command that never arrived is not reused', async () => {
+  const { send, way, answer } = await afterHandshake();
+  way.carry = jest
+    .fn(answer)
+    .mockRejectedValueOnce(new CarError('unreachable'));
+  await expect(send('honk_horn')).rejects.toThrow('unreachable');
+  await send('honk_horn');
+  const counters = way.carry.mock.calls
+    .map(([message]) => new Received(message))
+    .filter(request => request.has(13))
+    .map(request => signatureOf(request).counter);
+  expect(counters).toEqual([2, 3]);
+});
+
 test.each([
+  [6, 'signatureRefused', true],
   [2, 'carFault', true],
   [11, 'carFault', true],
   [25, 'carFault', true],

@@ -1,7 +1,8 @@
+import { equalBytes } from '@noble/curves/utils.js';
 import type { CommandReply } from '../../types/carApi';
 import type { Device } from '../../types/device';
 import { CarError } from '../../utils/carError';
-import { SECOND, sleep } from '../../utils/clock';
+import { MINUTE, SECOND, sleep } from '../../utils/clock';
 import { createQueue } from '../../utils/queue';
 import type { Carrier } from './carrier';
 import {
@@ -19,6 +20,30 @@ import { envelopeVerdict, payloadVerdict, USED_COUNTER } from './verdict';
 const ATTEMPTS = 3;
 const RETRY_MS = SECOND;
 
+/** A suspended app can resume hours later, and must not sign a pending command then. */
+const SIGNING_TIMEOUT_MS = MINUTE;
+
+/**
+ * Whether a rejection answers a second delivery of the command. Only this phone
+ * has the key, so a car that has consumed `session.counter` accepted the first.
+ */
+function rejectsDuplicate(reply: Fields, session: Session): boolean {
+  if (!reply.has(15)) {
+    return faultOf(reply) === USED_COUNTER;
+  }
+  const sessionInfo = reply.message(15);
+  return (
+    faultOf(reply) !== 0 &&
+    sessionInfo.number(1) === session.counter &&
+    equalBytes(sessionInfo.bytes(3), session.epoch)
+  );
+}
+
+const isBluetoothReplyLost = (error: unknown) =>
+  error instanceof CarError &&
+  error.reason === 'outOfRange' &&
+  error.mayHaveRun;
+
 /** Talks to one car with one key: shakes hands when it must, signs, and reads replies. */
 export function createSigner(
   vin: string,
@@ -27,6 +52,8 @@ export function createSigner(
   flags = ENCRYPT_REPLY,
 ) {
   const sessions = new Map<Domain, Session>();
+  /** Outlives a dropped session: the car does not count a command that it never got. */
+  const lastCounters = new Map<Domain, number>();
   const inTurn = createQueue();
 
   function startRequest(carrier: Carrier, domain: Domain) {
@@ -74,8 +101,13 @@ export function createSigner(
   }
 
   async function shakeHands(carrier: Carrier, domain: Domain) {
+    const requestSession = () =>
+      persist<Session>(() => askForSession(carrier, domain));
     try {
-      return await persist<Session>(() => askForSession(carrier, domain));
+      // A domain that is still booting drops requests, and a handshake is safe to repeat.
+      return await requestSession().catch(error =>
+        isBluetoothReplyLost(error) ? requestSession() : Promise.reject(error),
+      );
     } catch (error) {
       // However a handshake fails, the command itself has not left the phone.
       throw error instanceof CarError
@@ -84,10 +116,19 @@ export function createSigner(
     }
   }
 
-  async function sendOnce(carrier: Carrier, payload: Payload) {
+  async function sendOnce(
+    carrier: Carrier,
+    payload: Payload,
+    deadline: number,
+  ) {
     const { domain } = payload;
     const known = sessions.get(domain) ?? (await shakeHands(carrier, domain));
-    const session = { ...known, counter: known.counter + 1 };
+    if (clock.now() > deadline) {
+      throw new CarError('commandExpired');
+    }
+    const counter = Math.max(known.counter, lastCounters.get(domain) ?? 0) + 1;
+    const session = { ...known, counter };
+    lastCounters.set(domain, counter);
     sessions.set(domain, session);
 
     const request = startRequest(carrier, domain);
@@ -103,11 +144,7 @@ export function createSigner(
       if (heard) {
         sessions.set(domain, updateSession(session, heard));
       }
-      // Only this phone has the key, so the network delivered this very command twice.
-      if (
-        faultOf(reply) === USED_COUNTER &&
-        heard?.counter === session.counter
-      ) {
+      if (rejectsDuplicate(reply, session)) {
         return new CarError('signatureRefused', { mayHaveRun: true });
       }
       return envelopeVerdict(reply) ?? payloadVerdict(domain, answer);
@@ -122,14 +159,20 @@ export function createSigner(
         sessions.set(domain, await shakeHands(carrier, domain));
       }),
     /** Signs and sends again only when the car's reply proves that nothing ran. */
-    send: (carrier: Carrier, payload: Payload) =>
-      inTurn(() =>
-        persist<CommandReply>(() => sendOnce(carrier, payload)).catch(error => {
+    send(carrier: Carrier, payload: Payload) {
+      const deadline = clock.now() + SIGNING_TIMEOUT_MS;
+      return inTurn(async () => {
+        try {
+          return await persist<CommandReply>(() =>
+            sendOnce(carrier, payload, deadline),
+          );
+        } catch (error) {
           // The session may be the cause, as when a car's computer was replaced.
           sessions.delete(payload.domain);
           throw error;
-        }),
-      ),
+        }
+      });
+    },
   };
 }
 
