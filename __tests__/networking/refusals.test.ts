@@ -27,7 +27,7 @@ test.each([
   [400, 'invalid_command', 'badRequest', false],
   [401, 'mobile_access_disabled', 'mobileAccessOff', false],
   [402, '', 'paymentRequired', false],
-  [403, `forbidden, see ${DOCS}`, 'apiClosed', false],
+  [403, `forbidden, see ${DOCS}`, 'fleetOnly', false],
   [
     403,
     `Tesla Vehicle Command Protocol required, see ${DOCS}`,
@@ -47,7 +47,7 @@ test.each([
     false,
   ],
   [408, 'timeout', 'carUnavailable', true],
-  [412, 'Endpoint is only available on fleetapi', 'apiClosed', false],
+  [412, 'Endpoint is only available on fleetapi', 'fleetOnly', false],
   [
     412,
     `Account must be registered in the current region, see ${DOCS}`,
@@ -76,6 +76,18 @@ test.each([
     expect(pathsOf(world, 'command')).toHaveLength(1);
     expect(pathsOf(world, '/token')).toEqual([]);
     expect(accountOf(world).connections).toEqual(['owner']);
+  },
+);
+
+test.each([
+  [403, `forbidden, see ${DOCS}`],
+  [412, 'Endpoint is only available on fleetapi'],
+])(
+  '%i "%s" on a data read marks the owner API as closed',
+  async (status, error) => {
+    world.control.failNext('vehicle_data', { status, body: { error } });
+    expect(await read()).toMatchObject({ reason: 'apiClosed' });
+    expect(world.services.connection.getState().apiClosed).toBe(true);
   },
 );
 

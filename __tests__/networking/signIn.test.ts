@@ -106,6 +106,9 @@ test.each([
   ['serviceFault', { status: 503 }],
   ['rateLimited', { status: 429, headers: { 'Retry-After': '20' } }],
   ['badRequest', { status: 403, body: '<html>Access Denied</html>' }],
+  ['badRequest', { status: 400, body: '<html>Bad Request</html>' }],
+  ['badRequest', { status: 400, body: { error: 'temporarily_unavailable' } }],
+  ['tokenRefused', { status: 401, body: '' }],
   ['badReply', { status: 200, body: 'Welcome to this network' }],
 ])('a refresh that ends in %s keeps the tokens', async (reason, failure) => {
   const world = await aSignedInWorld();

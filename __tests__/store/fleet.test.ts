@@ -141,6 +141,39 @@ test('beside the owner API, it reads only once that is closed', async () => {
   );
 });
 
+test('a command that the owner API has closed moves to Fleet, and reads do not', async () => {
+  const world = await aSignedInWorld();
+  await connectFleet(world);
+  world.control.clearRequests();
+  world.control.failNext('/command/', {
+    status: 412,
+    body: { error: 'Endpoint is only available on fleetapi' },
+  });
+  await world.services.api.sendCommand(carOf(world, S), {
+    name: 'remote_seat_heater_request',
+    body: { seat_position: 1, level: 2 },
+  });
+  await world.services.api.readData(carOf(world, S));
+  expect(
+    world.control
+      .requests()
+      .map(({ path, body }) => [path.split('/')[1], body]),
+  ).toEqual([
+    ['owner', { heater: 1, level: 2 }],
+    ['fleet-na', { seat_position: 1, level: 2 }],
+    ['owner', null],
+  ]);
+});
+
+test('a read whose reply is lost counts towards the cap', async () => {
+  const world = await aFleetWorld();
+  world.control.loseReply('vehicle_data');
+  await expect(
+    world.clock.until(carsOf(world).refreshCar(S)),
+  ).rejects.toMatchObject({ reason: 'timeout' });
+  expect(bill(world).calls.read).toBe(1);
+});
+
 test.each([
   [422, 'signingUnsupported', false],
   [503, 'carUnavailable', false],

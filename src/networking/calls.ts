@@ -1,6 +1,6 @@
 import type { Connection } from '../types/carApi';
 import type { BilledCall, FleetMeter } from '../types/fleet';
-import { CarError, type CarErrorReason } from '../utils/carError';
+import { CarError, failedWith, type CarErrorReason } from '../utils/carError';
 import { endpointOf } from './endpoints';
 import { reasonOf, refusalOf } from './refusals';
 import { moveRegion } from './region';
@@ -36,6 +36,12 @@ export function createCaller(
       headers: jsonHeaders(accessToken),
       body: JSON.stringify(call.body),
       acts: call.billed === 'command',
+    }).catch(error => {
+      // The service bills a call whose reply was lost, and the cap must not miss it.
+      if (call.billed && failedWith(error, 'timeout')) {
+        meter?.count(call.billed);
+      }
+      throw error;
     });
     if (call.billed && reply.status < 500) {
       meter?.count(call.billed);

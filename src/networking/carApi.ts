@@ -1,5 +1,10 @@
 import { fromByteArray } from 'base64-js';
-import type { CarApi, Connection, ExtraData } from '../types/carApi';
+import type {
+  CarApi,
+  CommandRequest,
+  Connection,
+  ExtraData,
+} from '../types/carApi';
 import type { FleetMeter } from '../types/fleet';
 import type { Ports } from '../types/ports';
 import type { Vehicle } from '../types/vehicle';
@@ -33,6 +38,21 @@ const EXTRA_PATHS: Record<ExtraData, string> = {
   releaseNotes: '/release_notes',
   serviceData: '/service_data',
 };
+
+/** The owner API spells two commands differently from the documented ones. */
+function toOwnerRequest({ name, body }: CommandRequest): CommandRequest {
+  if (name === 'remote_seat_heater_request') {
+    const { seat_position: heater, ...rest } = body;
+    return { name, body: { heater, ...rest } };
+  }
+  return { name: name === 'navigation_request' ? 'share' : name, body };
+}
+
+const toCommandCall = ({ name, body }: CommandRequest): Call => ({
+  path: `/command/${name}`,
+  body,
+  billed: 'command',
+});
 
 export function createCarApi(
   wire: Wire,
@@ -122,13 +142,37 @@ export function createCarApi(
     });
   }
 
-  const ask = (vehicle: Vehicle, call: Call) =>
-    overBest(connection => callCar(connection, vehicle, call));
+  /**
+   * For routes that the carmaker can close one by one. Only the refused call
+   * moves to the billed Fleet API: reads and the stream stay on the owner API.
+   */
+  async function callOptionalRoute(
+    vehicle: Vehicle,
+    fleetCall: Call,
+    ownerCall = fleetCall,
+  ): Promise<string> {
+    await vault.open();
+    if (connections()[0] === 'fleet') {
+      return callCar('fleet', vehicle, fleetCall);
+    }
+    return callCar('owner', vehicle, ownerCall).catch(error => {
+      if (!failedWith(error, 'apiClosed')) {
+        throw error;
+      }
+      if (!connections().includes('fleet')) {
+        throw new CarError('fleetOnly');
+      }
+      return callCar('fleet', vehicle, fleetCall);
+    });
+  }
 
   return {
     connections,
     listVehicles,
-    readState: vehicle => ask(vehicle, { path: '' }).then(parseState),
+    readState: vehicle =>
+      overBest(connection => callCar(connection, vehicle, { path: '' })).then(
+        parseState,
+      ),
     async readData(vehicle, options) {
       const raw = await overBest(connection =>
         callCar(connection, vehicle, {
@@ -142,15 +186,19 @@ export function createCarApi(
       return { vin: vehicle.vin, takenAt, raw, reading };
     },
     readExtra: (vehicle, kind) =>
-      ask(vehicle, { path: EXTRA_PATHS[kind], billed: 'read' }),
+      callOptionalRoute(vehicle, { path: EXTRA_PATHS[kind], billed: 'read' }),
     wake: vehicle =>
-      ask(vehicle, { path: '/wake_up', body: {}, billed: 'wake' }).then(
-        parseState,
-      ),
-    sendCommand: (vehicle, { name, body }) =>
-      ask(vehicle, { path: `/command/${name}`, body, billed: 'command' }).then(
-        parseCommandReply,
-      ),
+      callOptionalRoute(vehicle, {
+        path: '/wake_up',
+        body: {},
+        billed: 'wake',
+      }).then(parseState),
+    sendCommand: (vehicle, request) =>
+      callOptionalRoute(
+        vehicle,
+        toCommandCall(request),
+        toCommandCall(toOwnerRequest(request)),
+      ).then(parseCommandReply),
     sendSigned: (vehicle, message) =>
       callCar('fleet', vehicle, {
         path: '/signed_command',

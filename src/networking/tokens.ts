@@ -4,12 +4,25 @@ import { MINUTE, SECOND } from '../utils/clock';
 import { endpointOf, type Endpoint } from './endpoints';
 import { parseFields } from './fields';
 import { detailOf, refusalOf } from './refusals';
-import { encodeForm, succeeded } from './transport';
+import { encodeForm, succeeded, type Reply } from './transport';
 import type { Account, Tokens } from './vault';
 import type { Wire } from './wire';
 
 const USUAL_LIFE_S = 28_800;
 const RENEW_EARLY_MS = MINUTE;
+
+/** OAuth error codes that describe the server, not the grant. */
+const TRANSIENT_OAUTH_ERRORS = ['server_error', 'temporarily_unavailable'];
+
+/** A gateway or proxy can also answer 400 or 401, but sends no OAuth error code. */
+function isGrantRejected({ status, text }: Reply): boolean {
+  const errorCode = parseFields(text).text('error');
+  return (
+    (status === 400 || status === 401) &&
+    errorCode !== undefined &&
+    !TRANSIENT_OAUTH_ERRORS.includes(errorCode)
+  );
+}
 
 /** Trades a grant for tokens. If the service rejects the grant, the reason is `rejected`. */
 export async function requestTokens(
@@ -23,7 +36,7 @@ export async function requestTokens(
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
     body: encodeForm({ ...grant, client_id: endpoint.clientId }),
   });
-  if (reply.status === 400 || reply.status === 401) {
+  if (isGrantRejected(reply)) {
     throw new CarError(rejected, { detail: detailOf(reply) });
   }
   if (!succeeded(reply)) {
