@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { CarError, failedWith } from './carError';
 import { SECOND } from './clock';
+import { Refusal } from './refusal';
 
 const COUNTED_IN_SECONDS = 300;
 
@@ -19,6 +20,9 @@ export function waitText(ms: number, t: TFunction): string {
 
 /** Any error in plain words, with the service's own where ours cannot name the cause. */
 export function errorText(error: unknown, t: TFunction, now: number): string {
+  if (error instanceof Refusal) {
+    return error.message;
+  }
   if (!(error instanceof CarError)) {
     return t('errors.unknown');
   }
