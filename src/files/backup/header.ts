@@ -45,12 +45,15 @@ function parse<T>(shape: z.ZodType<T>, line: string): T {
   }
 }
 
+export const isBackupFile = async (file: InputFile): Promise<boolean> =>
+  strFromU8(await file.read(0, OPENING.length), true) === OPENING;
+
 export async function readHeader(file: InputFile): Promise<Header> {
-  const start = await file.read(0, LONGEST_HEADER);
-  const text = strFromU8(start, true);
-  if (!text.startsWith(OPENING)) {
+  if (!(await isBackupFile(file))) {
     throw refusal('notBackup');
   }
+  const start = await file.read(0, LONGEST_HEADER);
+  const text = strFromU8(start, true);
   const line = text.slice(0, text.indexOf('\n') + 1);
   const { version, schema } = parse(versions, line);
   if (version > FORMAT_VERSION || schema > SCHEMA_VERSION) {

@@ -1,0 +1,49 @@
+import type { Recording } from '../types/recording';
+import type { Sample } from '../types/sample';
+import type { Overview } from '../types/summary';
+import type { Vehicle } from '../types/vehicle';
+import { recordings } from './recordings';
+import { BLOCK_SIZE, putSamples } from './samples';
+import type { Sql, Write } from './table';
+import { vehiclesTable } from './vehicles';
+
+/** Every transaction reloads the mounted lists, so small recordings share one. */
+const MIN_WRITES_PER_TRANSACTION = 200;
+
+/** Writes imported recordings in transactions that hold only whole recordings. */
+export function createImportWriter(sql: Sql) {
+  let queuedWrites: Write[] = [];
+  const enqueue = async (writes: Write[]) => {
+    queuedWrites = queuedWrites.concat(writes);
+  };
+  const queuedRecordings = recordings({ query: sql.query, write: enqueue });
+  const flush = () => sql.write(queuedWrites.splice(0));
+
+  /** Packs samples as they arrive. Nothing is written without `commit`. */
+  function openRecording(recordingId: string) {
+    const sampleWrites: Write[] = [];
+    const openBlock: Sample[] = [];
+    const packOpenBlock = () =>
+      sampleWrites.push(...putSamples(recordingId, openBlock.splice(0)));
+
+    return {
+      addSample(sample: Sample) {
+        openBlock.push(sample);
+        if (openBlock.length === BLOCK_SIZE) {
+          packOpenBlock();
+        }
+      },
+      /** Leaves a stored vehicle with the same VIN unchanged. */
+      async commit(vehicle: Vehicle, recording: Recording, overview: Overview) {
+        packOpenBlock();
+        await enqueue([vehiclesTable.add(vehicle), ...sampleWrites]);
+        await queuedRecordings.save(recording, { overview });
+        if (queuedWrites.length >= MIN_WRITES_PER_TRANSACTION) {
+          await flush();
+        }
+      },
+    };
+  }
+
+  return { openRecording, flush };
+}

@@ -1,0 +1,114 @@
+import type { Database } from '../../database';
+import { createImportStage, dropImportStage } from '../../database/importStage';
+import { createImportWriter } from '../../database/importWriter';
+import type { Job } from '../../types/common';
+import { partOf } from '../../utils/job';
+import { createCsvReader } from './csv/reader';
+import { inspectFiles, type Inspection } from './inspect';
+import { scanRecordings, type FoundRecording } from './recordings';
+import { createRowLog } from './rowLog';
+import { createTeslaMateReader } from './teslaMate/reader';
+import { readDocuments } from './text/documents';
+import { addNewRecording, createTotals } from './totals';
+import type { ImportAnswers, ImportPreview, ImportTotals } from './types';
+
+/** The share of `prepare` that parsing takes. The scan for the preview takes the rest. */
+const PARSE_SHARE = 0.75;
+
+export interface PreparedImport {
+  preview: ImportPreview;
+  /** Writes each new recording whole or not at all. Safe to call again after a failure. */
+  save(job: Job): Promise<ImportTotals>;
+}
+
+type StagedImport = Pick<
+  Parameters<typeof scanRecordings>[0],
+  'stage' | 'reader' | 'zone'
+>;
+
+/** An import is `inspect`, `prepare`, `save` and `discard`, one import at a time. */
+export function createImporter(database: Database, newId: () => string) {
+  const discard = () => dropImportStage(database.sql);
+
+  /** Adds `found` to `totals`, and returns whether it is new. */
+  async function countRecording(totals: ImportTotals, found: FoundRecording) {
+    if (await database.transfer.holds(found.recording)) {
+      totals.existingCount += 1;
+      return false;
+    }
+    addNewRecording(totals, found);
+    return true;
+  }
+
+  async function saveRecordings(staged: StagedImport, job: Job) {
+    const totals = createTotals();
+    const writer = createImportWriter(database.sql);
+
+    function createConsumer() {
+      const id = newId();
+      const { addSample, commit } = writer.openRecording(id);
+      async function finish(found: FoundRecording) {
+        if (await countRecording(totals, found)) {
+          await commit(found.vehicle, found.recording, found.overview);
+        }
+      }
+      return { id, addSample, finish };
+    }
+
+    await scanRecordings({ ...staged, createConsumer }, job);
+    await writer.flush();
+    return totals;
+  }
+
+  async function stageFiles(
+    { files, format, dialects }: Inspection,
+    answers: ImportAnswers,
+    job: Job,
+  ): Promise<PreparedImport> {
+    const { zone } = answers;
+    const stage = await createImportStage(database.sql);
+    const rowLog = createRowLog();
+    const reader =
+      format === 'teslaMate'
+        ? createTeslaMateReader(stage, rowLog)
+        : createCsvReader(stage, rowLog, dialects, answers);
+
+    await readDocuments(files, reader.createParser, {
+      async step(progress) {
+        await stage.flushIfFull();
+        await job.step(progress * PARSE_SHARE);
+      },
+    });
+    await stage.flush();
+
+    const staged = { stage, reader, zone };
+    const totals = createTotals();
+    const createConsumer = () => ({
+      id: 'preview',
+      finish: (found: FoundRecording) => countRecording(totals, found),
+    });
+    await scanRecordings(
+      { ...staged, createConsumer, onSkip: rowLog.skipRow },
+      partOf(job, PARSE_SHARE, 1),
+    );
+    return {
+      preview: { format, zone, ...totals, ...rowLog.getReport() },
+      save: saveJob => saveRecordings(staged, saveJob),
+    };
+  }
+
+  return {
+    inspect: inspectFiles,
+    /** Reads the files into the staging table, and changes no other table. */
+    async prepare(inspection: Inspection, answers: ImportAnswers, job: Job) {
+      try {
+        return await stageFiles(inspection, answers, job);
+      } catch (error) {
+        await discard();
+        throw error;
+      }
+    },
+    /** Drops the staged rows. Never rejects. */
+    discard,
+  };
+}

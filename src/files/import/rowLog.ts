@@ -1,0 +1,104 @@
+import { i18n } from '../../locales';
+import { createRefusal } from './refusal';
+import type { SkippedRows, SkipReason } from './types';
+
+/** Past both limits, the fault is in the file's form and the rest would give wrong figures. */
+const MAX_INVALID_ROW_COUNT = 10;
+const MAX_INVALID_ROW_SHARE = 0.1;
+
+const MAX_EXAMPLE_LENGTH = 40;
+
+type InvalidRowReason = Exclude<SkipReason, 'duplicate' | 'unknownCar'>;
+
+export class InvalidRowError extends Error {
+  readonly reason: InvalidRowReason;
+  readonly values: { column?: string; value?: string };
+
+  constructor(reason: InvalidRowReason, column?: string, value?: string) {
+    super(`Invalid row: reason=${reason}, column=${column}`);
+    this.reason = reason;
+    this.values = { column, value: value?.slice(0, MAX_EXAMPLE_LENGTH) };
+  }
+}
+
+/** Counts the rows of an import, and the skipped ones by reason. */
+export function createRowLog() {
+  const skippedByReason = new Map<SkipReason, SkippedRows>();
+  let totalRowCount = 0;
+  let hasEstimatedTimes = false;
+
+  function skipRow(reason: SkipReason, example?: string) {
+    const entry = skippedByReason.get(reason) ?? {
+      reason,
+      rowCount: 0,
+      example,
+    };
+    entry.rowCount += 1;
+    skippedByReason.set(reason, entry);
+  }
+
+  function openDocument(fileName: string) {
+    const examples = new Map<InvalidRowReason, string>();
+    let rowCount = 0;
+    let invalidRowCount = 0;
+    let lastExample = '';
+
+    function skipInvalidRow(error: InvalidRowError, lineNumber: number) {
+      const { reason, values } = error;
+      lastExample =
+        examples.get(reason) ??
+        i18n.t(`imports.examples.${reason}`, {
+          replace: { ...values, fileName, lineNumber },
+        });
+      examples.set(reason, lastExample);
+      invalidRowCount += 1;
+      skipRow(reason, lastExample);
+    }
+
+    return {
+      /** Counts a row, as skipped if `parseRow` throws an `InvalidRowError`. */
+      trackRow(lineNumber: number, parseRow: () => void) {
+        rowCount += 1;
+        totalRowCount += 1;
+        try {
+          parseRow();
+        } catch (error) {
+          if (!(error instanceof InvalidRowError)) {
+            throw error;
+          }
+          skipInvalidRow(error, lineNumber);
+        }
+      },
+      /** Throws a refusal if too many of the document's rows were invalid. */
+      end() {
+        const limit = Math.max(
+          MAX_INVALID_ROW_COUNT,
+          rowCount * MAX_INVALID_ROW_SHARE,
+        );
+        const hasNoValidRow = rowCount > 0 && invalidRowCount === rowCount;
+        if (invalidRowCount > limit || hasNoValidRow) {
+          throw createRefusal('invalidRows', {
+            invalidRowCount,
+            rowCount,
+            example: lastExample,
+          });
+        }
+      },
+    };
+  }
+
+  return {
+    openDocument,
+    skipRow,
+    markEstimatedTimes() {
+      hasEstimatedTimes = true;
+    },
+    getReport: () => ({
+      rowCount: totalRowCount,
+      skipped: [...skippedByReason.values()],
+      hasEstimatedTimes,
+    }),
+  };
+}
+
+export type RowLog = ReturnType<typeof createRowLog>;
