@@ -45,6 +45,25 @@ export const changePeriodUnit = (
   today: string,
 ): Period => getPeriod(unit, period.to < today ? period.to : today);
 
+export const BUCKET_UNITS = {
+  week: 'day',
+  month: 'day',
+  year: 'month',
+} as const;
+
+/** Splits a week or a month into days, and a year into months. */
+export function splitPeriod({ unit, from, to }: Period): DayRange[] {
+  const bucketUnit = BUCKET_UNITS[unit];
+  const length = calendarDay(to).diff(calendarDay(from), bucketUnit) + 1;
+  return Array.from({ length }, (_, index) => {
+    const firstDay = calendarDay(from).add(index, bucketUnit);
+    return {
+      from: firstDay.format(DAY_FORMAT),
+      to: firstDay.endOf(bucketUnit).format(DAY_FORMAT),
+    };
+  });
+}
+
 /** Such as "19 Oct – 25 Oct 2026", "October 2026" or "2026". */
 export function formatPeriod(t: TFunction, { unit, from, to }: Period): string {
   if (unit === 'week') {

@@ -1,11 +1,87 @@
-import { Screen } from '../common';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ChartMetricKey } from '../../analysis/reports/bucketViews';
+import { hasRecordings } from '../../analysis/reports/totals';
+import {
+  buildTotalsCsv,
+  buildTotalsPdf,
+} from '../../analysis/reports/totalsExport';
+import { useFormat } from '../../hooks/useFormat';
+import { useTotalsReport } from '../../hooks/useReports';
+import { LoadedView, Screen, StateCard } from '../common';
+import ExportButtons from '../export/ExportButtons';
+import BucketChartCard from './BucketChartCard';
+import BucketTable from './BucketTable';
+import ConsumptionCard from './ConsumptionCard';
 import PeriodSelector from './PeriodSelector';
 import type { ReportSectionProps } from './sectionProps';
+import TotalsCard from './TotalsCard';
 
-const TotalsSection = ({ period, onPeriodChange }: ReportSectionProps) => (
-  <Screen>
-    <PeriodSelector period={period} onChange={onPeriodChange} />
-  </Screen>
-);
+const TotalsSection = ({
+  vehicle,
+  period,
+  onPeriodChange,
+}: ReportSectionProps) => {
+  const { vin } = vehicle;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat(vin);
+  const loadedReport = useTotalsReport(vin, period);
+  const [metricKey, setMetricKey] = useState<ChartMetricKey>('distanceKm');
+
+  const emptyState = (
+    <StateCard
+      icon="chart-simple"
+      title={t('reports.empty.title')}
+      message={t('reports.empty.message')}
+      action={{
+        label: t('reports.empty.action'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Recordings' }),
+      }}
+    />
+  );
+
+  return (
+    <Screen>
+      <PeriodSelector period={period} onChange={onPeriodChange} />
+      <LoadedView
+        loaded={loadedReport}
+        isEmpty={report => !hasRecordings(report.totals)}
+        empty={emptyState}
+      >
+        {report => (
+          <>
+            <BucketChartCard
+              vin={vin}
+              report={report}
+              metricKey={metricKey}
+              onMetricChange={setMetricKey}
+            />
+            <TotalsCard vin={vin} kind="drive" report={report} />
+            <TotalsCard vin={vin} kind="charge" report={report} />
+            <ConsumptionCard
+              vin={vin}
+              factor="temperature"
+              drives={report.drives}
+            />
+            <ConsumptionCard vin={vin} factor="speed" drives={report.drives} />
+            <BucketTable vin={vin} report={report} />
+            <ExportButtons
+              vin={vin}
+              nameParts={[
+                format.carName(vehicle),
+                t(`reports.period.units.${period.unit}`),
+                period.from,
+              ]}
+              buildCsv={() => buildTotalsCsv(t, format, vehicle, report)}
+              buildPdf={() => buildTotalsPdf(t, format, vehicle, report)}
+            />
+          </>
+        )}
+      </LoadedView>
+    </Screen>
+  );
+};
 
 export default TotalsSection;

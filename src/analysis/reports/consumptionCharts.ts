@@ -1,0 +1,116 @@
+import type { TFunction } from 'i18next';
+import type { Hue } from '../../theme';
+import { SPEED_BAND_KMH, type RecordingStats } from '../../types/summary';
+import type { Format } from '../../utils/format';
+import { isKnown } from '../../utils/numbers';
+import { quantityAxis } from '../geometry/axes';
+import type { Bars } from '../geometry/bars';
+import { computeConsumption, sumEnergyUse, type EnergyUse } from './totals';
+
+export const CONSUMPTION_FACTORS = ['temperature', 'speed'] as const;
+
+export type ConsumptionFactor = (typeof CONSUMPTION_FACTORS)[number];
+
+/** A bin with less distance has no bar. */
+const MIN_BIN_DISTANCE_KM = 5;
+
+const TEMPERATURE_BIN_WIDTHS = { C: 5, F: 10 };
+
+const HUES: Record<ConsumptionFactor, Hue> = {
+  temperature: 'orange',
+  speed: 'purple',
+};
+
+const NO_USE: EnergyUse = { distanceKm: 0, energyKwh: 0 };
+
+/** Bin `index` spans `index * binWidth` up to `(index + 1) * binWidth`, in the owner's unit. */
+interface Histogram {
+  binWidth: number;
+  bins: Map<number, EnergyUse>;
+}
+
+function addToBin(bins: Histogram['bins'], index: number, use: EnergyUse) {
+  const { distanceKm, energyKwh } = bins.get(index) ?? NO_USE;
+  bins.set(index, {
+    distanceKm: distanceKm + use.distanceKm,
+    energyKwh: energyKwh + use.energyKwh,
+  });
+}
+
+function binByTemperature(drives: RecordingStats[], format: Format): Histogram {
+  const binWidth = TEMPERATURE_BIN_WIDTHS[format.units.tempUnit];
+  const bins = new Map<number, EnergyUse>();
+  for (const drive of drives) {
+    if (isKnown(drive.outsideTempC)) {
+      const temperature = format.convert('temperature', drive.outsideTempC);
+      addToBin(bins, Math.floor(temperature / binWidth), sumEnergyUse([drive]));
+    }
+  }
+  return { binWidth, bins };
+}
+
+function binBySpeed(drives: RecordingStats[], format: Format): Histogram {
+  const bins = new Map<number, EnergyUse>();
+  for (const { speedBands = [] } of drives) {
+    speedBands.forEach(([distanceKm, energyKwh], index) =>
+      addToBin(bins, index, { distanceKm, energyKwh }),
+    );
+  }
+  return { binWidth: format.convert('speed', SPEED_BAND_KMH), bins };
+}
+
+/** Returns every index from the lowest to the highest bin with enough distance. */
+function listBinIndexes({ bins }: Histogram): number[] {
+  const indexes = [...bins]
+    .filter(([, use]) => use.distanceKm >= MIN_BIN_DISTANCE_KM)
+    .map(([index]) => index);
+  if (indexes.length === 0) {
+    return [];
+  }
+  const firstIndex = Math.min(...indexes);
+  const length = Math.max(...indexes) - firstIndex + 1;
+  return Array.from({ length }, (_, offset) => firstIndex + offset);
+}
+
+/** Consumption in bins of `factor`. It has no bars if no bin has enough distance. */
+export function buildConsumptionChart(
+  t: TFunction,
+  format: Format,
+  factor: ConsumptionFactor,
+  drives: RecordingStats[],
+): Bars {
+  const histogram =
+    factor === 'temperature'
+      ? binByTemperature(drives, format)
+      : binBySpeed(drives, format);
+  const formatEdge = (index: number) =>
+    format.number(index * histogram.binWidth);
+  return {
+    title: t(`reports.consumption.${factor}.title`),
+    hue: HUES[factor],
+    y: quantityAxis(format, 'consumption'),
+    bars: listBinIndexes(histogram).map(index => {
+      const use = histogram.bins.get(index) ?? NO_USE;
+      return {
+        label: t('reports.consumption.bin', {
+          from: formatEdge(index),
+          to: formatEdge(index + 1),
+          unit: format.unit(factor),
+          distance: format.text('distance', use.distanceKm, 0),
+        }),
+        tick: formatEdge(index),
+        value: computeConsumption(use, MIN_BIN_DISTANCE_KM),
+      };
+    }),
+  };
+}
+
+export const describeConsumptionChart = (
+  t: TFunction,
+  format: Format,
+  factor: ConsumptionFactor,
+): string =>
+  t(`reports.consumption.${factor}.method`, {
+    unit: format.unit(factor),
+    distance: format.text('distance', MIN_BIN_DISTANCE_KM, 0),
+  });

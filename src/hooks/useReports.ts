@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import type { Period } from '../analysis/reports/period';
+import type { Database } from '../database';
+import { loadBatteryReport, loadTotalsReport } from '../store/reports';
+import { wallClock } from '../utils/zone';
+import { useServices } from './useServices';
+import { useStored } from './useStored';
+
+const OBSERVED_TABLES = ['recordings'] as const;
+
+/**
+ * Also reloads when the tab regains focus. That picks up the current time and
+ * new daily battery readings, without a reload for every snapshot.
+ */
+function useReport<Report>(load: (database: Database) => Promise<Report>) {
+  const navigation = useNavigation();
+  const loaded = useStored(OBSERVED_TABLES, load);
+  useEffect(
+    () => navigation.addListener('focus', loaded.reload),
+    [navigation, loaded.reload],
+  );
+  return loaded;
+}
+
+export function useTotalsReport(vin: string, period: Period) {
+  const { clock, device } = useServices();
+  return useReport(
+    useCallback(
+      database => {
+        const localNow = wallClock(clock.now(), device.region.timeZone());
+        return loadTotalsReport(database, vin, period, localNow);
+      },
+      [clock, device, vin, period],
+    ),
+  );
+}
+
+export const useBatteryReport = (vin: string) =>
+  useReport(useCallback(database => loadBatteryReport(database, vin), [vin]));

@@ -1,0 +1,23 @@
+import type { Dayjs } from 'dayjs';
+import { buildBatteryReport } from '../analysis/battery/batteryReport';
+import { shiftPeriod, type Period } from '../analysis/reports/period';
+import { buildTotalsReport } from '../analysis/reports/totalsReport';
+import type { Database } from '../database';
+
+/** `localNow` is the phone's wall-clock time. */
+export async function loadTotalsReport(
+  database: Database,
+  vin: string,
+  period: Period,
+  localNow: Dayjs,
+) {
+  const days = { from: shiftPeriod(period, -1).from, to: period.to };
+  const recordings = await database.recordings.listStats({ vin, days });
+  return buildTotalsReport(recordings, period, localNow);
+}
+
+export async function loadBatteryReport(database: Database, vin: string) {
+  const dailyReadings = await database.batteryReadings.of(vin);
+  const charges = await database.recordings.listStats({ vin, kind: 'charge' });
+  return buildBatteryReport(dailyReadings, charges);
+}
