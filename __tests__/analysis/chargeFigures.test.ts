@@ -91,3 +91,8 @@ it('has quarters that add up to the energy added, whatever the counter does', ()
   );
   fc.assert(property, { seed: 5 });
 });
+
+it('ignores readings of zero after which the counter is back at its peak', () => {
+  const counts = [10, 10.2, 0, 0, 10.7, 10.9];
+  expect(everyMinute(counts, { chargerPowerKw: 11 }).energyAddedKwh).toBe(0.9);
+});

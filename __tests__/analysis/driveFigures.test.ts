@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { summarize } from '../../src/analysis/summary';
 import { median, sum } from '../../src/utils/numbers';
-import { samplesAt, START } from '../support/samples';
+import { samplesAt, START, steadyDrive } from '../support/samples';
 
 const MILE = 1.609344;
 const P = { gear: 'P' };
@@ -242,4 +242,82 @@ it('agrees with the rules worked out over the whole list, on any log', () => {
     },
   );
   fc.assert(property, { seed: 5, numRuns: 500 });
+});
+
+describe('power readings that stop halfway', () => {
+  const { stats } = summarize(
+    'drive',
+    steadyDrive(600, 1, seconds => ({
+      powerKw: seconds < 300 ? 18 : undefined,
+      ratedRangeKm: 300 - seconds / 30,
+      energyAddedKwh: 15,
+      rangeAddedKm: 100,
+    })),
+  );
+
+  it('divides the energy by the distance that has power readings', () => {
+    expect(stats.whPerKm).toBeCloseTo(250, 1);
+  });
+
+  it('marks the energy as approximate', () => {
+    expect(stats.energyApproximate).toBe(true);
+  });
+
+  it('takes net energy from the range lost', () => {
+    expect(stats).toMatchObject({ energyNetKwh: 3, netFromRange: true });
+  });
+});
+
+describe('a short charging stop within a drive', () => {
+  const charging = { gear: 'P', chargingState: 'Charging', powerKw: -150 };
+  const stats = statsOf(
+    [
+      [0, { ratedRangeKm: 100 }],
+      [60, { ratedRangeKm: 98 }],
+      [120, { ...charging, ratedRangeKm: 105 }],
+      [180, { ...charging, ratedRangeKm: 122 }],
+      [240, { ratedRangeKm: 130 }],
+      [300, { ratedRangeKm: 128 }],
+    ],
+    { powerKw: 18, energyAddedKwh: 15, rangeAddedKm: 100 },
+  );
+
+  it('is not regeneration', () => {
+    expect(stats).toMatchObject({ energyRegenKwh: 0, minPowerKw: 0 });
+  });
+
+  it('is not regeneration in stream frames, which have no charging state', () => {
+    const frame = { gear: 'P', powerKw: -150, coarse: true };
+    const rows = [[0], [1, frame], [2, frame], [3]];
+    expect(statsOf(rows, { powerKw: 18 }).energyRegenKwh).toBe(0);
+  });
+
+  it('does not offset the range lost', () => {
+    expect(stats.energyNetKwh).toBe(0.6);
+  });
+});
+
+it('marks energy as approximate after a fallback from the stream to polling', () => {
+  const samples = steadyDrive(1800, 0.25).filter(
+    (_, index) => index < 1200 || index % 40 === 0,
+  );
+  expect(summarize('drive', samples).stats.energyApproximate).toBe(true);
+});
+
+it('has no distance from a single odometer reading', () => {
+  expect(statsOf([[0, { odometerKm: 100 }], [60]]).distanceKm).toBeNull();
+});
+
+it('has no top speed when no sample in gear has a speed', () => {
+  expect(statsOf([[0, P], [10], [20, P]]).maxSpeed).toBeNull();
+});
+
+it('takes the exact odometer of a stop from the first poll that has one', () => {
+  const { distanceKm } = statsOf([
+    [0, { odometerKm: 100 * MILE }],
+    [60, { ...P, odometerKm: 101 * MILE, coarse: true }],
+    [70, P],
+    [80, { ...P, odometerKm: 101.04 * MILE }],
+  ]);
+  expect(distanceKm).toBeCloseTo(1.04 * MILE, 4);
 });

@@ -93,3 +93,36 @@ describe('opening a recording', () => {
     expect(await openRecording(await emptyDatabase(), 'gone')).toBeNull();
   });
 });
+
+it('charts a parked car at speed 0, although the car omits the speed', () => {
+  const parked = { gear: 'P', speedKmh: undefined };
+  const { speedKmh } = tracesOf(
+    steadyDrive(30, 10, seconds => (seconds % 30 ? parked : {})),
+  );
+  expect(speedKmh.map(sample => sample.speedKmh)).toEqual([72, 0, 0, 72]);
+});
+
+it('has no speed trace when no sample in gear has a speed', () => {
+  const samples = steadyDrive(30, 10, seconds => ({
+    gear: seconds % 30 ? 'D' : 'P',
+    speedKmh: undefined,
+  }));
+  expect(tracesOf(samples).speedKmh).toBeUndefined();
+});
+
+it.each([
+  ['powerKw', { powerKw: undefined }],
+  ['route', { lat: undefined, lon: undefined }],
+])(
+  'breaks the %s trace where its field is missing for over 120 s',
+  (name, missing) => {
+    const traces = tracesOf(
+      steadyDrive(600, 10, seconds =>
+        seconds > 100 && seconds < 400 ? missing : {},
+      ),
+    );
+    expect(secondsOf(traces[name].filter(sample => sample.afterGap))).toEqual([
+      400,
+    ]);
+  },
+);

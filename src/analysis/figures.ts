@@ -7,24 +7,27 @@ import { isKnown } from '../utils/numbers';
 import type { Quantity } from '../utils/units';
 import { LEAST_KM } from './summary/stats';
 
+/** A key of `detail.notes`, and the flag that enables it. */
+type Note = [
+  key: 'approximate' | 'fromRange' | 'estimate',
+  flag: 'energyApproximate' | 'netFromRange' | 'addedEstimated',
+];
+
 interface Definition {
   quantity: Quantity | 'duration';
   /** Metric, or in seconds. */
   value(stats: RecordingStats): Maybe<number>;
-  /** A key of `detail.notes`, and the flag that calls for it. */
-  note?: [
-    'approximate' | 'fromRange' | 'estimate',
-    'energyApproximate' | 'netFromRange' | 'addedEstimated',
-  ];
+  /** The first one whose flag is set is shown. */
+  notes: Note[];
 }
 
 const define = (
   quantity: Definition['quantity'],
   value: Definition['value'],
-  note?: Definition['note'],
-): Definition => ({ quantity, value, note });
+  ...notes: Note[]
+): Definition => ({ quantity, value, notes });
 
-const APPROXIMATE: Definition['note'] = ['approximate', 'energyApproximate'];
+const APPROXIMATE: Note = ['approximate', 'energyApproximate'];
 
 const FIGURES = {
   distance: define('distance', s => s.distanceKm),
@@ -32,10 +35,12 @@ const FIGURES = {
   consumption: define('consumption', s => s.whPerKm, APPROXIMATE),
   energyUsed: define('energy', s => s.energyUsedKwh, APPROXIMATE),
   energyRegen: define('energy', s => s.energyRegenKwh, APPROXIMATE),
-  energyNet: define('energy', s => s.energyNetKwh, [
-    'fromRange',
-    'netFromRange',
-  ]),
+  energyNet: define(
+    'energy',
+    s => s.energyNetKwh,
+    ['fromRange', 'netFromRange'],
+    APPROXIMATE,
+  ),
   energyAdded: define('energy', s => s.energyAddedKwh, [
     'estimate',
     'addedEstimated',
@@ -100,7 +105,8 @@ export function figureOf(
   format: Format,
   t: TFunction,
 ) {
-  const { quantity, note, value: read } = FIGURES[key];
+  const { quantity, notes, value: read } = FIGURES[key];
+  const note = notes.find(([, flag]) => stats[flag]);
   const found = read(stats);
   const value = isKnown(found) ? found : null;
   const tooShort = (stats.coveredKm ?? stats.distanceKm ?? NaN) < LEAST_KM;
@@ -118,9 +124,6 @@ export function figureOf(
     quantity,
     value,
     measure,
-    note:
-      value !== null && note && stats[note[1]]
-        ? t(`detail.notes.${note[0]}`)
-        : undefined,
+    note: value !== null && note ? t(`detail.notes.${note[0]}`) : undefined,
   };
 }

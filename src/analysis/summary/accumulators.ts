@@ -6,10 +6,13 @@ import { SECOND } from '../../utils/clock';
 export interface Ends<T = number> {
   first?: T;
   last?: T;
+  /** Set by the second value: one reading alone measures no change. */
+  hasInterval?: boolean;
 }
 
 export function addToEnds<T>(ends: Ends<T>, value: T | undefined) {
   if (value !== undefined) {
+    ends.hasInterval = ends.first !== undefined;
     ends.first ??= value;
     ends.last = value;
   }
@@ -72,7 +75,7 @@ export function addToClimb(climb: Climb, elevationM: number | undefined) {
   }
 }
 
-const DENSE_MS = 2 * SECOND;
+export const DENSE_MS = 2 * SECOND;
 
 /** Just enough about the steps to tell on which side of 2 s their median lies. */
 export interface Pace {

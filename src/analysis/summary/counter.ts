@@ -1,5 +1,6 @@
 import type { Sample } from '../../types/sample';
 import { HOUR } from '../../utils/clock';
+import { GAP_MS } from '../steps';
 
 const NEAR_ZERO_KWH = 1;
 
@@ -9,6 +10,8 @@ export interface Counter {
   bankedKwh: number;
   baseKwh: number;
   peakKwh: number;
+  /** The state before a fall to near zero, until a later reading confirms the reset. */
+  beforeReset?: Counter;
 }
 
 export const risenBy = ({ bankedKwh, baseKwh, peakKwh }: Counter): number =>
@@ -16,7 +19,7 @@ export const risenBy = ({ bankedKwh, baseKwh, peakKwh }: Counter): number =>
 
 export function nextCounter(
   counter: Counter | undefined,
-  { energyAddedKwh: kwh, chargerPowerKw = 0 }: Sample,
+  { energyAddedKwh: kwh, chargerPowerKw }: Sample,
   stepMs: number,
 ): Counter | undefined {
   if (kwh === undefined) {
@@ -25,9 +28,22 @@ export function nextCounter(
   if (!counter) {
     return { bankedKwh: 0, baseKwh: kwh, peakKwh: kwh };
   }
-  // A fast charger has already lifted it off zero by the next reading.
-  const nearZero = NEAR_ZERO_KWH + (chargerPowerKw * stepMs) / HOUR;
-  return kwh <= nearZero && kwh < counter.peakKwh / 2
-    ? { bankedKwh: risenBy(counter), baseKwh: 0, peakKwh: kwh }
-    : { ...counter, peakKwh: Math.max(counter.peakKwh, kwh) };
+  const { beforeReset, ...current } = counter;
+  const maxStepKwh = NEAR_ZERO_KWH + ((chargerPowerKw ?? 0) * stepMs) / HOUR;
+  // A fast charger has already raised a reset counter by the next reading.
+  if (kwh <= maxStepKwh && kwh < current.peakKwh / 2) {
+    const bankedKwh = risenBy(current);
+    return { bankedKwh, baseKwh: 0, peakKwh: kwh, beforeReset: current };
+  }
+  if (kwh <= current.peakKwh) {
+    return counter;
+  }
+  // Back at the old peak faster than the charger allows: the fall was a bad reading.
+  const wasFalseReset =
+    beforeReset !== undefined &&
+    chargerPowerKw !== undefined &&
+    stepMs <= GAP_MS &&
+    kwh >= beforeReset.peakKwh &&
+    kwh - current.peakKwh > maxStepKwh;
+  return { ...(wasFalseReset ? beforeReset : current), peakKwh: kwh };
 }

@@ -1,7 +1,7 @@
 import type { Sample } from '../../types/sample';
 import { SPEED_BAND_KMH } from '../../types/summary';
 import { HOUR } from '../../utils/clock';
-import { clamp } from '../../utils/numbers';
+import { clamp, sum } from '../../utils/numbers';
 
 /** It also takes any faster speed, so that a wild reading adds no bands. */
 const TOP_BAND = 12;
@@ -10,6 +10,8 @@ export interface Energy {
   usedKwh: number;
   regenKwh: number;
   bands: [km: number, kwh: number][];
+  /** Speed × time over the samples that have no `powerKw`. */
+  unmeteredKm: number;
 }
 
 /** Counts a sample's power as lasting for `ms`. */
@@ -18,10 +20,11 @@ export function addToEnergy(
   { powerKw, speedKmh }: Sample,
   ms: number,
 ) {
+  const hours = ms / HOUR;
   if (powerKw === undefined) {
+    energy.unmeteredKm += Math.abs(speedKmh ?? 0) * hours;
     return;
   }
-  const hours = ms / HOUR;
   const usedKwh = Math.max(powerKw, 0) * hours;
   energy.usedKwh += usedKwh;
   energy.regenKwh += Math.max(-powerKw, 0) * hours;
@@ -35,4 +38,10 @@ export function addToEnergy(
   }
   band[0] += Math.abs(speedKmh) * hours;
   band[1] += usedKwh;
+}
+
+/** The fraction of the distance outside gaps that has power readings, from 0 to 1. */
+export function getMeteredFraction({ bands, unmeteredKm }: Energy): number {
+  const meteredKm = sum(bands.map(([km]) => km));
+  return unmeteredKm > 0 ? meteredKm / (meteredKm + unmeteredKm) : 1;
 }

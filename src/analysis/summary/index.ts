@@ -43,19 +43,24 @@ export function createSummarizer(kind: RecordingKind) {
         checkpoints.push([sample.t, packJson(tally)]);
       }
       count += 1;
-      addToTally(tally, sample);
+      const countedSample = addToTally(tally, sample);
       if (tally.running.fromT === sample.t) {
         sketch = createSketch(kind);
       }
-      sketch.add(sample);
+      sketch.add(countedSample);
       tracesAtStop = tally.stopped && (tracesAtStop ?? sketch.traces());
     },
     stats: () => statsOf(tally),
     summary(): Summary {
-      const traces = tracesAtStop ?? sketch.traces();
+      const stats = statsOf(tally);
+      const traces = { ...(tracesAtStop ?? sketch.traces()) };
+      if (stats.maxSpeed === null) {
+        // The trace would hold only the zeros of parked samples.
+        delete traces.speedKmh;
+      }
       const { route = [] } = traces;
       return {
-        stats: statsOf(tally),
+        stats,
         thumbnail:
           kind === 'drive' && route.length > 1 ? thumbnailOf(route) : null,
         overview: { traces, checkpoints: [...checkpoints] },

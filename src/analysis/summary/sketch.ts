@@ -6,7 +6,7 @@ import { SECOND } from '../../utils/clock';
 import { toPosition } from '../../utils/geo';
 import { round } from '../../utils/numbers';
 import type { Point } from '../geometry/plane';
-import { isGap } from '../steps';
+import { GAP_MS, isGap } from '../steps';
 import {
   MOST_CHART_POINTS,
   peakThinner,
@@ -35,28 +35,46 @@ const LIMITS: Record<RecordingKind, [Channel, number][]> = {
 
 type OfSample = OnLeg & { sample: Sample };
 
+/**
+ * Returns a function that gives the `leg` of each reading of one trace. A trace
+ * breaks at every gap, and also where its own field is missing for over `GAP_MS`.
+ */
+function createLegCounter() {
+  let lastT = Infinity;
+  let outageCount = 0;
+  return (t: number, gapCount: number): number => {
+    outageCount += t - lastT > GAP_MS ? 1 : 0;
+    lastT = t;
+    return gapCount + outageCount;
+  };
+}
+
 /** Thins samples, as they come, into the traces of an overview. */
 export function createSketch(kind: RecordingKind) {
   const route = routeThinner<Position & OfSample>(ROUTE_POINTS);
+  const getRouteLeg = createLegCounter();
   const series = LIMITS[kind].map(([channel, limit]) => ({
     channel,
     thinner: peakThinner<Point & OfSample>(limit, SECOND),
+    getLeg: createLegCounter(),
   }));
   let before: Sample | undefined;
-  let leg = 0;
+  let gapCount = 0;
 
   return {
     add(sample: Sample) {
-      leg += before && isGap(before, sample) ? 1 : 0;
+      gapCount += before && isGap(before, sample) ? 1 : 0;
       before = sample;
-      series.forEach(({ channel, thinner }) => {
+      series.forEach(({ channel, thinner, getLeg }) => {
         const y = sample[channel];
         if (y !== undefined) {
+          const leg = getLeg(sample.t, gapCount);
           thinner.add({ x: sample.t, y, leg, sample });
         }
       });
       const position = toPosition(sample.lat, sample.lon);
       if (position) {
+        const leg = getRouteLeg(sample.t, gapCount);
         route.add({ lat: position.lat, lon: position.lon, leg, sample });
       }
     },

@@ -6,13 +6,20 @@ import type {
 } from '../../types/summary';
 import { HOUR, SECOND } from '../../utils/clock';
 import { isKnown, round } from '../../utils/numbers';
-import { changeOf, isDense, meanOf } from './accumulators';
+import { changeOf, isDense, meanOf, type Ends } from './accumulators';
 import { splitByQuarter } from './charge';
+import { getMeteredFraction } from './energy';
 import type { Tally } from './tally';
 import type { Totals } from './totals';
 
 /** Over a shorter distance, consumption means nothing. */
 export const LEAST_KM = 0.1;
+
+/** Below this fraction of the distance with power readings, summed power is incomplete. */
+const MIN_METERED_FRACTION = 0.99;
+
+/** Above this fraction of the time in long steps, a streamed drive counts as partly polled. */
+const MAX_SPARSE_FRACTION = 0.1;
 
 /** Finer than anything shown, and short in the JSON that every list row parses. */
 const short = (value: number) => round(value, 5);
@@ -37,27 +44,40 @@ const NO_DRIVE: DriveStats = {
 
 const NO_CHARGE: ChargeStats = { energyAddedKwh: null, current: null };
 
+/** NaN where the recording spans time and `ends` has fewer than two readings. */
+const measureChange = (ends: Ends, totals: Totals): number =>
+  ends.hasInterval || durationMs(totals) === 0 ? (changeOf(ends) ?? NaN) : NaN;
+
 function driveStats(totals: Totals, { kwhPerRatedKm }: Tally): DriveStats {
-  const { energy, climb, speed } = totals;
+  const { energy, climb, speed, hasDrivingSpeed } = totals;
   const hasPower = totals.power.last !== undefined;
   const hasHeight = climb.levelM !== undefined;
   const dense = isDense(totals.pace);
+  const meteredFraction = getMeteredFraction(energy);
+  const isFullyMetered = meteredFraction >= MIN_METERED_FRACTION;
+  const isPartlyPolled =
+    totals.sparseMs > (durationMs(totals) - totals.gapMs) * MAX_SPARSE_FRACTION;
 
-  const km = Math.max(changeOf(totals.odometerKm) ?? NaN, 0);
-  const coveredKm = hasPower ? short(Math.max(km - totals.gapKm, 0)) : NaN;
-  const netByPower = hasPower && dense && totals.gapMs === 0;
+  const km = Math.max(measureChange(totals.odometerKm, totals), 0);
+  const coveredKm = hasPower
+    ? short(Math.max(km - totals.gapKm, 0) * meteredFraction)
+    : NaN;
+  const rangeLostKm =
+    totals.chargedRangeKm - measureChange(totals.ratedRangeKm, totals);
+  const netByPower = hasPower && dense && isFullyMetered && totals.gapMs === 0;
   const netKwh = netByPower
     ? energy.usedKwh - energy.regenKwh
-    : -(changeOf(totals.ratedRangeKm) ?? NaN) * (kwhPerRatedKm ?? NaN);
+    : rangeLostKm * (kwhPerRatedKm ?? NaN);
 
   return {
     distanceKm: figure(km),
-    minSpeed: figure(speed.min),
+    minSpeed: hasDrivingSpeed ? figure(speed.min) : null,
     avgSpeed: figure(km / (durationMs(totals) / HOUR)),
-    maxSpeed: figure(speed.max),
+    maxSpeed: hasDrivingSpeed ? figure(speed.max) : null,
     energyUsedKwh: hasPower ? short(energy.usedKwh) : null,
     energyRegenKwh: hasPower ? short(energy.regenKwh) : null,
-    energyApproximate: hasPower && !dense,
+    energyApproximate:
+      hasPower && (!dense || isPartlyPolled || !isFullyMetered),
     energyNetKwh: figure(netKwh),
     netFromRange: !netByPower && isKnown(netKwh),
     coveredKm: figure(coveredKm),

@@ -4,6 +4,7 @@ import type { Sample } from '../../types/sample';
 import { isCharging, isGap, isParked } from '../steps';
 import { addToCharge, type Charge } from './charge';
 import { agrees, type Gauges } from './gauges';
+import { normalizeParkedSample } from './parkedSample';
 import { addToTotals, emptyTotals, type Totals } from './totals';
 
 /** A smaller charge gives too rough a ratio, as range added comes in half miles. */
@@ -43,7 +44,7 @@ export const emptyTally = (kind: RecordingKind): Tally => ({
 /** A stop seen on the stream takes its exact readings from the first poll after it. */
 function sharpenStop(stopped: Totals, poll: Sample) {
   const frame = stopped.last;
-  if (!frame?.coarse || poll.coarse) {
+  if (!frame?.coarse || poll.coarse || poll.odometerKm === undefined) {
     return;
   }
   for (const gauge of ['odometerKm', 'ratedRangeKm'] as const) {
@@ -55,8 +56,10 @@ function sharpenStop(stopped: Totals, poll: Sample) {
   frame.coarse = false;
 }
 
-export function addToTally(tally: Tally, sample: Sample) {
+/** Returns the sample as it was counted. */
+export function addToTally(tally: Tally, rawSample: Sample): Sample {
   const isDrive = tally.kind === 'drive';
+  const sample = isDrive ? normalizeParkedSample(rawSample) : rawSample;
   const active = isDrive ? !isParked(sample) : isCharging(sample);
   if (!tally.begun) {
     const parked = tally.running.last;
@@ -83,4 +86,5 @@ export function addToTally(tally: Tally, sample: Sample) {
   } else if (tally.begun) {
     tally.stopped = JSON.parse(JSON.stringify(tally.running));
   }
+  return sample;
 }
