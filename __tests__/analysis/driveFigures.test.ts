@@ -110,13 +110,13 @@ describe('energy', () => {
     expect([over(0.09), over(0.1)]).toEqual([null, 250]);
   });
 
-  it('is split by speed', () => {
+  it('is split by speed, net of regeneration', () => {
     const rows = [
-      [0, { speedKmh: 18, powerKw: 9 }],
+      [0, { speedKmh: 18, powerKw: -9 }],
       [100, { speedKmh: 54, powerKw: 18 }],
     ];
     expect(statsOf(rows).speedBands).toEqual([
-      [0.25, 0.125],
+      [0.25, -0.125],
       [0, 0],
       [0.75, 0.25],
     ]);

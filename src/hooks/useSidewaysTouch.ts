@@ -24,8 +24,8 @@ export const useSidewaysTouch = (
   return useCompetingGestures(
     usePanGesture({
       enabled,
-      activeOffsetX: [-4, 4],
-      failOffsetY: [-12, 12],
+      activeOffsetX: [-8, 8],
+      failOffsetY: [-8, 8],
       onUpdate: follow,
       onDeactivate: release,
     }),

@@ -44,7 +44,7 @@ export interface DriveStats {
   whPerKm: number | null;
   climbM: number | null;
   descentM: number | null;
-  /** Distance and energy used in each band of speed, from standstill upwards. */
+  /** Distance and net energy (used minus regenerated) in each speed band, from 0 upwards. */
   speedBands?: [km: number, kwh: number][];
 }
 

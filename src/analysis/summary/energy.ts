@@ -25,8 +25,7 @@ export function addToEnergy(
     energy.unmeteredKm += Math.abs(speedKmh ?? 0) * hours;
     return;
   }
-  const usedKwh = Math.max(powerKw, 0) * hours;
-  energy.usedKwh += usedKwh;
+  energy.usedKwh += Math.max(powerKw, 0) * hours;
   energy.regenKwh += Math.max(-powerKw, 0) * hours;
   if (speedKmh === undefined) {
     return;
@@ -37,7 +36,7 @@ export function addToEnergy(
     energy.bands.push([0, 0]);
   }
   band[0] += Math.abs(speedKmh) * hours;
-  band[1] += usedKwh;
+  band[1] += powerKw * hours;
 }
 
 /** The fraction of the distance outside gaps that has power readings, from 0 to 1. */

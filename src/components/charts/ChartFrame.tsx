@@ -5,7 +5,7 @@ import type { Tick } from '../../analysis/geometry/axes';
 import type { Size } from '../../analysis/geometry/plane';
 import { useTheme } from '../../hooks/useTheme';
 import { fonts, typeScale } from '../../theme';
-import { LIBRARY_HEADROOM, MARGIN } from './layout';
+import { MARGIN } from './layout';
 
 interface Props extends Size {
   xTicks: Tick[];
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   frame: { overflow: 'hidden', pointerEvents: 'none' },
   library: {
     position: 'absolute',
-    top: MARGIN.top - LIBRARY_HEADROOM,
+    top: MARGIN.top,
     left: 0,
     right: 0,
   },

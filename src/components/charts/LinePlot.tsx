@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LineChart, type DataSet } from 'react-native-gifted-charts';
 import type { Plot } from '../../analysis/geometry/chart';
 import { useTheme } from '../../hooks/useTheme';
@@ -35,20 +36,27 @@ const LinePlot = ({ plot }: { plot: Plot }) => {
 
   return (
     <ChartFrame {...plot} backdrop={<PlotFills plot={plot} />}>
-      <LineChart
-        {...bareChart(plot)}
-        dataSet={[baseline, ...lines]}
-        initialSpacing={MARGIN.left}
-        spacing={0}
-        xOffset={0}
-        xScale={1}
-        noOfSectionsBelowXAxis={0}
-        thickness={1.5}
-        dataPointsRadius={3}
-        xAxisLabelTexts={[' ', ' ']}
-      />
+      <View style={styles.lines}>
+        <LineChart
+          // The library does not recompute its paths when only `width` changes.
+          key={width}
+          {...bareChart(plot)}
+          dataSet={[baseline, ...lines]}
+          initialSpacing={MARGIN.left}
+          spacing={0}
+          xOffset={0}
+          xScale={1}
+          noOfSectionsBelowXAxis={0}
+          thickness={1.5}
+          dataPointsRadius={3}
+          xAxisLabelTexts={[' ', ' ']}
+        />
+      </View>
     </ChartFrame>
   );
 };
 
 export default memo(LinePlot);
+
+// The library draws lines one point above their value.
+const styles = StyleSheet.create({ lines: { marginTop: 1 } });

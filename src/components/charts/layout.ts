@@ -5,9 +5,6 @@ export const MARGIN = { top: 10, right: 8, bottom: 24, left: 42 };
 
 export const CHART_HEIGHT = 184;
 
-/** What gifted-charts leaves above its highest value. */
-export const LIBRARY_HEADROOM = 9;
-
 export const plotSize = ({ width }: Size): Size => ({
   width: width - MARGIN.left - MARGIN.right,
   height: CHART_HEIGHT - MARGIN.top - MARGIN.bottom,
