@@ -24,6 +24,7 @@ describe('reading a log', () => {
     ['t_ms,soc\n', 'no rows'],
     ['t_ms,soc\n1,2\n,3', 'Row 2: t_ms is empty'],
     ['t_ms,soc\n1,full', 'Row 1: soc holds "full"'],
+    ['t_ms\n1767225600', 'not a time in milliseconds'],
     ['t_ms\n1.59E+12', 'a spreadsheet has rounded it'],
   ])('names the fault in %j', (text, message) => {
     expect(() => parseLog(text)).toThrow(message);
@@ -59,6 +60,11 @@ describe('playing a log', () => {
     expect(await polledAt(caller, [0, 20, 30, 60])).toEqual([
       0, 20000, 10000, 60000,
     ]);
+  });
+
+  it('serves a row once, even if an empty row follows it before the next poll', async () => {
+    const caller = await playing(['0,1', '11000,2', '12000,']);
+    expect(await polledAt(caller, [0, 15, 20])).toEqual([0, 11000, 408]);
   });
 
   it('streams every row, rounded, also after a disconnect', async () => {

@@ -21,10 +21,14 @@ export function logFeed(rows: Gauges[], clock: Clock): Feed {
   const isDue = (index: number) =>
     (rows[index]?.t_ms ?? Infinity) <= clock.now();
 
-  /** A row that steps back in time waits for a read, or it would hide the one before. */
-  const nextWouldHide = () =>
-    served < current &&
-    Number(rows[current + 1]?.t_ms) <= Number(rows[current]?.t_ms);
+  /** A row that is empty or steps back in time waits until the data before it has been read. */
+  function nextWouldHide() {
+    const [row, next] = rows.slice(current, current + 2);
+    if (!row || !next || served === current || !holdsData(row)) {
+      return false;
+    }
+    return next.t_ms <= row.t_ms || !holdsData(next);
+  }
 
   function freshRow() {
     while (isDue(current + 1) && !nextWouldHide()) {

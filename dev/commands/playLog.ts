@@ -1,6 +1,7 @@
 import type { LiveSource, RecordingKind } from '../../src/types/recording';
-import { MINUTE } from '../../src/utils/clock';
-import { parseLog } from '../car/log';
+import { DAY, MINUTE } from '../../src/utils/clock';
+import { POLL_SECONDS } from '../../src/utils/polling';
+import { parseLog, type LogRow } from '../car/log';
 import { CARS } from '../car/profiles';
 import { createWorld } from '../world';
 
@@ -11,9 +12,18 @@ interface PlayOptions {
   from: number;
 }
 
+/** The client reads a timestamp of 0 as missing, so a log that counts from 0 is played a day later. */
+const offsetZeroStart = (rows: LogRow[]): LogRow[] =>
+  rows[0]?.t_ms === 0
+    ? rows.map(row => ({ ...row, t_ms: row.t_ms + DAY }))
+    : rows;
+
 /** Records a log through the real client, recorder and database, on a fake clock. */
-export async function playLog(csv: string, { kind, source, from }: PlayOptions) {
-  const all = parseLog(csv);
+export async function playLog(
+  csv: string,
+  { kind, source, from }: PlayOptions,
+) {
+  const all = offsetZeroStart(parseLog(csv));
   const rows = all.slice(from - 1);
   if (!rows[0]) {
     throw new Error(`There is no row ${from}: the log has ${all.length}.`);
@@ -24,7 +34,9 @@ export async function playLog(csv: string, { kind, source, from }: PlayOptions) 
   const { recorder, settings, database } = services;
   world.control.playLog(vin, rows);
   await world.signIn();
-  await settings.getState().changeCar(vin, { source });
+  await settings
+    .getState()
+    .changeCar(vin, { source, pollSeconds: POLL_SECONDS.min });
   await recorder.getState().start(vin, kind);
 
   // The minute after the last row gives the slowest poll time to fetch it.
