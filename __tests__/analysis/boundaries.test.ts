@@ -36,6 +36,14 @@ describe('a drive', () => {
     expect(isOver(after('drive', driving, during(5, 15, parked)))).toBe(true);
   });
 
+  test('goes on while the odometer rises, though no gear is reported', () => {
+    const samples = during(0, 20, {}).map((sample, index) => ({
+      ...sample,
+      odometerKm: 100 + index,
+    }));
+    expect(isOver(after('drive', samples))).toBe(false);
+  });
+
   test('goes on through a jam, and through several short stops', () => {
     const jam = during(5, 60, { gear: 'D', speedKmh: 0 });
     expect(isOver(after('drive', driving, jam))).toBe(false);
@@ -47,10 +55,15 @@ describe('a drive', () => {
     ['stood still', 100, true],
     ['moved', 108, false],
     ['is missing', undefined, false],
-  ])('counts silence as parked if the odometer %s: %p, %p', (_, odometerKm, over) => {
-    const before = during(0, 1, { odometerKm: 100 });
-    expect(isOver(after('drive', before, during(15, 15, { odometerKm })))).toBe(over);
-  });
+  ])(
+    'counts silence as parked if the odometer %s: %p, %p',
+    (_, odometerKm, over) => {
+      const before = during(0, 1, { odometerKm: 100 });
+      expect(
+        isOver(after('drive', before, during(15, 15, { odometerKm }))),
+      ).toBe(over);
+    },
+  );
 
   test('is lost after 30 minutes of silence, parked or not', () => {
     const course = after('drive', driving, during(5, 6));
@@ -70,14 +83,19 @@ describe('a charge', () => {
   });
 
   test.each(['Complete', 'Stopped', 'Disconnected'])('ends on %s', ending => {
-    expect(isOver(after('charge', charging, during(5, 5, state(ending))))).toBe(true);
+    expect(isOver(after('charge', charging, during(5, 5, state(ending))))).toBe(
+      true,
+    );
   });
 
   test('ends after ten minutes of readings in another state', () => {
-    const until = to => after('charge', charging, during(5, to, state('NoPower')));
+    const until = to =>
+      after('charge', charging, during(5, to, state('NoPower')));
     expect(isOver(until(14))).toBe(false);
     expect(isOver(until(15))).toBe(true);
-    expect(isOver(follow(until(6), { t: HOUR, ...state('Starting') }))).toBe(false);
+    expect(isOver(follow(until(6), { t: HOUR, ...state('Starting') }))).toBe(
+      false,
+    );
   });
 
   test('is lost after 12 hours of silence', () => {

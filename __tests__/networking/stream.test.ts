@@ -46,6 +46,14 @@ test('empty cells are missing, and garbage is no event', () => {
   ]);
 });
 
+test('a truncated row is no event', () => {
+  expect(update('1000,50,10')).toBeUndefined();
+});
+
+test('a binary frame with invalid UTF-8 is no event', () => {
+  expect(parseFrame(Uint8Array.of(0x7b, 0xff))).toBeUndefined();
+});
+
 test('a standing car disconnects, and the same socket can subscribe again', async () => {
   const world = await aSignedInWorld();
   const { stream, events } = await listen(world, 15);

@@ -55,7 +55,9 @@ test('on a train the checks back off until the car falls asleep', async () => {
 test('a road trip needs one tap, and the service never stops on the way', async () => {
   const { world, control, carryPhone, stored, phone } = await armed();
   const stopped = jest.fn();
-  world.phone.onChange(() => (phone.notice && phone.locationWatchers) || stopped());
+  world.phone.onChange(
+    () => (phone.notice && phone.locationWatchers) || stopped(),
+  );
   world.freezeTimers(true);
   control.set(S, { soc: 30 });
 
@@ -104,14 +106,57 @@ test("disarming during a check starts nothing, and the notice's Stop disarms", a
   expect(phone).toMatchObject({ notice: null, locationWatchers: 0 });
 });
 
-test('a kill disarms, and only the next launch says so', async () => {
-  const { world, recorder } = await armed();
-  await world.relaunch();
-  expect(recorder()).toMatchObject({ armed: [], cutShort: { recordings: 0, disarmed: true } });
-  await recorder().arm(S);
-  recorder().disarm(S);
-  await world.relaunch();
-  expect(recorder().cutShort).toBeNull();
+test('checks that fail while the phone is offline do not lengthen the backoff', async () => {
+  const { world, control, carryPhone, live } = await armed();
+  control.drive(S);
+  world.faults.network = true;
+  await carryPhone(10 * MINUTE, MOVING);
+  world.faults.network = false;
+  await carryPhone(30 * SECOND, MOVING);
+  expect(live()).toBeDefined();
+});
+
+test('a rejected grant posts a notice that automatic start is off', async () => {
+  const { control, carryPhone, phone } = await armed();
+  control.revokeTokens();
+  await carryPhone(5 * SECOND, MOVING);
+  expect(phone.announced).toMatchObject([{ title: 'Automatic start is off' }]);
+});
+
+describe('after a kill', () => {
+  async function armAndRelaunch() {
+    const scene = await armed();
+    await scene.world.relaunch();
+    return scene;
+  }
+
+  test('the car is disarmed, and the launch says so', async () => {
+    const { recorder } = await armAndRelaunch();
+    expect(recorder()).toMatchObject({
+      armed: [],
+      cutShort: { recordings: 0, disarmed: true },
+    });
+  });
+
+  test('the warning survives a launch that the owner did not see', async () => {
+    const { world, recorder } = await armAndRelaunch();
+    await world.relaunch();
+    expect(recorder().cutShort.disarmed).toBe(true);
+  });
+
+  test('a dismissed warning does not return', async () => {
+    const { world, advance, recorder } = await armAndRelaunch();
+    recorder().dismissCutShort();
+    await advance(0);
+    await world.relaunch();
+    expect(recorder().cutShort).toBeNull();
+  });
+
+  test('arming again removes the warning', async () => {
+    const { recorder } = await armAndRelaunch();
+    await recorder().arm(S);
+    expect(recorder().cutShort).toBeNull();
+  });
 });
 
 test('it cannot be armed without location', async () => {

@@ -21,24 +21,31 @@ describe('a drive', () => {
     expect(reads()).toBe(4);
   });
 
-  test.each(['poll', 'stream'])('by %s completes after ten minutes parked', async source => {
-    const { control, advance, driveFor, live, newest, phone, reads } = await aScene({ source });
-    const before = control.state(S).odometerKm;
-    await driveFor(2 * MINUTE);
-    control.park(S);
-    await advance(10 * MINUTE - SECOND);
-    expect(live().phase).toBe('parked');
-    await advance(21 * SECOND);
+  test.each(['poll', 'stream'])(
+    'by %s completes after ten minutes parked',
+    async source => {
+      const { control, advance, driveFor, live, newest, phone, reads } =
+        await aScene({ source });
+      const before = control.state(S).odometerKm;
+      await driveFor(2 * MINUTE);
+      control.park(S);
+      await advance(10 * MINUTE - SECOND);
+      expect(live().phase).toBe('parked');
+      await advance(21 * SECOND);
 
-    const { status, stats } = await newest();
-    expect(status).toBe('completed');
-    expect(stats.distanceKm).toBeCloseTo(control.state(S).odometerKm - before, 0.5);
-    expect(stats.durationS).toBeLessThanOrEqual(130);
-    expect(phone.announced).toMatchObject([{ title: 'Drive recorded' }]);
-    control.clearRequests();
-    await advance(30 * MINUTE);
-    expect(reads()).toBe(0);
-  });
+      const { status, stats } = await newest();
+      expect(status).toBe('completed');
+      expect(stats.distanceKm).toBeCloseTo(
+        control.state(S).odometerKm - before,
+        0.5,
+      );
+      expect(stats.durationS).toBeLessThanOrEqual(130);
+      expect(phone.announced).toMatchObject([{ title: 'Drive recorded' }]);
+      control.clearRequests();
+      await advance(30 * MINUTE);
+      expect(reads()).toBe(0);
+    },
+  );
 
   test('stays one recording through a dropout, which shows as a gap', async () => {
     const { control, advance, live } = await polling();
@@ -47,7 +54,10 @@ describe('a drive', () => {
     expect(live().trouble.reason).toBe('carUnavailable');
     control.set(S, { inCoverage: true });
     await advance(MINUTE);
-    expect(live()).toMatchObject({ trouble: null, recording: { stats: { gapS: 190 } } });
+    expect(live()).toMatchObject({
+      trouble: null,
+      recording: { stats: { gapS: 190 } },
+    });
   });
 
   test('that ends underground completes at its last sample after 30 minutes', async () => {
@@ -60,6 +70,13 @@ describe('a drive', () => {
     await advance(SECOND);
     expect(await newest()).toMatchObject({ status: 'completed', endedAt });
     expect(reads()).toBe(1);
+  });
+
+  test('completes when only the requests for car data time out', async () => {
+    const { control, advance, newest } = await polling();
+    control.failNext('vehicle_data', 'silence', Infinity);
+    await advance(31 * MINUTE);
+    expect((await newest()).status).toBe('completed');
   });
 
   test("outlasts the phone's own outage", async () => {
@@ -75,20 +92,23 @@ describe('a drive', () => {
     const { control, advance, live } = await polling();
     control.clearRequests();
     control.rateLimit(2400);
-    await advance(40 * MINUTE);
+    await advance(40 * MINUTE - SECOND);
     expect(control.requests()).toHaveLength(1);
     expect(live().trouble.reason).toBe('rateLimited');
     await advance(20 * SECOND);
     expect(live().trouble).toBeNull();
   });
 
-  test.each([5 * HOUR, -5 * HOUR])("ignores a jump of %d ms in the phone's clock", async jump => {
-    const { world, advance, live, samples } = await polling();
-    world.jumpPhoneClock(jump);
-    await advance(MINUTE);
-    expect(live().recording.sampleCount).toBeGreaterThanOrEqual(12);
-    expect(longestStep(await samples())).toBeLessThanOrEqual(11 * SECOND);
-  });
+  test.each([5 * HOUR, -5 * HOUR])(
+    "ignores a jump of %d ms in the phone's clock",
+    async jump => {
+      const { world, advance, live, samples } = await polling();
+      world.jumpPhoneClock(jump);
+      await advance(MINUTE);
+      expect(live().recording.sampleCount).toBeGreaterThanOrEqual(12);
+      expect(longestStep(await samples())).toBeLessThanOrEqual(11 * SECOND);
+    },
+  );
 
   test('goes on with a refreshed token', async () => {
     const { control, advance, samples } = await polling();
@@ -98,7 +118,8 @@ describe('a drive', () => {
   });
 
   test('reads nothing while paused, and shows even a short pause as a gap', async () => {
-    const { control, advance, driveFor, recorder, newest, live } = await aScene();
+    const { control, advance, driveFor, recorder, newest, live } =
+      await aScene();
     await driveFor(10 * SECOND);
     await recorder().pause(S);
     control.clearRequests();
@@ -134,38 +155,47 @@ describe('a drive', () => {
 });
 
 describe('a charge', () => {
-  test.each(['AC', 'DC'])('on %s is polled, and completes when unplugged', async current => {
-    const { control, advance, recorder, newest, samples } = await aScene();
-    control.set(S, { soc: 20 });
-    await recorder().start(S, 'charge');
-    await advance(MINUTE - SECOND);
-    control.plugIn(S, current);
-    await advance(10 * MINUTE);
-    expect(control.openStreams()).toBe(0);
-    control.unplug(S);
-    await advance(10 * SECOND);
+  test.each(['AC', 'DC'])(
+    'on %s is polled, and completes when unplugged',
+    async current => {
+      const { control, advance, recorder, newest, samples } = await aScene();
+      control.set(S, { soc: 20 });
+      await recorder().start(S, 'charge');
+      await advance(MINUTE - SECOND);
+      control.plugIn(S, current);
+      await advance(10 * MINUTE);
+      expect(control.openStreams()).toBe(0);
+      control.unplug(S);
+      await advance(10 * SECOND);
 
-    const all = await samples();
-    const peakPowerKw = Math.max(...all.map(sample => sample.chargerPowerKw));
-    const recording = await newest();
-    expect(recording).toMatchObject({
-      status: 'completed',
-      source: 'poll',
-      stats: { current, peakPowerKw, socStart: 20 },
-    });
-    expect(recording.stats.energyAddedKwh).toBeGreaterThan(1);
-    expect(recording.stats.energyAddedKwh).toBeCloseTo(all.at(-1).energyAddedKwh, 0);
-  });
+      const all = await samples();
+      const peakPowerKw = Math.max(...all.map(sample => sample.chargerPowerKw));
+      const recording = await newest();
+      expect(recording).toMatchObject({
+        status: 'completed',
+        source: 'poll',
+        stats: { current, peakPowerKw, socStart: 20 },
+      });
+      expect(recording.stats.energyAddedKwh).toBeGreaterThan(1);
+      expect(recording.stats.energyAddedKwh).toBeCloseTo(
+        all.at(-1).energyAddedKwh,
+        0,
+      );
+    },
+  );
 
-  test.each(['wake', 'sleep'])('that never begins ends after 30 minutes (%s)', async how => {
-    const { control, advance, recorder, live } = await aScene();
-    control[how](S);
-    await recorder().start(S, 'charge');
-    await advance(30 * MINUTE - SECOND);
-    expect(live().phase).toBe('awaitingCharge');
-    await advance(SECOND);
-    expect(live()).toBeUndefined();
-  });
+  test.each(['wake', 'sleep'])(
+    'that never begins ends after 30 minutes (%s)',
+    async how => {
+      const { control, advance, recorder, live } = await aScene();
+      control[how](S);
+      await recorder().start(S, 'charge');
+      await advance(30 * MINUTE - SECOND);
+      expect(live().phase).toBe('awaitingCharge');
+      await advance(SECOND);
+      expect(live()).toBeUndefined();
+    },
+  );
 });
 
 test('two cars record at once, each bound to its own car', async () => {

@@ -5,7 +5,8 @@ import { S } from '../support/world';
 import { aScene } from './scene';
 
 test('a killed recording is failed, whole to its last second, and has its figures', async () => {
-  const { world, advance, driveFor, recorder, newest, samples } = await aScene();
+  const { world, advance, driveFor, recorder, newest, samples } =
+    await aScene();
   await driveFor(20_900);
   await world.relaunch();
   expect((await newest()).status).toBe('failed');
@@ -88,6 +89,21 @@ describe('a full disk', () => {
     expect(await samples()).toHaveLength(13);
   });
 
+  test('posts one notice, for an owner whose phone is locked', async () => {
+    const { phone } = await fullForAMinute();
+    expect(phone.announced).toMatchObject([
+      { title: 'The recording cannot be saved' },
+    ]);
+  });
+
+  test('keeps an automatic stop from announcing the drive as recorded', async () => {
+    const { control, advance, live, phone } = await fullForAMinute();
+    control.park(S);
+    await advance(11 * MINUTE);
+    expect(live()).toBeUndefined();
+    expect(phone.announced.at(-1).title).toBe('The recording cannot be saved');
+  });
+
   test('is still tried after Stop', async () => {
     const { world, advance, recorder, newest, phone } = await fullForAMinute();
     await recorder().stop(S);
@@ -97,7 +113,10 @@ describe('a full disk', () => {
     world.faults.writes = false;
     await advance(SECOND);
     expect(recorder().unsaved).toEqual([]);
-    expect(await newest()).toMatchObject({ status: 'completed', sampleCount: 13 });
+    expect(await newest()).toMatchObject({
+      status: 'completed',
+      sampleCount: 13,
+    });
   });
 
   test('brings nothing back after all is deleted', async () => {
@@ -107,7 +126,9 @@ describe('a full disk', () => {
     await world.services.database.erase.allRecordings();
     await advance(MINUTE);
     expect(await stored()).toEqual([]);
-    expect(await world.services.database.sql.query('SELECT 1 FROM samples')).toEqual([]);
+    expect(
+      await world.services.database.sql.query('SELECT 1 FROM samples'),
+    ).toEqual([]);
     expect(recorder().unsaved).toEqual([]);
   });
 

@@ -7,8 +7,8 @@ export const THREE = CARS.three.vin;
 export const X = CARS.x.vin;
 export const Y = CARS.y.vin;
 
-export const aWorld = (options = {}) =>
-  createWorld({ driver: oldestDriver(), ...options });
+export const aWorld = ({ driver = oldestDriver(), ...options } = {}) =>
+  createWorld({ driver, ...options });
 
 export const anUnlaunchedWorld = (options = {}) =>
   prepareWorld({ driver: oldestDriver(), ...options });

@@ -27,9 +27,11 @@ export function startAppProcess() {
       alive ? act(...args).finally(() => alive || never()) : never();
 
   const subscription =
-    <Listener>(subscribe: (listener: Listener) => Cancel) =>
-    (listener: Listener) =>
-      alive ? hold(subscribe(listener)) : () => undefined;
+    <Listeners extends unknown[]>(
+      subscribe: (...listeners: Listeners) => Cancel,
+    ) =>
+    (...listeners: Listeners) =>
+      alive ? hold(subscribe(...listeners)) : () => undefined;
 
   const sockets =
     (open: OpenSocket): OpenSocket =>
@@ -67,6 +69,7 @@ export function startAppProcess() {
       watch: subscription(device.location.watch),
     },
     backgroundService: {
+      requestPermission: call(device.backgroundService.requestPermission),
       show: call(device.backgroundService.show),
       stop: call(device.backgroundService.stop),
       announce: call(device.backgroundService.announce),

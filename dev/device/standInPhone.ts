@@ -29,6 +29,7 @@ function switchable(value: boolean) {
 export function createStandInPhone(keychain = new Map<string, string>()) {
   const changes = createEmitter();
   const fixes = createEmitter<PhoneFix>();
+  const locationErrors = createEmitter();
   const stopPresses = createEmitter();
   const state = {
     keychain,
@@ -53,12 +54,14 @@ export function createStandInPhone(keychain = new Map<string, string>()) {
 
   const location: PhoneLocation = {
     requestPermission: async () => state.locationAllowed,
-    watch(listener) {
-      const cancel = fixes.listen(listener);
+    watch(onFix, onError) {
+      const cancelFixes = fixes.listen(onFix);
+      const cancelErrors = locationErrors.listen(onError);
       let watching = 1;
       void change(() => state.locationWatchers++);
       return () => {
-        cancel();
+        cancelFixes();
+        cancelErrors();
         void change(() => (state.locationWatchers -= watching));
         watching = 0;
       };
@@ -66,6 +69,7 @@ export function createStandInPhone(keychain = new Map<string, string>()) {
   };
 
   const backgroundService: BackgroundService = {
+    requestPermission: async () => undefined,
     async show(notice) {
       if (!state.locationAllowed) {
         throw new Error('Android refuses this service without the permission.');
@@ -91,6 +95,7 @@ export function createStandInPhone(keychain = new Map<string, string>()) {
     state,
     onChange: changes.listen,
     move: fixes.emit,
+    emitLocationError: () => locationErrors.emit(),
     pressStop: () => stopPresses.emit(),
   };
 }

@@ -68,14 +68,11 @@ function timeInPhase({ phase, forMs, last }: Course, sample: Sample): number {
     return forMs;
   }
   const throughout = forMs + sample.t - last.t;
-  if (!isGap(last, sample) || phase === 'awaitingCharge') {
-    return throughout;
-  }
   const movedKm = (sample.odometerKm ?? NaN) - (last.odometerKm ?? NaN);
-  if (phase !== 'parked' || !isKnown(movedKm)) {
-    return forMs;
+  if (phase === 'parked' && isKnown(movedKm)) {
+    return movedKm < ODOMETER_SLACK_KM ? throughout : 0;
   }
-  return movedKm < ODOMETER_SLACK_KM ? throughout : 0;
+  return isGap(last, sample) && phase !== 'awaitingCharge' ? forMs : throughout;
 }
 
 /** Takes the next sample, which must be newer than the last. */

@@ -20,8 +20,9 @@ let running = false;
 let endTask = () => {};
 
 // Android runs JavaScript timers in the background only while this is pending.
-notifee.registerForegroundService(
-  () => new Promise(resolve => (endTask = resolve)),
+// The task can start after `stop`, and must then end at once.
+notifee.registerForegroundService(() =>
+  running ? new Promise(resolve => (endTask = resolve)) : Promise.resolve(),
 );
 
 async function onEvent({ type, detail }: Event) {
@@ -59,10 +60,14 @@ async function display(
 }
 
 export const backgroundService: BackgroundService = {
+  async requestPermission() {
+    await notifee.requestPermission();
+  },
   show: notice =>
     inOrder(async () => {
       // iOS has no such service: location updates alone keep the app running.
       if (android) {
+        running = true;
         await display('service', notice, {
           asForegroundService: true,
           foregroundServiceTypes: [
@@ -73,11 +78,6 @@ export const backgroundService: BackgroundService = {
           onlyAlertOnce: true,
           actions: [{ title: notice.stopLabel, pressAction: { id: STOP } }],
         });
-      }
-      if (!running) {
-        running = true;
-        // A refusal hides the notice, but does not stop the service.
-        await notifee.requestPermission();
       }
     }),
   stop: () =>

@@ -19,7 +19,8 @@ function updateIn(frame: Fields): StreamEvent | undefined {
     Object.fromEntries(CELLS.map((name, index) => [name, cells[index]])),
   );
   const t = row.number('time');
-  if (!t) {
+  // In a truncated row, a cut odometer or a missing gear would pass for a reading.
+  if (!t || cells.length < CELLS.length) {
     return undefined;
   }
   const values = present({
@@ -49,7 +50,9 @@ function errorIn(frame: Fields): StreamEvent {
 
 /** A greeting, which a bad token gets too, is no event. */
 export function parseFrame(data: string | Uint8Array): StreamEvent | undefined {
-  const frame = parseFields(typeof data === 'string' ? data : strFromU8(data));
+  // Frames are ASCII. Decoding them as UTF-8 would throw on a corrupt byte.
+  const text = typeof data === 'string' ? data : strFromU8(data, true);
+  const frame = parseFields(text);
   const read = frame.choice('msg_type', {
     'data:update': updateIn,
     'data:error': errorIn,

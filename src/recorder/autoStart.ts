@@ -7,6 +7,7 @@ import {
   type Lookout,
   type LookoutEvent,
 } from './lookout';
+import { isPhoneFault } from './machine/polling';
 import type { EndReason } from './machine/types';
 import type { RecorderPorts } from './ports';
 import type { LiveRecording } from './runner';
@@ -19,15 +20,19 @@ export function createAutoStart(
 ) {
   const lookouts = new Map<string, Lookout>();
 
-  async function check(vin: string) {
-    const reading = await linkTo(vin)
-      .read(true)
-      .catch(() => null);
-    const found = reading && kindStartedBy(sampleOf(reading, 'drive'));
-    if (found === 'drive' && lookouts.get(vin)?.tag === 'checking') {
-      start(vin, found);
+  async function checkCar(vin: string) {
+    let driving = false;
+    let offline = false;
+    try {
+      const reading = await linkTo(vin).read(true);
+      driving = kindStartedBy(sampleOf(reading, 'drive')) === 'drive';
+    } catch (error) {
+      offline = isPhoneFault(error);
+    }
+    if (driving && lookouts.get(vin)?.tag === 'checking') {
+      start(vin, 'drive');
     } else {
-      tell(vin, { type: 'missed', at: clock.steady() });
+      tell(vin, { type: 'missed', at: clock.steady(), offline });
     }
   }
 
@@ -37,7 +42,7 @@ export function createAutoStart(
       const lookout = stepLookout(before, event);
       lookouts.set(vin, lookout);
       if (lookout.tag === 'checking' && before.tag !== 'checking') {
-        void check(vin);
+        void checkCar(vin);
       }
     }
   }

@@ -1,3 +1,4 @@
+import type { Notice } from '../types/device';
 import type { RecordingKind } from '../types/recording';
 import type { Summary } from '../types/summary';
 import { createAutoStart } from './autoStart';
@@ -15,7 +16,7 @@ export interface RecorderStatus {
   armed: string[];
   /** The recordings whose last write failed, and is being tried again. */
   unsaved: string[];
-  /** Whether the phone refused location, or the service that needs it. */
+  /** Whether location is refused or switched off, or the service failed to start. */
   foregroundOnly: boolean;
 }
 
@@ -62,11 +63,13 @@ export function createRecorder(
       autoStart.onFix(fix);
       showNotice();
     },
-    onRefused: () => change({ foregroundOnly: true }),
+    onForegroundOnly: foregroundOnly => change({ foregroundOnly }),
   });
 
   const showNotice = () =>
-    keepAlive.show(notices.ongoing(Object.values(status.live), status.armed));
+    keepAlive.setNotice(
+      notices.ongoing(Object.values(status.live), status.armed),
+    );
 
   function change(changes: Partial<RecorderStatus>) {
     status = { ...status, ...changes };
@@ -75,10 +78,18 @@ export function createRecorder(
     publish(status);
   }
 
+  function postNotice(notice: Notice) {
+    // A notice that cannot be shown must not affect the recording.
+    backgroundService.announce(notice).catch(() => {});
+  }
+
   function onWrite(id: string, succeeded: boolean) {
-    if (status.unsaved.includes(id) === succeeded) {
-      const others = status.unsaved.filter(other => other !== id);
-      change({ unsaved: succeeded ? others : [...others, id] });
+    const failedBefore = status.unsaved.includes(id);
+    if (succeeded && failedBefore) {
+      change({ unsaved: status.unsaved.filter(other => other !== id) });
+    } else if (!succeeded && !failedBefore) {
+      change({ unsaved: [...status.unsaved, id] });
+      postNotice(notices.writeFailed);
     }
   }
 
@@ -88,13 +99,19 @@ export function createRecorder(
     change({ live });
     autoStart.onEnd(ended, reason);
     if (reason !== 'stopped') {
-      // The owner may have refused notices, which harms nothing.
-      backgroundService.announce(notices.ended(ended, reason)).catch(() => {});
+      const isUnsaved = status.unsaved.includes(ended.recording.id);
+      postNotice(
+        isUnsaved ? notices.writeFailed : notices.ended(ended, reason),
+      );
     }
   }
 
+  /** The session can end while a permission dialog is open. */
+  const isSignedIn = (vin: string) =>
+    ports.linkTo(vin).connection() !== undefined;
+
   function begin(vin: string, kind: RecordingKind) {
-    if (!status.live[vin]) {
+    if (!status.live[vin] && isSignedIn(vin)) {
       const run = startRun(ports, vin, kind, {
         isArmed: () => status.armed.includes(vin),
         onProgress: live => change({ live: { ...status.live, [vin]: live } }),
@@ -110,7 +127,7 @@ export function createRecorder(
     runs.get(status.live[vin]?.recording.id ?? '')?.tell(event);
 
   async function allowBackground() {
-    const allowed = await keepAlive.askPermission();
+    const allowed = await keepAlive.requestPermission();
     change({ foregroundOnly: !allowed });
     return allowed;
   }
@@ -138,7 +155,7 @@ export function createRecorder(
     stop: vin => tell(vin, { type: 'stop', reason: 'stopped' }),
     async arm(vin) {
       const allowed = await allowBackground();
-      if (allowed && !status.armed.includes(vin)) {
+      if (allowed && isSignedIn(vin) && !status.armed.includes(vin)) {
         change({ armed: [...status.armed, vin] });
       }
       return allowed;
@@ -146,6 +163,13 @@ export function createRecorder(
     disarm,
     allowBackground,
     async stopAll(reason = 'stopped') {
+      if (
+        reason === 'signedOut' &&
+        status.armed.length > 0 &&
+        runs.size === 0
+      ) {
+        postNotice(notices.disarmedBySignOut);
+      }
       await halt(reason);
     },
     async discard(vin) {

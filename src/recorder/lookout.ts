@@ -25,7 +25,8 @@ export type Lookout = {
 
 export type LookoutEvent =
   | { type: 'fix'; fix: TimedFix }
-  | { type: 'missed'; at: number }
+  /** `offline`: the check did not reach the service, so it does not lengthen the backoff. */
+  | { type: 'missed'; at: number; offline: boolean }
   | { type: 'started' }
   /** A drive that the owner stops on the road is not started again on this journey. */
   | { type: 'ended'; dismissed: boolean };
@@ -62,6 +63,27 @@ function takeFix(before: Lookout, fix: TimedFix): Lookout {
   return fix.at >= lookout.until ? { ...lookout, tag: 'checking' } : lookout;
 }
 
+function scheduleNextCheck(
+  lookout: Lookout,
+  now: number,
+  offline: boolean,
+): Lookout {
+  if (offline) {
+    return { ...lookout, tag: 'waiting', until: now + FIRST_BACKOFF_MS };
+  }
+  const { misses } = lookout;
+  const backoffMs = Math.min(
+    FIRST_BACKOFF_MS * 2 ** misses,
+    LONGEST_BACKOFF_MS,
+  );
+  return {
+    ...lookout,
+    tag: 'waiting',
+    until: now + backoffMs,
+    misses: misses + 1,
+  };
+}
+
 export function stepLookout(lookout: Lookout, event: LookoutEvent): Lookout {
   switch (event.type) {
     case 'fix':
@@ -74,17 +96,9 @@ export function stepLookout(lookout: Lookout, event: LookoutEvent): Lookout {
         tag: 'waiting',
         until: event.dismissed ? Infinity : 0,
       };
-    case 'missed': {
-      const { tag, misses } = lookout;
-      const wait = Math.min(FIRST_BACKOFF_MS * 2 ** misses, LONGEST_BACKOFF_MS);
-      return tag === 'checking'
-        ? {
-            ...lookout,
-            tag: 'waiting',
-            until: event.at + wait,
-            misses: misses + 1,
-          }
+    case 'missed':
+      return lookout.tag === 'checking'
+        ? scheduleNextCheck(lookout, event.at, event.offline)
         : lookout;
-    }
   }
 }

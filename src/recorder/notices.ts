@@ -29,6 +29,21 @@ export function createNotices({ t, formatFor, nameOf }: Wording) {
     return t(`recordings.notice.${live.length > 0 ? activity : 'armed'}`);
   }
 
+  function getEndTitle(
+    { recording, phase }: LiveRecording,
+    reason: EndReason,
+  ): string {
+    if (reason === 'signedOut') {
+      return t('recordings.notice.signedOut');
+    }
+    if (phase === 'awaitingCharge') {
+      return t('recordings.notice.noCharge');
+    }
+    return recording.sampleCount === 0
+      ? t('recordings.notice.noSamples')
+      : t(`recordings.saved.${recording.kind}`);
+  }
+
   return {
     /** Null when nothing is recorded or armed. */
     ongoing(live: LiveRecording[], armed: string[]): ServiceNotice | null {
@@ -41,11 +56,18 @@ export function createNotices({ t, formatFor, nameOf }: Wording) {
     },
     ended: (live: LiveRecording, reason: EndReason): Notice => ({
       channel,
-      title:
-        reason === 'signedOut'
-          ? t('recordings.notice.signedOut')
-          : t(`recordings.saved.${live.recording.kind}`),
+      title: getEndTitle(live, reason),
       body: describe(live),
     }),
+    writeFailed: {
+      channel,
+      title: t('recordings.unsaved.title'),
+      body: t('recordings.unsaved.message'),
+    },
+    disarmedBySignOut: {
+      channel,
+      title: t('recordings.notice.disarmed'),
+      body: t('errors.signedOut'),
+    },
   };
 }

@@ -2,7 +2,7 @@ import type { CarLink } from '../recorder/ports';
 import { isSignedIn } from '../store/accountStore';
 import { createRecorderStore } from '../store/recorderStore';
 import { settingsOf } from '../store/settingsStore';
-import { CarError } from '../utils/carError';
+import { CarError, failedWith } from '../utils/carError';
 import { vehicleFromVin } from '../utils/vin';
 import type { CommandServices } from './commands';
 
@@ -14,12 +14,23 @@ export async function withRecorder(services: CommandServices) {
     cars.getState().vehicles.find(car => car.vin === vin) ??
     vehicleFromVin(vin);
 
+  async function readDataIfOnline(vin: string) {
+    if ((await api.readState(carOf(vin))) !== 'online') {
+      throw new CarError('carUnavailable');
+    }
+    // The service has just answered, so a timeout now is the car's, not the phone's.
+    return api.readData(carOf(vin)).catch(error => {
+      throw failedWith(error, 'timeout')
+        ? new CarError('carUnavailable')
+        : error;
+    });
+  }
+
   const linkTo = (vin: string): CarLink => ({
     async read(checkStateFirst) {
-      if (checkStateFirst && (await api.readState(carOf(vin))) !== 'online') {
-        throw new CarError('carUnavailable');
-      }
-      const snapshot = await api.readData(carOf(vin));
+      const snapshot = await (checkStateFirst
+        ? readDataIfOnline(vin)
+        : api.readData(carOf(vin)));
       // A snapshot that cannot be stored must not cost the sample.
       cars
         .getState()

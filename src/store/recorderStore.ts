@@ -27,11 +27,14 @@ export async function createRecorderStore(
   const { recover, ...actions } = createRecorder(ports, status =>
     store.setState(status),
   );
-  const store = createStore<RecorderState>()(set => ({
+  const store = createStore<RecorderState>()((set, get) => ({
     ...IDLE,
     ...actions,
     cutShort: null,
-    dismissCutShort: () => set({ cutShort: null }),
+    dismissCutShort() {
+      set({ cutShort: null });
+      void markArmed(get().armed);
+    },
   }));
 
   const markedCars = () =>
@@ -49,15 +52,21 @@ export async function createRecorderStore(
     );
   }
 
+  // The marks stay until the banner is dismissed: Android also launches the app
+  // without a screen, to deliver a notification event.
   const disarmed = markedCars().length > 0;
   const recordings = await recover();
-  await markArmed([]);
   if (disarmed || recordings > 0) {
     store.setState({ cutShort: { recordings, disarmed } });
   }
-  store.subscribe(({ armed }, before) => {
+  store.subscribe(({ armed, cutShort }, before) => {
     if (armed !== before.armed) {
       void markArmed(armed);
+    }
+    if (armed.length > 0 && cutShort?.disarmed) {
+      store.setState({
+        cutShort: recordings > 0 ? { recordings, disarmed: false } : null,
+      });
     }
   });
   return store;

@@ -50,8 +50,11 @@ export interface PhoneFix extends Position {
 export interface PhoneLocation {
   /** Asks for while-in-use permission, unless it was answered before. */
   requestPermission(): Promise<boolean>;
-  /** Updates come every few seconds, and keep the app running in the background. */
-  watch(listener: (fix: PhoneFix) => void): Cancel;
+  /**
+   * Updates come every few seconds, and keep the app running in the background.
+   * `onError` means that they have stopped, as when location is switched off.
+   */
+  watch(onFix: (fix: PhoneFix) => void, onError: () => void): Cancel;
 }
 
 export interface Notice {
@@ -63,6 +66,8 @@ export interface Notice {
 
 /** Android's foreground service with its notice. Needs location permission first. */
 export interface BackgroundService {
+  /** Asks to show notices. A refusal hides them, but does not stop the service. */
+  requestPermission(): Promise<void>;
   /** Starts the service, or updates its notice. */
   show(notice: Notice & { stopLabel: string }): Promise<void>;
   stop(): Promise<void>;

@@ -32,7 +32,9 @@ const LiveCard = ({ vin, onOpen }: Props) => {
   const toggle = status === 'paused' ? 'resume' : 'pause';
   const facts = [
     t(`common.kinds.${kind}`),
-    status !== 'paused' && t(`recordings.live.feed.${live.feed}`),
+    status !== 'paused' &&
+      !live.trouble &&
+      t(`recordings.live.feed.${live.feed}`),
     t('recordings.live.samples', { count, shown: format.number(count) }),
   ];
 

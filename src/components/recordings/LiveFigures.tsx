@@ -16,9 +16,13 @@ const LOOKS = {
   range: { icon: 'road', hue: 'sky' },
 } as const;
 
-function figuresOf({ recording, latest }: LiveRecording, format: Format) {
+function listFigures(
+  { recording, latest, trouble }: LiveRecording,
+  format: Format,
+) {
   const { kind, stats, status } = recording;
-  const now = status === 'paused' ? null : latest;
+  // An old speed or power must not pass for the present one.
+  const now = status === 'paused' || trouble ? null : latest;
   const duration = format.duration(stats.durationS);
   const battery = format.measure('percent', latest?.soc);
   return kind === 'drive'
@@ -49,7 +53,7 @@ const LiveFigures = ({ live }: Props) => {
   const format = useFormat(live.recording.vin);
   return (
     <TileGrid columns={3}>
-      {figuresOf(live, format).map(([name, measure]) => (
+      {listFigures(live, format).map(([name, measure]) => (
         <MetricTile
           key={name}
           label={t(`recordings.live.${name}`)}

@@ -10,7 +10,9 @@ const RecorderBanners = () => {
   const allowBackground = useRecorder(state => state.allowBackground);
   const unsaved = useRecorder(state => state.unsaved.length > 0);
   const foregroundOnly = useRecorder(
-    state => state.foregroundOnly && Object.keys(state.live).length > 0,
+    state =>
+      state.foregroundOnly &&
+      (Object.keys(state.live).length > 0 || state.armed.length > 0),
   );
 
   return (

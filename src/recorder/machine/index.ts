@@ -1,7 +1,7 @@
 import type { Phase } from '../../analysis/boundaries';
 import type { RecordingKind } from '../../types/recording';
 import type { Sample } from '../../types/sample';
-import type { CarError } from '../../utils/carError';
+import { failedWith, type CarError } from '../../utils/carError';
 import { SECOND } from '../../utils/clock';
 import {
   afterSample,
@@ -35,6 +35,7 @@ import {
   isFlowing,
   NO_STREAM,
   proveDrops,
+  resetStream,
   shutStream,
   tendStream,
   type Stream,
@@ -49,6 +50,8 @@ import type {
 
 /** The stream has no temperatures or charge state. */
 const BESIDE_STREAM_MS = 30 * SECOND;
+/** After the phone's outage, the stream reopens only once a poll succeeds. */
+const OUTAGE_POLL_MS = 5 * SECOND;
 
 /** What lasts through a pause. */
 interface Progress {
@@ -111,6 +114,20 @@ function mergeEvent(merge: Merge, event: RecorderEvent, now: number): Merged {
   }
 }
 
+/** A poll's result tells whether the drops before it were the stream's fault. */
+function attributeDrops(
+  stream: Stream,
+  before: Polling,
+  after: Polling,
+): Stream {
+  if (after === before || isCutOff(after)) {
+    return stream;
+  }
+  const carReturned =
+    failedWith(before.failure, 'carUnavailable') && !after.failure;
+  return carReturned ? resetStream(stream) : proveDrops(stream);
+}
+
 function hear(
   state: Listening,
   event: RecorderEvent,
@@ -124,7 +141,6 @@ function hear(
   const [merge, ...kept] = mergeEvent(state.merge, event, now);
   const polling = hearPoll(state.polling, event);
   const stream = hearStream(state.stream, event, now);
-  const gotThrough = polling !== state.polling && !isCutOff(polling);
   return [
     {
       tag: 'recording',
@@ -132,7 +148,7 @@ function hear(
       merge,
       ending: kept.reduce(afterSample, waited),
       polling,
-      stream: gotThrough ? proveDrops(stream) : stream,
+      stream: attributeDrops(stream, state.polling, polling),
     },
     ...kept.map(toKeep),
   ];
@@ -147,12 +163,23 @@ function steerStream(state: Listening, conditions: Conditions): Step<Stream> {
     : excuseStream(state.stream);
 }
 
+function getPollIntervalMs(
+  stream: Stream,
+  polling: Polling,
+  { now, pollMs, streamWanted }: Conditions,
+): number {
+  if (isFlowing(stream, now)) {
+    return BESIDE_STREAM_MS;
+  }
+  return streamWanted && isCutOff(polling) ? OUTAGE_POLL_MS : pollMs;
+}
+
 function record(
   before: Listening,
   event: RecorderEvent,
   conditions: Conditions,
 ): Step<Machine> {
-  const { now, pollMs, rollsOver } = conditions;
+  const { now, rollsOver } = conditions;
   const [state, ...keeping] = hear(before, event, conditions);
   const reason = reasonToEnd(state.ending, event, rollsOver);
   if (reason) {
@@ -164,7 +191,7 @@ function record(
   const [polling, ...reading] = pollIfDue(
     dropped ? dueNow(state.polling) : state.polling,
     now,
-    isFlowing(stream, now) ? BESIDE_STREAM_MS : pollMs,
+    getPollIntervalMs(stream, state.polling, conditions),
   );
   return [{ ...state, stream, polling }, ...keeping, ...streaming, ...reading];
 }

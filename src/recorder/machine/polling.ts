@@ -1,11 +1,9 @@
-import type { CarError, CarErrorReason } from '../../utils/carError';
+import { failedWith, type CarError } from '../../utils/carError';
 import type { RecorderEvent, Step } from './types';
 
-const PHONE_FAULTS: CarErrorReason[] = [
-  'unreachable',
-  'timeout',
-  'keychainLocked',
-];
+/** Whether the request may never have reached the service. */
+export const isPhoneFault = (error: unknown): boolean =>
+  failedWith(error, 'unreachable', 'timeout', 'keychainLocked');
 
 export interface Polling {
   tag: 'idle' | 'reading';
@@ -29,7 +27,7 @@ export const dueNow = (polling: Polling): Polling => ({
 
 /** Whether the last poll never reached the service. */
 export const isCutOff = ({ failure }: Polling): boolean =>
-  failure !== null && PHONE_FAULTS.includes(failure.reason);
+  isPhoneFault(failure);
 
 export function hearPoll(polling: Polling, event: RecorderEvent): Polling {
   switch (event.type) {
@@ -39,7 +37,9 @@ export function hearPoll(polling: Polling, event: RecorderEvent): Polling {
       return {
         ...polling,
         tag: 'idle',
-        awake: polling.awake && event.error.reason !== 'carUnavailable',
+        awake:
+          polling.awake &&
+          !failedWith(event.error, 'carUnavailable', 'timeout'),
         failure: event.error,
       };
     default:

@@ -47,6 +47,10 @@ export const proveDrops = (stream: Stream): Stream => ({
   provenDrops: stream.drops,
 });
 
+/** Clears the drop count, and cancels a backoff or fallback so that the next step reconnects. */
+export const resetStream = ({ link }: Stream): Stream =>
+  link.tag === 'open' ? { ...NO_STREAM, link } : NO_STREAM;
+
 /** A token that is refused again after its refresh will not get better. */
 function drop(stream: Stream, now: number, tokenRefused = false): Stream {
   const backoff = BACKOFF_MS[stream.drops];
