@@ -25,6 +25,8 @@ export const RootStack = createNativeStackNavigator({
   screenOptions: ({ route: { name } }) => ({
     header: props => <SecondaryHeader {...props} />,
     animation: name in exporting.pages ? 'slide_from_bottom' : 'default',
+    // The iOS 26 default, true, competes with sliders, charts and the scrubber.
+    fullScreenGestureEnabled: false,
   }),
   groups: {
     SignedOut: {
