@@ -26,7 +26,9 @@ const WelcomeScreen = () => {
   const navigation = useNavigation();
   const hasHistory = useKnownVehicles().length > 0;
 
-  const linkTo = (route: 'RecordingList' | 'FleetSetup' | 'About') => (
+  const renderLink = (
+    route: 'RecordingList' | 'YourData' | 'FleetSetup' | 'About',
+  ) => (
     <Button
       variant="link"
       size="small"
@@ -53,14 +55,15 @@ const WelcomeScreen = () => {
         <SignInPanel />
       </Stack>
       <Stack gap="xs" style={styles.gutter}>
-        <Row wrap gap="xs" style={styles.links}>
-          {hasHistory && linkTo('RecordingList')}
-          {linkTo('FleetSetup')}
-          {linkTo('About')}
-        </Row>
         <Text variant="label" color="muted" center>
           {t('account.disclaimer')}
         </Text>
+        <Row wrap gap="xs" style={styles.links}>
+          {hasHistory && renderLink('RecordingList')}
+          {renderLink('YourData')}
+          {renderLink('FleetSetup')}
+          {renderLink('About')}
+        </Row>
       </Stack>
     </Screen>
   );
