@@ -36,6 +36,10 @@ describe('with no key', () => {
     expect(await plan('door_lock', S)).toEqual(blocked('offline'));
   });
 
+  test('an older car has no route for a signed-only command', async () => {
+    expect(await plan('set_low_power_mode', S)).toEqual(blocked('unsupported'));
+  });
+
   test('a newer car takes only a destination', async () => {
     expect(await plan('door_lock')).toEqual(blocked('keyNeeded'));
     expect((await plan('navigation_request')).route).toBe('plain');

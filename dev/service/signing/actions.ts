@@ -100,6 +100,13 @@ const INFOTAINMENT: Record<number, Reader> = {
   ],
   43: count('set_charging_amps', 'charging_amps'),
   44: count('set_climate_keeper_mode', 'climate_keeper_mode'),
+  48: m => [
+    'remote_auto_seat_climate_request',
+    {
+      auto_climate_on: m.inner(1).flag(1),
+      auto_seat_position: m.inner(1).whole(2),
+    },
+  ],
   49: m => [
     'remote_seat_cooler_request',
     {
@@ -144,6 +151,8 @@ const INFOTAINMENT: Record<number, Reader> = {
     },
   ],
   100: count('remove_precondition_schedule', 'id'),
+  130: flags('set_low_power_mode', 'enable'),
+  138: flags('keep_accessory_power_mode', 'enable'),
 };
 
 const REMOTE_ACTIONS: Record<number, Action> = {

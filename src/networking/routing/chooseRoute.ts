@@ -17,6 +17,9 @@ export interface Ways {
 /** The carmaker's servers handle these, so every car takes them unsigned. */
 const NEVER_SIGNED = ['navigation_request'];
 
+/** These have no plain form. */
+const SIGNED_ONLY = ['set_low_power_mode', 'keep_accessory_power_mode'];
+
 /** These need proof of the account, which Bluetooth cannot give. */
 const NEVER_BLUETOOTH = ['remote_start_drive', 'set_pin_to_drive'];
 
@@ -53,5 +56,7 @@ export function chooseRoute(name: string, ways: Ways): RouteChoice {
   if (ways.needsSigning && !NEVER_SIGNED.includes(name)) {
     return name in FORMS ? signedRoute(name, ways) : blocked('unsupported');
   }
-  return overInternet('plain', ways);
+  return SIGNED_ONLY.includes(name)
+    ? blocked('unsupported')
+    : overInternet('plain', ways);
 }

@@ -127,6 +127,12 @@ export const FORMS: Record<string, Form> = {
     44,
     inOrder('climate_keeper_mode', 'manual_override'),
   ),
+  remote_auto_seat_climate_request: action(48, body => ({
+    1: {
+      1: body.auto_climate_on,
+      2: body.auto_seat_position,
+    },
+  })),
   set_cabin_overheat_protection: action(50, inOrder('on', 'fan_only')),
   // These two levels count from 0 in the body, and from 1 on the wire.
   remote_seat_cooler_request: action(49, body => ({
@@ -143,6 +149,8 @@ export const FORMS: Record<string, Form> = {
   set_charging_amps: action(43, inOrder('charging_amps')),
   charge_port_door_close: action(61),
   charge_port_door_open: action(62),
+  set_low_power_mode: action(130, inOrder('enable')),
+  keep_accessory_power_mode: action(138, inOrder('enable')),
 
   set_scheduled_charging: action(41, inOrder('enable', 'time')),
   set_scheduled_departure: action(42, body =>
