@@ -3,7 +3,7 @@ import type { SqlRow } from '../types/sql';
 import { recordingsTable } from './recordings';
 import { snapshotsTable } from './snapshots';
 import type { Sql, Write } from './table';
-import { TABLES } from './tables';
+import { ANNOTATION_TABLES, TABLES } from './tables';
 import { vehiclesTable } from './vehicles';
 
 /** A row as it is stored, with the name of its table. */
@@ -16,6 +16,19 @@ const ROWS_PER_QUERY = 50;
 /** A recording's first and last samples can lie in the wait around it. */
 const fromT = (span: Span) => span.stats?.fromT ?? span.startedAt;
 const toT = (span: Span) => span.stats?.toT ?? span.endedAt ?? Infinity;
+
+/** Builds the inserts of those `entries` that are in `tables`, under `recordingId`. */
+const buildChildWrites = (
+  entries: Entry[],
+  tables: typeof TABLES.ofRecording,
+  recordingId: string,
+): Write[] =>
+  entries.flatMap(
+    ([name, row]) =>
+      tables
+        .find(table => table.name === name)
+        ?.addStored({ ...row, recordingId }) ?? [],
+  );
 
 /** Moves history out of the database and into it, whatever tables it has. */
 export function transfer(sql: Sql) {
@@ -66,14 +79,14 @@ export function transfer(sql: Sql) {
     });
   }
 
-  /** Whether that drive or charge is stored already, from whatever source. */
-  async function holds(span: Span): Promise<boolean> {
+  /** Returns a stored recording of the same car and kind that overlaps `span`. */
+  async function findOverlapping(span: Span): Promise<Recording | undefined> {
     const nearest = await recordingsTable.select(
       sql,
       'WHERE vin = ? AND kind = ? AND startedAt <= ? ORDER BY startedAt DESC LIMIT 4',
       [span.vin, span.kind, toT(span)],
     );
-    return nearest.some(
+    return nearest.find(
       other => fromT(other) < toT(span) && fromT(span) < toT(other),
     );
   }
@@ -86,18 +99,24 @@ export function transfer(sql: Sql) {
     const tables = Object.values(TABLES).flat();
     const read = await sql.query('SELECT DISTINCT vin FROM snapshots');
     const count = { added: 0, known: 0 };
-    let parts: Write[] = [];
+    let childEntries: Entry[] = [];
 
-    async function recordingWrites(row: SqlRow): Promise<Write[]> {
+    async function buildRecordingWrites(row: SqlRow): Promise<Write[]> {
       const recording = recordingsTable.decode(row);
-      const writes = [...parts, recordingsTable.addStored(row)];
-      parts = [];
-      const [same] = await sql.query('SELECT id FROM recordings WHERE id = ?', [
+      const children = childEntries;
+      childEntries = [];
+      const [sameId] = await recordingsTable.select(sql, 'WHERE id = ?', [
         recording.id,
       ]);
-      const known = !!same || (await holds(recording));
-      count[known ? 'known' : 'added'] += 1;
-      return known ? [] : writes;
+      const existing = sameId ?? (await findOverlapping(recording));
+      count[existing ? 'known' : 'added'] += 1;
+      // An existing recording keeps its samples, and gains the annotations it lacks.
+      return existing
+        ? buildChildWrites(children, ANNOTATION_TABLES, existing.id)
+        : [
+            ...buildChildWrites(children, TABLES.ofRecording, recording.id),
+            recordingsTable.addStored(row),
+          ];
     }
 
     function writesFor([name, row]: Entry): Write[] | Promise<Write[]> {
@@ -106,7 +125,7 @@ export function transfer(sql: Sql) {
         case undefined:
           throw new Error(`There is no table named ${name}.`);
         case recordingsTable:
-          return recordingWrites(row);
+          return buildRecordingWrites(row);
         case vehiclesTable:
           // Only the account's own list can say that a car is on it.
           return [table.addStored({ ...row, id: null })];
@@ -117,7 +136,7 @@ export function transfer(sql: Sql) {
             : [table.addStored(row)];
       }
       if (TABLES.ofRecording.some(each => each === table)) {
-        parts.push(table.addStored(row));
+        childEntries.push([name, row]);
         return [];
       }
       return [table.addStored(row)];
@@ -135,5 +154,5 @@ export function transfer(sql: Sql) {
     };
   }
 
-  return { dump, holds, startMerge };
+  return { dump, findOverlapping, startMerge };
 }

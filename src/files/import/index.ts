@@ -32,7 +32,7 @@ export function createImporter(database: Database, newId: () => string) {
 
   /** Adds `found` to `totals`, and returns whether it is new. */
   async function countRecording(totals: ImportTotals, found: FoundRecording) {
-    if (await database.transfer.holds(found.recording)) {
+    if (await database.transfer.findOverlapping(found.recording)) {
       totals.existingCount += 1;
       return false;
     }
