@@ -4,7 +4,7 @@ import type { ImportQuestions } from '../../src/files/import/types';
 import { unattended } from '../../src/utils/job';
 import { sum } from '../../src/utils/numbers';
 import { isVin } from '../../src/utils/vin';
-import { offsetAt } from '../../src/utils/zone';
+import { isTimeZone } from '../../src/utils/zoneSearch';
 import { CARS } from '../car/profiles';
 import { createWorld } from '../world';
 import { runCommand } from './command';
@@ -13,15 +13,6 @@ import { figuresOf } from './figures';
 
 const USAGE =
   'Usage: npm run -s import -- FILE... [--zone ZONE] [--date-order dmy|mdy] [--vin VIN]';
-
-function isTimeZone(zone: string): boolean {
-  try {
-    offsetAt(0, zone);
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 const ARGUMENTS = z.object({
   paths: z.array(z.string()).min(1, 'Name at least one file.'),

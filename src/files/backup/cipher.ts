@@ -8,6 +8,8 @@ import type { Header } from './header';
 /** One of OWASP's settings for scrypt: the one that needs 32 MB. */
 const SCRYPT = { N: 2 ** 15, r: 8, p: 3, dkLen: 32 };
 const NONCE_BYTES = 12;
+/** How long scrypt blocks the JavaScript thread before it yields. */
+const YIELD_INTERVAL_MS = 40;
 
 /** With no passphrase the key is known to all, and the tags only reveal damage. */
 const PUBLIC_KEY = new Uint8Array(SCRYPT.dkLen);
@@ -19,7 +21,7 @@ function deriveKey(passphrase: string, salt: string, job: Job) {
   // Keyboards spell the same accented letter in different ways.
   return scryptAsync(strToU8(passphrase.normalize('NFKC')), hexToBytes(salt), {
     ...SCRYPT,
-    asyncTick: 100,
+    asyncTick: YIELD_INTERVAL_MS,
     onProgress(done) {
       if (stopped) {
         throw stopped;

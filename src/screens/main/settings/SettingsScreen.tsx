@@ -12,6 +12,7 @@ import ConnectionsSection from '../../../components/settings/ConnectionsSection'
 import DeleteAllRecordings from '../../../components/settings/DeleteAllRecordings';
 import DeleteCarData from '../../../components/settings/DeleteCarData';
 import FeedbackRow from '../../../components/settings/FeedbackRow';
+import { useLastBackupAge } from '../../../hooks/useBackup';
 import { useKnownVehicles } from '../../../hooks/useCars';
 import { useSignOut } from '../../../hooks/useRemoval';
 
@@ -19,6 +20,7 @@ const SettingsScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const vehicles = useKnownVehicles();
+  const lastBackupAge = useLastBackupAge();
   const signOut = useSignOut();
   return (
     <Screen>
@@ -26,6 +28,13 @@ const SettingsScreen = () => {
       <AppearanceSection />
       <ConnectionsSection />
       <SectionCard title={t('settings.data.title')}>
+        <SettingsRow
+          icon="shield-halved"
+          hue="green"
+          label={t('frame.titles.YourData')}
+          note={t('backup.settingsNote', { age: lastBackupAge })}
+          onPress={() => navigation.navigate('YourData')}
+        />
         {vehicles.map(vehicle => (
           <DeleteCarData key={vehicle.vin} vehicle={vehicle} />
         ))}

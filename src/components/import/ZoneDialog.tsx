@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import { formatZoneName, searchZones } from '../../utils/zoneSearch';
+import { Dialog, SearchPill, SettingsRow, Stack, Text } from '../common';
+
+interface Props {
+  onSelect(zone: string): void;
+  onDismiss(): void;
+}
+
+const ZoneDialog = ({ onSelect, onDismiss }: Props) => {
+  const { t } = useTranslation('translation', {
+    keyPrefix: 'imports.questions',
+  });
+  const phoneZone = useServices().device.region.timeZone();
+  const [query, setQuery] = useState('');
+  const options = query.trim()
+    ? searchZones(query)
+    : [{ zone: phoneZone, description: t('phoneZone') }];
+
+  return (
+    <Dialog title={t('zone')} onDismiss={onDismiss}>
+      <SearchPill label={t('zoneSearch')} value={query} onChange={setQuery} />
+      <Stack>
+        {options.map(({ zone, description }) => (
+          <SettingsRow
+            key={zone}
+            icon="earth-americas"
+            label={formatZoneName(zone)}
+            note={description}
+            onPress={() => onSelect(zone)}
+          />
+        ))}
+        {options.length === 0 && <Text color="muted">{t('zoneNoMatch')}</Text>}
+      </Stack>
+    </Dialog>
+  );
+};
+
+export default ZoneDialog;

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { OffsetHint } from '../../files/import/types';
+import { useFormat } from '../../hooks/useFormat';
+import { wallClock } from '../../utils/zone';
+import { formatZoneName } from '../../utils/zoneSearch';
+import { Banner, SettingsRow } from '../common';
+import { matchesOffsetHint } from './answersForm';
+import ZoneDialog from './ZoneDialog';
+
+interface Props {
+  zone?: string;
+  hint?: OffsetHint;
+  onChange(zone: string): void;
+}
+
+/** Such as "−4:00". */
+const formatOffset = (offsetMs: number) =>
+  (offsetMs < 0 ? '−' : '+') +
+  wallClock(Math.abs(offsetMs), 'UTC').format('H:mm');
+
+const ZonePicker = ({ zone, hint, onChange }: Props) => {
+  const { t } = useTranslation('translation', {
+    keyPrefix: 'imports.questions',
+  });
+  const format = useFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  const hintText =
+    hint &&
+    t('zoneHint', {
+      date: format.date(hint.t + hint.offsetMs, 'UTC'),
+      offset: formatOffset(hint.offsetMs),
+    });
+
+  return (
+    <>
+      <SettingsRow
+        icon="earth-americas"
+        label={zone ? formatZoneName(zone) : t('zoneUnset')}
+        aria-label={zone && `${t('zone')}: ${formatZoneName(zone)}`}
+        note={zone ? undefined : hintText}
+        onPress={() => setIsOpen(true)}
+      />
+      {!!zone && !matchesOffsetHint(zone, hint) && (
+        <Banner tone="warning" title={t('zoneMismatch')} message={hintText} />
+      )}
+      {isOpen && (
+        <ZoneDialog
+          onSelect={selectedZone => {
+            setIsOpen(false);
+            onChange(selectedZone);
+          }}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ZonePicker;
