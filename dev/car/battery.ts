@@ -12,8 +12,8 @@ function capacityKwh({ profile, state }: Car) {
   return profile.newCapacityKwh * (1 - wear);
 }
 
-export const ratedRangeKm = (car: Car) =>
-  (capacityKwh(car) * car.state.soc) / 100 / car.profile.kwhPerRatedKm;
+export const ratedRangeKm = (car: Car, usableSoc = car.state.soc) =>
+  (capacityKwh(car) * usableSoc) / 100 / car.profile.kwhPerRatedKm;
 
 export function drawPower(car: Car, kw: number, seconds: number) {
   const percent = (kw * seconds) / 36 / capacityKwh(car);

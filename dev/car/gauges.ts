@@ -47,6 +47,7 @@ export function gaugesOf(car: Car, t = car.state.t) {
   const { kw, volts, amps, phases } = inlet(car);
   const inGear = state.gear === 'D';
   const coldLoss = state.outsideTempC < -4 ? 1 : 0;
+  const usableSoc = Math.max(0, state.soc - coldLoss);
   return {
     t_ms: t,
     shift_state: inGear ? 'D' : null,
@@ -54,7 +55,7 @@ export function gaugesOf(car: Car, t = car.state.t) {
     power_kw: round(state.powerKw),
     odometer_mi: round(miles(state.odometerKm), 6),
     soc: round(state.soc),
-    usable_soc: Math.max(0, round(state.soc) - coldLoss),
+    usable_soc: round(usableSoc),
     lat,
     lon,
     heading: round(state.headingDeg) % 360,
@@ -70,7 +71,7 @@ export function gaugesOf(car: Car, t = car.state.t) {
     ),
     charge_limit_soc: state.chargeLimit,
     max_range_charge_counter: state.chargesToMax,
-    battery_range_mi: round(miles(ratedRangeKm(car)), 2),
+    battery_range_mi: round(miles(ratedRangeKm(car, usableSoc)), 2),
     inside_temp_c: round(state.insideTempC, 1),
     outside_temp_c: toHalf(state.outsideTempC),
     gps_as_of: Math.floor(t / 1000),

@@ -28,7 +28,6 @@ interface BatteryPdfContext {
   odometerKm: Maybe<number>;
   /** The car's own count of charges to max. */
   carCounter: Maybe<number>;
-  zone: string;
 }
 
 /** One row for each observation, so that a reader can recompute the medians. */
@@ -85,7 +84,6 @@ function buildTrendBlocks(
   t: TFunction,
   format: Format,
   report: BatteryReport,
-  zone: string,
 ): PdfBlock[] {
   const trendKeys = listTrendKeys(report);
   if (trendKeys.length === 0) {
@@ -94,7 +92,7 @@ function buildTrendBlocks(
   const chartBlocks = trendKeys.map((trendKey): PdfBlock => {
     const buildBlock = (axis: TrendAxis) => ({
       kind: 'lines' as const,
-      chart: buildTrendChart(t, format, report, { trendKey, axis, zone }),
+      chart: buildTrendChart(t, format, report, trendKey, axis),
     });
     const byOdometer = buildBlock('odometer');
     const byDate = buildBlock('date');
@@ -110,7 +108,7 @@ export function buildBatteryPdf(
   t: TFunction,
   format: Format,
   report: BatteryReport,
-  { vehicle, asNewKwh, odometerKm, carCounter, zone }: BatteryPdfContext,
+  { vehicle, asNewKwh, odometerKm, carCounter }: BatteryPdfContext,
 ): PdfDocument {
   const health = buildHealthFigure(t, format, report, asNewKwh);
   const estimates = buildEstimateFigures(t, format, report);
@@ -140,7 +138,7 @@ export function buildBatteryPdf(
         title: t('battery.disclaimer.title'),
         text: t('battery.disclaimer.message'),
       },
-      ...buildTrendBlocks(t, format, report, zone),
+      ...buildTrendBlocks(t, format, report),
       {
         kind: 'figures',
         title: t('battery.charging.title'),

@@ -11,30 +11,43 @@ import {
 /** At this level, rounding to a whole percent is an error of up to 1.25 %. */
 export const MIN_USABLE_SOC = 40;
 
+/** A larger difference between the displayed and usable levels indicates a cold pack. */
+const MAX_UNUSABLE_SOC = 1;
+
 /** Rounding both ends of a gain this small is an error of up to 5 %. */
 export const MIN_SOC_GAIN = 20;
 
 interface RangeReading {
   t: number;
   odometerKm: number | null;
+  soc: number;
   usableSoc: number;
   ratedRangeKm: number;
 }
 
 /** One day's reading, extrapolated to a full battery. */
-export interface Observation extends RangeReading {
+export interface Observation extends Omit<RangeReading, 'soc'> {
   fullRangeKm: number;
   /** This and `capacityKwh` are null until enough charges have been seen. */
   kwhPerRatedKm: number | null;
   capacityKwh: number | null;
 }
 
+const isReliable = ({ soc, usableSoc }: RangeReading): boolean =>
+  usableSoc >= MIN_USABLE_SOC && soc - usableSoc <= MAX_UNUSABLE_SOC;
+
 function getEndReading(charge: RecordingStats): RangeReading | null {
-  const { toT, odometerEndKm, rangeEndKm } = charge;
-  const usableSoc = charge.usableSocEnd ?? charge.socEnd;
-  return isKnown(toT) && isKnown(usableSoc) && rangeEndKm
-    ? { t: toT, odometerKm: odometerEndKm, usableSoc, ratedRangeKm: rangeEndKm }
-    : null;
+  const { toT, socEnd, rangeEndKm } = charge;
+  if (!isKnown(toT) || !isKnown(socEnd) || !rangeEndKm) {
+    return null;
+  }
+  return {
+    t: toT,
+    odometerKm: charge.odometerEndKm,
+    soc: socEnd,
+    usableSoc: charge.usableSocEnd ?? socEnd,
+    ratedRangeKm: rangeEndKm,
+  };
 }
 
 /** Keeps the fullest reading of each UTC day, so that no day is counted twice. */
@@ -46,6 +59,7 @@ function selectRangeReadings(
     ...dailyReadings.map(({ t, odometerKm, usableSoc, soc, ratedRangeKm }) => ({
       t,
       odometerKm,
+      soc,
       usableSoc: usableSoc ?? soc,
       ratedRangeKm,
     })),
@@ -53,7 +67,7 @@ function selectRangeReadings(
   ];
   const readingsByDay = new Map<number, RangeReading>();
   for (const reading of candidates) {
-    if (reading && reading.usableSoc >= MIN_USABLE_SOC) {
+    if (reading && isReliable(reading)) {
       const dayIndex = Math.floor(reading.t / DAY);
       if (reading.usableSoc > (readingsByDay.get(dayIndex)?.usableSoc ?? 0)) {
         readingsByDay.set(dayIndex, reading);

@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Format } from '../../utils/format';
 import { isKnown, median, sum } from '../../utils/numbers';
-import { dateAxis, quantityAxis } from '../geometry/axes';
+import { quantityAxis } from '../geometry/axes';
 import type { Chart, ChartPoint } from '../geometry/chart';
 import { ESTIMATES } from './batteryFigures';
 import type { BatteryReport } from './batteryReport';
+import { createCalendarAxis } from './calendarAxis';
 import type { TrendPoint } from './estimates';
 
 const TREND_KEYS = ['capacity', 'fullRange'] as const;
@@ -16,13 +17,6 @@ export type TrendAxis = (typeof TREND_AXES)[number];
 /** The y axis extends at least this fraction from the median, so that noise does not look like wear. */
 const MIN_Y_MARGIN = 0.015;
 
-interface TrendOptions {
-  trendKey: TrendKey;
-  axis: TrendAxis;
-  /** The IANA time zone of the date axis. */
-  zone: string;
-}
-
 /** The trends that have enough readings for a chart. */
 export const listTrendKeys = (report: BatteryReport): TrendKey[] =>
   TREND_KEYS.filter(key => report[key].trend.length > 0);
@@ -32,7 +26,8 @@ export function buildTrendChart(
   t: TFunction,
   format: Format,
   report: BatteryReport,
-  { trendKey, axis, zone }: TrendOptions,
+  trendKey: TrendKey,
+  axis: TrendAxis,
 ): Chart {
   const { quantity, digits, hue } = ESTIMATES[trendKey];
   const label = t(`battery.estimates.${trendKey}.label`);
@@ -54,7 +49,7 @@ export function buildTrendChart(
     title: t(`battery.trend.titles.${axis}`, { label }),
     x:
       axis === 'date'
-        ? dateAxis(format, zone)
+        ? createCalendarAxis(t, format)
         : quantityAxis(format, 'distance', { digits: 0 }),
     xTitle: t(`battery.trend.axes.${axis}`),
     y: quantityAxis(format, quantity, {

@@ -1,5 +1,5 @@
 import type { Hue } from '../../theme';
-import type { Axis } from './axes';
+import type { Axis, Tick } from './axes';
 import { yRuler } from './chart';
 import type { Size } from './plane';
 
@@ -18,27 +18,42 @@ export interface Bars {
   hue: Hue;
   y: Axis;
   bars: Bar[];
+  /** Makes the chart a histogram: each `tick` marks its bar's left edge, and this marks the last right edge. */
+  endTick?: string;
+  /** Printed under the x axis, such as "Speed (km/h)". */
+  xCaption?: string;
 }
 
-const WIDEST_BAR = 28;
-const LETTER_WIDTH = 7;
+const MAX_BAR_WIDTH = 28;
+const HISTOGRAM_GAP = 4;
+const CHARACTER_WIDTH = 7;
 
-/** In pixels from the top left of the plot. Each bar stands in a `slot` of equal width. */
-export function plotBars({ y, bars }: Bars, { width, height }: Size) {
-  const values = bars.map(({ value }) => Math.max(value ?? 0, 0));
-  const up = yRuler(y, [0, ...values], height);
-  const slot = width / Math.max(bars.length, 1);
-  const letters = Math.max(0, ...bars.map(({ tick }) => tick.length)) + 1;
-  const stride = Math.ceil((letters * LETTER_WIDTH) / slot);
+/** Omits ticks at a regular stride until their labels no longer overlap. */
+function layoutXTicks({ bars, endTick }: Bars, slot: number): Tick[] {
+  const labels = bars.map(bar => bar.tick).concat(endTick ?? []);
+  const slotOffset = endTick === undefined ? 0.5 : 0;
+  const characterCount = Math.max(0, ...labels.map(label => label.length)) + 1;
+  const stride = Math.ceil((characterCount * CHARACTER_WIDTH) / slot);
+  return labels
+    .map((label, index) => ({ at: (index + slotOffset) * slot, label }))
+    .filter((_, index) => index % stride === 0);
+}
+
+/** In pixels from the top left of the plot. Each bar is centred in a `slot` of equal width. */
+export function plotBars(chart: Bars, { width, height }: Size) {
+  const values = chart.bars.map(({ value }) => Math.max(value ?? 0, 0));
+  const yScale = yRuler(chart.y, [0, ...values], height);
+  const slot = width / Math.max(values.length, 1);
   return {
     width,
     height,
     slot,
-    barWidth: Math.min(slot * 0.65, WIDEST_BAR),
-    heights: values.map(value => height - up.place(value)),
-    yTicks: up.ticks,
-    xTicks: bars
-      .map(({ tick }, n) => ({ at: (n + 0.5) * slot, label: tick }))
-      .filter((_, n) => n % stride === 0),
+    barWidth:
+      chart.endTick === undefined
+        ? Math.min(slot * 0.65, MAX_BAR_WIDTH)
+        : Math.max(slot - HISTOGRAM_GAP, 1),
+    heights: values.map(value => height - yScale.place(value)),
+    yTicks: yScale.ticks,
+    xTicks: layoutXTicks(chart, slot),
   };
 }

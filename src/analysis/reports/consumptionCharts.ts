@@ -83,14 +83,20 @@ export function buildConsumptionChart(
     factor === 'temperature'
       ? binByTemperature(drives, format)
       : binBySpeed(drives, format);
+  const binIndexes = listBinIndexes(histogram);
   const formatEdge = (index: number) =>
     format.number(index * histogram.binWidth);
   return {
     title: t(`reports.consumption.${factor}.title`),
     hue: HUES[factor],
     y: quantityAxis(format, 'consumption'),
-    bars: listBinIndexes(histogram).map(index => {
+    xCaption: t(`reports.consumption.${factor}.axis`, {
+      unit: format.unit(factor),
+    }),
+    endTick: formatEdge((binIndexes[0] ?? 0) + binIndexes.length),
+    bars: binIndexes.map(index => {
       const use = histogram.bins.get(index) ?? NO_USE;
+      const whPerKm = computeConsumption(use, MIN_BIN_DISTANCE_KM);
       return {
         label: t('reports.consumption.bin', {
           from: formatEdge(index),
@@ -99,7 +105,7 @@ export function buildConsumptionChart(
           distance: format.text('distance', use.distanceKm, 0),
         }),
         tick: formatEdge(index),
-        value: computeConsumption(use, MIN_BIN_DISTANCE_KM),
+        value: isKnown(whPerKm) ? format.convert('consumption', whPerKm) : null,
       };
     }),
   };
@@ -111,6 +117,5 @@ export const describeConsumptionChart = (
   factor: ConsumptionFactor,
 ): string =>
   t(`reports.consumption.${factor}.method`, {
-    unit: format.unit(factor),
     distance: format.text('distance', MIN_BIN_DISTANCE_KM, 0),
   });

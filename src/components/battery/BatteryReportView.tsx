@@ -36,7 +36,6 @@ const BatteryReportView = ({ vehicle, report }: Props) => {
   const carCounter = reading?.battery.chargeToMaxCount;
   const pdfContext = {
     vehicle,
-    zone,
     carCounter,
     asNewKwh: useCarSettings(vin).asNewCapacityKwh,
     odometerKm: reading?.drive.odometerKm,
@@ -75,7 +74,6 @@ const BatteryReportView = ({ vehicle, report }: Props) => {
           vin={vin}
           report={report}
           trendKey={trendKey}
-          zone={zone}
         />
       ))}
       <ChargingHabitsCard vin={vin} report={report} carCounter={carCounter} />

@@ -30,7 +30,7 @@ const HealthCard = ({ vin, report }: Props) => {
       <SettingsRow
         icon="car-battery"
         label={t('battery.asNew.title')}
-        value={
+        note={
           asNewCapacityKwh
             ? format.text('energy', asNewCapacityKwh, 1)
             : t('battery.asNew.notSet')

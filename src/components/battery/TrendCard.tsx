@@ -10,38 +10,41 @@ import {
 } from '../../analysis/battery/trendChart';
 import { useFormat } from '../../hooks/useFormat';
 import LineChart from '../charts/LineChart';
-import { FilterPills, SectionCard } from '../common';
+import { SectionCard } from '../common';
 import Footnote from '../reports/Footnote';
+import HeaderMenu from '../reports/HeaderMenu';
 
 interface Props {
   vin: string;
   report: BatteryReport;
   trendKey: TrendKey;
-  zone: string;
 }
 
-const TrendCard = ({ vin, report, trendKey, zone }: Props) => {
+const TrendCard = ({ vin, report, trendKey }: Props) => {
   const { t } = useTranslation();
   const format = useFormat(vin);
   const [axis, setAxis] = useState<TrendAxis>('odometer');
   const chart = useMemo(
-    () => buildTrendChart(t, format, report, { trendKey, axis, zone }),
-    [t, format, report, trendKey, axis, zone],
+    () => buildTrendChart(t, format, report, trendKey, axis),
+    [t, format, report, trendKey, axis],
   );
   const title = t(`battery.trend.${trendKey}`);
 
   return (
-    <SectionCard title={title}>
-      <FilterPills
-        fill
-        label={t('battery.trend.axisLabel', { title })}
-        options={TREND_AXES.map(value => ({
-          value,
-          label: t(`battery.trend.axes.${value}`),
-        }))}
-        value={axis}
-        onChange={setAxis}
-      />
+    <SectionCard
+      title={title}
+      action={
+        <HeaderMenu
+          label={t('battery.trend.axisLabel', { title })}
+          options={TREND_AXES.map(value => ({
+            value,
+            label: t(`battery.trend.axes.${value}`),
+          }))}
+          value={axis}
+          onChange={setAxis}
+        />
+      }
+    >
       <LineChart key={axis} chart={chart} />
       <Footnote>{describeTrend(t, format, report[trendKey].trend)}</Footnote>
     </SectionCard>

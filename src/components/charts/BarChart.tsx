@@ -7,7 +7,7 @@ import { plotBars, type Bar, type Bars } from '../../analysis/geometry/bars';
 import { useSize } from '../../hooks/useSize';
 import { useTheme } from '../../hooks/useTheme';
 import { isKnown } from '../../utils/numbers';
-import { Stack, Touchable } from '../common';
+import { Stack, Text, Touchable } from '../common';
 import ChartFrame from './ChartFrame';
 import ChartReadout from './ChartReadout';
 import { bareChart, CHART_HEIGHT, MARGIN, plotSize } from './layout';
@@ -25,23 +25,23 @@ const BarChart = ({ chart, selected = -1, onSelect }: Props) => {
   const { size, onLayout } = useSize();
   const { bars, hue, y } = chart;
   const plot = size && plotBars(chart, plotSize(size));
-  const chosen = bars[selected];
-  const textOf = ({ value }: Bar) =>
+  const selectedBar = bars[selected];
+  const formatValue = ({ value }: Bar) =>
     isKnown(value) ? y.text(value) : t('common.notAvailable');
 
   return (
     <Stack gap="xs">
       <ChartReadout
         unit={y.unit}
-        label={chosen?.label}
-        values={chosen && [{ hue, text: textOf(chosen) }]}
+        label={selectedBar?.label ?? t('detail.chart.hint')}
+        values={selectedBar && [{ hue, text: formatValue(selectedBar) }]}
       />
       <View onLayout={onLayout} style={styles.chart}>
         {plot && (
           <ChartFrame
             {...plot}
             backdrop={
-              chosen && (
+              selectedBar && (
                 <Rect
                   x={selected * plot.slot}
                   width={plot.slot}
@@ -53,30 +53,42 @@ const BarChart = ({ chart, selected = -1, onSelect }: Props) => {
               )
             }
           >
-            <GiftedBars
-              {...bareChart(plot)}
-              data={plot.heights.map(value => ({ value }))}
-              frontColor={colors[hue]}
-              barWidth={plot.barWidth}
-              spacing={plot.slot - plot.barWidth}
-              initialSpacing={MARGIN.left + (plot.slot - plot.barWidth) / 2}
-              barBorderTopLeftRadius={3}
-              barBorderTopRightRadius={3}
-              disablePress
-            />
+            <View
+              style={{
+                marginLeft: MARGIN.left + (plot.slot - plot.barWidth) / 2,
+              }}
+            >
+              <GiftedBars
+                {...bareChart(plot)}
+                data={plot.heights.map(value => ({ value }))}
+                frontColor={colors[hue]}
+                barWidth={plot.barWidth}
+                spacing={plot.slot - plot.barWidth}
+                // The library applies this as padding twice, so the wrapper's margin sets the offset.
+                initialSpacing={0}
+                barBorderTopLeftRadius={3}
+                barBorderTopRightRadius={3}
+                disablePress
+              />
+            </View>
           </ChartFrame>
         )}
         <View style={styles.targets}>
           {bars.map((bar, index) => (
             <Touchable
               key={bar.label}
-              aria-label={`${bar.label}: ${textOf(bar)}`}
+              aria-label={`${bar.label}: ${formatValue(bar)}`}
               onPress={() => onSelect(index)}
               style={styles.target}
             />
           ))}
         </View>
       </View>
+      {!!chart.xCaption && (
+        <Text variant="label" color="muted" center>
+          {chart.xCaption}
+        </Text>
+      )}
     </Stack>
   );
 };

@@ -6,6 +6,7 @@ import {
   CHART_METRIC_KEYS,
   type ChartMetricKey,
 } from '../../analysis/reports/bucketViews';
+import { BUCKET_UNITS } from '../../analysis/reports/period';
 import { hasRecordings } from '../../analysis/reports/totals';
 import {
   describeBaseline,
@@ -16,15 +17,9 @@ import type { TotalsReport } from '../../analysis/reports/totalsReport';
 import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../theme';
 import BarChart from '../charts/BarChart';
-import {
-  Badge,
-  Card,
-  FilterPills,
-  MeasureText,
-  Row,
-  SettingsRow,
-} from '../common';
+import { Badge, MeasureText, Row, SectionCard, SettingsRow } from '../common';
 import Footnote from './Footnote';
+import HeaderMenu from './HeaderMenu';
 import { useOpenRecordings } from './useOpenRecordings';
 
 interface Props {
@@ -49,16 +44,20 @@ const BucketChartCard = ({ vin, report, metricKey, onMetricChange }: Props) => {
   const selectedBucket = report.buckets[selectedIndex];
 
   return (
-    <Card style={styles.card}>
-      <FilterPills
-        label={t('reports.chartMetric')}
-        options={CHART_METRIC_KEYS.map(value => ({
-          value,
-          label: t(`reports.metrics.${value}`),
-        }))}
-        value={metricKey}
-        onChange={onMetricChange}
-      />
+    <SectionCard
+      title={t(`reports.buckets.titles.${BUCKET_UNITS[report.period.unit]}`)}
+      action={
+        <HeaderMenu
+          label={t('reports.chartMetric')}
+          options={CHART_METRIC_KEYS.map(value => ({
+            value,
+            label: t(`reports.metrics.${value}`),
+          }))}
+          value={metricKey}
+          onChange={onMetricChange}
+        />
+      }
+    >
       <Row spread wrap style={styles.headline}>
         <MeasureText
           variant="reading"
@@ -88,13 +87,12 @@ const BucketChartCard = ({ vin, report, metricKey, onMetricChange }: Props) => {
         />
       )}
       <Footnote>{describeBaseline(t, format, report)}</Footnote>
-    </Card>
+    </SectionCard>
   );
 };
 
 export default BucketChartCard;
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, padding: space.sm },
   headline: { paddingHorizontal: space.sm },
 });

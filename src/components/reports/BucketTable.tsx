@@ -3,13 +3,14 @@ import {
   buildBucketHeaders,
   buildBucketRows,
 } from '../../analysis/reports/bucketViews';
-import { BUCKET_UNITS } from '../../analysis/reports/period';
 import type { TotalsReport } from '../../analysis/reports/totalsReport';
+import { useCramped } from '../../hooks/useCramped';
 import { useFormat } from '../../hooks/useFormat';
 import { CollapsibleCard, Table } from '../common';
 import { useOpenRecordings } from './useOpenRecordings';
 
 const COLUMN_KEYS = ['distanceKm', 'whPerKm', 'energyAddedKwh'] as const;
+const NARROW_COLUMN_KEYS = ['distanceKm', 'energyAddedKwh'] as const;
 
 interface Props {
   vin: string;
@@ -21,14 +22,15 @@ const BucketTable = ({ vin, report }: Props) => {
   const { t } = useTranslation();
   const format = useFormat(vin);
   const openRecordings = useOpenRecordings(vin);
+  const columnKeys = useCramped() ? NARROW_COLUMN_KEYS : COLUMN_KEYS;
   return (
     <CollapsibleCard
-      title={t(`reports.buckets.titles.${BUCKET_UNITS[report.period.unit]}`)}
+      title={t('reports.buckets.table')}
       subtitle={t('reports.buckets.hint')}
     >
       <Table
-        columns={buildBucketHeaders(t, format, COLUMN_KEYS, report)}
-        rows={buildBucketRows(t, format, COLUMN_KEYS, report).map(
+        columns={buildBucketHeaders(t, format, columnKeys, report)}
+        rows={buildBucketRows(t, format, columnKeys, report).map(
           ({ bucket, cells }) => ({
             key: bucket.from,
             cells,
