@@ -10,6 +10,12 @@ export const chargeTotalsTable = defineTable<{
 export const chargeTotals = (sql: Sql) => ({
   getByRecordingId: (vin: string, recordings: RecordingStarts) =>
     selectByRecordingId(sql, chargeTotalsTable, vin, recordings),
+  async getAmount(recordingId: string): Promise<number | null> {
+    const [row] = await chargeTotalsTable.select(sql, 'WHERE recordingId = ?', [
+      recordingId,
+    ]);
+    return row?.amount ?? null;
+  },
   /** A null `amount` deletes the total. */
   save: (recordingId: string, amount: number | null) =>
     sql.write([

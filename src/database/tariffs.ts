@@ -9,4 +9,11 @@ export const tariffsTable = defineTable<Tariff & { placeId: string }>(
 
 export const tariffs = (sql: Sql) => ({
   list: () => tariffsTable.select(sql, 'ORDER BY fromDay'),
+  /** The latest `fromDay` that covers every recording. Null if there is none. */
+  async getCoveringDay(): Promise<string | null> {
+    const [row] = await sql.query(
+      'SELECT day FROM recordings ORDER BY startedAt LIMIT 1',
+    );
+    return row ? String(row.day) : null;
+  },
 });

@@ -12,13 +12,19 @@ import {
 } from '../analysis/logbook/segments';
 import type { DayRange } from '../analysis/reports/period';
 import type { Database } from '../database';
-import type { CoreServices } from '../services/core';
+import type { Device, Region } from '../types/device';
 import type { GapMark, Mark, OdometerRange } from '../types/logbook';
+import type { Recording } from '../types/recording';
 import { DAY } from '../utils/clock';
 import { mapWithYields } from '../utils/mapWithYields';
 import { dayOf } from '../utils/zone';
 
-export interface LogbookQuery extends Pick<EntryContext, 'distanceUnit'> {
+interface LogbookServices {
+  database: Database;
+  device: Pick<Device, 'nextTurn'> & { region: Pick<Region, 'timeZone'> };
+}
+
+interface LogbookQuery extends Pick<EntryContext, 'distanceUnit'> {
   vin: string;
   days: DayRange;
 }
@@ -83,7 +89,7 @@ const getOdometerRange = (segments: Segment[]): OdometerRange => ({
 
 /** Returns the entries of `days`, oldest first. It reads no samples. */
 export async function loadLogbook(
-  { database, device }: Pick<CoreServices, 'database' | 'device'>,
+  { database, device }: LogbookServices,
   { vin, days, distanceUnit }: LogbookQuery,
 ): Promise<LogbookEntry[]> {
   const extendedDays = await extendToDrives(database, vin, days);
@@ -112,6 +118,20 @@ export async function loadLogbook(
     device.nextTurn,
   );
   return selectEntries(entries.flat(), days);
+}
+
+/** Returns null for a drive with no odometer distance. */
+export async function loadDriveEntry(
+  services: LogbookServices,
+  { id, vin, startedAt }: Pick<Recording, 'id' | 'vin' | 'startedAt'>,
+  distanceUnit: LogbookQuery['distanceUnit'],
+): Promise<LogbookEntry | null> {
+  const days = {
+    from: dayOf(startedAt - DAY, 'UTC'),
+    to: dayOf(startedAt + DAY, 'UTC'),
+  };
+  const entries = await loadLogbook(services, { vin, days, distanceUnit });
+  return entries.find(({ recordingId }) => recordingId === id) ?? null;
 }
 
 /** `mark.day` applies only to an unrecorded entry. */

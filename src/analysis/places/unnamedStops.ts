@@ -4,7 +4,7 @@ import type { Recording } from '../../types/recording';
 import { metresBetween } from '../../utils/geo';
 import { DEFAULT_RADIUS_M, findPlace } from './findPlace';
 
-interface UnnamedStop {
+export interface UnnamedStop {
   position: Position;
   recordingCount: number;
   latestRecording: Recording;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OpenRecording } from '../../analysis/openRecording';
 import { useFormat } from '../../hooks/useFormat';
+import { usePlaceTitle } from '../../hooks/usePlaces';
 import { IconButton, ListCard, MeasureText, Row, Text } from '../common';
 import { spokenAsOne } from '../common/figure';
 import { KIND_LOOKS } from '../recordings/kinds';
@@ -25,16 +26,17 @@ const HeadCard = ({ recording, stats }: OpenRecording) => {
   const [editing, setEditing] = useState(false);
   const from = stats.fromT ?? recording.startedAt;
   const times = [from, stats.toT ?? from].map(at => format.time(at, zone));
+  const carName = useCarName(vin);
+  const placeTitle = usePlaceTitle(recording);
+  const kindLabel = stats.current
+    ? t('detail.chargeOn', { current: stats.current })
+    : t(`common.kinds.${kind}`);
 
   return (
     <ListCard
       {...KIND_LOOKS[kind]}
-      title={
-        stats.current
-          ? t('detail.chargeOn', { current: stats.current })
-          : t(`common.kinds.${kind}`)
-      }
-      subtitle={useCarName(vin)}
+      title={placeTitle ?? kindLabel}
+      subtitle={placeTitle ? `${kindLabel} · ${carName}` : carName}
       trailing={<StatusBadge status={recording.status} />}
     >
       <Row wrap gap="lg">

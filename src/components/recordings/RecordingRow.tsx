@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteRecording } from '../../hooks/useDeleteRecording';
 import { useFormat } from '../../hooks/useFormat';
+import { usePlaceTitle } from '../../hooks/usePlaces';
 import { space, TOUCH } from '../../theme';
 import type { Recording } from '../../types/recording';
 import { Avatar, ListCard, OptionMenu, Text } from '../common';
@@ -25,10 +26,15 @@ const RecordingRow = ({ recording, onOpen }: Props) => {
   const { t } = useTranslation();
   const time = useFormat(vin).time(startedAt, zone);
   const carName = useCarName(vin);
+  const placeTitle = usePlaceTitle(recording);
   const remove = useDeleteRecording(recording);
   const [noting, setNoting] = useState(false);
 
-  const title = [t(`common.kinds.${kind}`), stats?.current]
+  const kindLabel = t(`common.kinds.${kind}`);
+  const title = [placeTitle ?? kindLabel, stats?.current]
+    .filter(Boolean)
+    .join(' · ');
+  const subtitle = [kind === 'drive' && placeTitle && kindLabel, time, carName]
     .filter(Boolean)
     .join(' · ');
   const actions = [
@@ -46,7 +52,7 @@ const RecordingRow = ({ recording, onOpen }: Props) => {
     <SwipeToDelete onDelete={remove}>
       <ListCard
         title={title}
-        subtitle={`${time} · ${carName}`}
+        subtitle={subtitle}
         leading={
           thumbnail ? (
             <RouteThumbnail thumbnail={thumbnail} size={PICTURE_SIZE} />

@@ -5,6 +5,7 @@ import type { Recording } from '../../types/recording';
 import { mainFigure } from '../../utils/mainFigure';
 import { isKnown } from '../../utils/numbers';
 import { MeasureText, Row, Text } from '../common';
+import ChargeCostText from '../cost/ChargeCostText';
 import StatusBadge from './StatusBadge';
 
 interface Props {
@@ -28,6 +29,9 @@ const RowFigures = ({ recording }: Props) => {
     <Row>
       <Row wrap style={styles.figures}>
         <MeasureText measure={mainFigure(recording, format)} />
+        {recording.kind === 'charge' && !!durationS && (
+          <ChargeCostText recording={recording} />
+        )}
         <Text variant="label" color="muted">
           {details.filter(Boolean).join(' · ')}
         </Text>

@@ -1,1 +1,4 @@
-export const pages = {};
+import PlaceEditorScreen from './PlaceEditorScreen';
+import PlacesScreen from './PlacesScreen';
+
+export const pages = { Places: PlacesScreen, PlaceEditor: PlaceEditorScreen };

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import type { ChargeCost } from '../../analysis/cost/chargeCost';
+import {
+  describeCostSource,
+  formatRateHours,
+} from '../../analysis/cost/labels';
+import { useMoneyFormat } from '../../hooks/useCost';
+import { useFormat } from '../../hooks/useFormat';
+import { Caption, Row, Text, Tile } from '../common';
+
+/** A charge's cost, with each term of its sum. */
+const CostBreakdown = ({ cost }: { cost: ChargeCost }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const money = useMoneyFormat();
+
+  const terms = [];
+  if (cost.source === 'tariff') {
+    for (const { tariff, rate, addedKwh, amount } of cost.parts) {
+      const title = t('cost.charge.part', {
+        energy: format.text('energy', addedKwh),
+        price: money.formatPrice(rate.pricePerKwh),
+      });
+      terms.push({
+        title,
+        note: formatRateHours(t, format, tariff, rate),
+        amount,
+      });
+    }
+    if (cost.lossKwh > 0) {
+      terms.push({
+        title: format.text('energy', cost.lossKwh),
+        note: t('cost.charge.loss', {
+          percent: format.text('percent', cost.place?.lossPercent, 1),
+        }),
+        amount: cost.lossAmount,
+      });
+    }
+  }
+
+  return (
+    <Tile>
+      <Text variant="reading">
+        {cost.amount === null
+          ? t('cost.unpriced')
+          : money.formatAmount(cost.amount)}
+      </Text>
+      <Text variant="label" color="muted">
+        {describeCostSource(t, cost)}
+      </Text>
+      {terms.map(({ title, note, amount }, index) => (
+        <Row key={index}>
+          <Caption variant="body" title={title} notes={[note]} />
+          <Text variant="strong">{money.formatAmount(amount)}</Text>
+        </Row>
+      ))}
+    </Tile>
+  );
+};
+
+export default CostBreakdown;

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { DatePill, Row, Text } from '../common';
+import FieldError from './FieldError';
+
+interface Props {
+  label: string;
+  /** A `YYYY-MM-DD` day. */
+  value: string;
+  onChange(day: string): void;
+  error?: { message?: string };
+}
+
+const DayField = ({ error, ...pill }: Props) => (
+  <View>
+    <Row spread wrap>
+      <Text variant="pill">{pill.label}</Text>
+      <DatePill {...pill} />
+    </Row>
+    <FieldError error={error} />
+  </View>
+);
+
+export default DayField;
