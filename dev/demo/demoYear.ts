@@ -1,10 +1,12 @@
 import type { Services } from '../../src/services';
-import { unattended } from '../../src/utils/job';
+import { partOf, unattended } from '../../src/utils/job';
 import { CARS } from '../car/profiles';
 import { LOGINS } from '../service/accounts';
+import { annotateHistory } from './annotations';
 import { OUTINGS, type Habit } from './habits';
 import { loadHistory } from './history';
 import type { Life, Luck } from './life';
+import { saveDemoPlaces } from './places';
 
 const COMMUTER: Habit[] = [
   { stops: OUTINGS.roadTrip, weekdays: [6], everyWeeks: 11 },
@@ -47,7 +49,7 @@ const LIVES: Life[] = [
  * recording. If the app knows none, the cars of the login "Several cars" get one.
  */
 export async function loadDemoYear(
-  { database, clock, device }: Pick<Services, 'database' | 'clock' | 'device'>,
+  { database, clock, device, settings }: Services,
   job = unattended,
 ) {
   const livesOf = (cars: { vin: string }[]) =>
@@ -56,13 +58,22 @@ export async function loadDemoYear(
   const lives = known.length > 0 ? known : livesOf(LOGINS.several.cars);
 
   for (const [index, life] of lives.entries()) {
-    const recorded = await database.recordings.list({ vin: life.profile.vin });
-    const end = recorded.at(-1)?.startedAt ?? clock.now();
-    await loadHistory(
-      database,
-      life,
-      { days: 365, end: Math.floor(end), zone: device.region.timeZone() },
-      { step: done => job.step((index + done) / lives.length) },
+    const { vin, newCapacityKwh } = life.profile;
+    const recorded = await database.recordings.list({ vin });
+    const end = Math.floor(recorded.at(-1)?.startedAt ?? clock.now());
+    const span = { days: 365, end, zone: device.region.timeZone() };
+    const carJob = partOf(
+      job,
+      index / lives.length,
+      (index + 1) / lives.length,
     );
+    if (await loadHistory(database, life, span, carJob)) {
+      await saveDemoPlaces(database, end);
+      await annotateHistory(database, vin, span);
+    }
+    const { cars, changeCar } = settings.getState();
+    if (cars[vin] && !cars[vin].asNewCapacityKwh) {
+      await changeCar(vin, { asNewCapacityKwh: newCapacityKwh });
+    }
   }
 }

@@ -9,10 +9,18 @@ import { DAY } from '../../src/utils/clock';
 import { sum } from '../../src/utils/numbers';
 import { dayOf } from '../../src/utils/zone';
 import { CARS } from '../car/profiles';
+import { annotateHistory } from './annotations';
 import { OUTINGS, type Habit } from './habits';
 import { loadHistory, madeUpId } from './history';
+import { saveDemoPlaces } from './places';
 
 const MONTH_DAYS = 30;
+const LAST_MONTH = {
+  days: MONTH_DAYS,
+  end: Date.UTC(2026, 5, 30, 21),
+  zone: 'Europe/Berlin',
+};
+const UNRECORDED_KM_PER_MONTH = 12;
 
 const HABITS: Habit[] = [
   { stops: OUTINGS.commute, weekdays: [1, 2, 3, 4] },
@@ -68,7 +76,7 @@ const copyReading = (reading: BatteryReading, { ms, km }: Shift) =>
 
 /**
  * Fills an empty database with two cars whose every drive is streamed: 60 months
- * hold 5,000 recordings and 20 million samples.
+ * hold 5,000 recordings and 20 million samples, with places, tariffs and marks.
  *
  * Only the last month, June 2026, is simulated. Earlier ones are copies with their
  * own dates and odometer readings, but their samples and overviews keep June's.
@@ -77,20 +85,18 @@ export async function loadHeavyHistory(
   database: Database,
   { months, seed }: { months: number; seed?: number },
 ) {
+  await saveDemoPlaces(database, LAST_MONTH.end);
   for (const profile of [CARS.s, CARS.three]) {
     await loadHistory(
       database,
       { profile, habits: HABITS, luck: () => 'stream' },
-      {
-        days: MONTH_DAYS,
-        end: Date.UTC(2026, 5, 30, 21),
-        zone: 'Europe/Berlin',
-        seed,
-      },
+      { ...LAST_MONTH, seed },
     );
     const month = await database.recordings.list({ vin: profile.vin });
     const readings = await database.batteryReadings.of(profile.vin);
-    const monthKm = sum(month.map(({ stats }) => stats?.distanceKm ?? 0));
+    const monthKm =
+      UNRECORDED_KM_PER_MONTH +
+      sum(month.map(({ stats }) => stats?.distanceKm ?? 0));
     for (let ago = 1; ago < months; ago++) {
       const shift = { ms: ago * MONTH_DAYS * DAY, km: ago * monthKm };
       await database.sql.write([
@@ -98,5 +104,10 @@ export async function loadHeavyHistory(
         ...readings.map(reading => copyReading(reading, shift)),
       ]);
     }
+    await annotateHistory(database, profile.vin, {
+      ...LAST_MONTH,
+      days: months * MONTH_DAYS,
+      marksEveryEntry: true,
+    });
   }
 }

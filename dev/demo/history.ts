@@ -14,7 +14,7 @@ import { liveThrough, type Life } from './life';
 export const madeUpId = (...name: (string | number)[]) =>
   uuid(name.join('/'), uuid.URL);
 
-/** Stores a car's made-up past, all or nothing. A car that has one keeps it. */
+/** Stores a car's generated history atomically. Returns false if it is already stored. */
 export async function loadHistory(
   database: Database,
   life: Life,
@@ -23,7 +23,7 @@ export async function loadHistory(
 ) {
   const { vin, name, streamId } = life.profile;
   if (await database.recordings.get(madeUpId(vin, 0))) {
-    return;
+    return false;
   }
   const writes = [
     vehiclesTable.add({ ...vehicleFromVin(vin), displayName: name }),
@@ -57,4 +57,5 @@ export async function loadHistory(
     await job.step(++days / span.days);
   }
   await database.sql.write(writes);
+  return true;
 }
