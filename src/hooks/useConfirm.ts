@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 export interface Question {
   title: string;
+  carName?: string;
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;

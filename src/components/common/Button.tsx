@@ -32,6 +32,8 @@ export interface ButtonProps
   extends Action, Omit<TouchableProps, keyof Action> {
   variant?: Variant;
   size?: 'large' | 'small';
+  /** Reduces the horizontal padding, for a button that its row stretches. */
+  compact?: boolean;
 }
 
 const Button = ({
@@ -39,6 +41,7 @@ const Button = ({
   icon,
   variant = 'primary',
   size = 'large',
+  compact,
   busy,
   ...rest
 }: ButtonProps) => {
@@ -51,6 +54,7 @@ const Button = ({
         style={[
           styles.pill,
           styles[size],
+          compact && styles.compact,
           edge ? { borderColor: colors[edge] } : styles.bare,
           fill && { backgroundColor: colors[fill] },
         ]}
@@ -81,5 +85,6 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 52, paddingHorizontal: space.xl, gap: 10 },
   small: { minHeight: PILL_HEIGHT, paddingHorizontal: 14, gap: 6 },
+  compact: { paddingHorizontal: space.xs },
   bare: { borderWidth: 0, paddingHorizontal: space.sm },
 });

@@ -30,7 +30,11 @@ const CountTile = ({
   const style = [
     useSurface('smallTile'),
     styles.tile,
-    { backgroundColor: colors.card },
+    {
+      paddingTop: space.md,
+      paddingHorizontal: 2,
+      backgroundColor: colors.card,
+    },
     active && { borderColor: colors[hue] },
   ];
   const content = (
@@ -42,7 +46,7 @@ const CountTile = ({
           <Icon name={icon} color={hue} />
         )}
       </View>
-      <Text variant={press.onPress ? 'strong' : 'heading'} center>
+      <Text variant={press.onPress ? 'pill' : 'heading'} center>
         {value}
       </Text>
       {!!caption && (
@@ -66,10 +70,7 @@ const CountTile = ({
 export default CountTile;
 
 const styles = StyleSheet.create({
-  tile: {
-    justifyContent: 'center',
-    paddingVertical: space.md,
-    paddingHorizontal: 2,
-  },
+  // Aligns the icons of a row when one label wraps.
+  tile: { justifyContent: 'flex-start' },
   icon: { height: 28, alignItems: 'center' },
 });

@@ -11,6 +11,8 @@ import Text from './Text';
 
 interface Props {
   title: string;
+  /** The car that the dialog is about, shown above the title. */
+  carName?: string;
   message?: string;
   confirm?: Action & { danger?: boolean };
   cancelLabel?: string;
@@ -24,6 +26,7 @@ interface Props {
 /** Shown for as long as it is mounted. */
 const Dialog = ({
   title,
+  carName,
   message,
   confirm,
   cancelLabel,
@@ -54,9 +57,16 @@ const Dialog = ({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
+            <View>
+              {!!carName && (
+                <Text variant="pill" color="accent">
+                  {carName}
+                </Text>
+              )}
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+            </View>
             {!!message && <Text color="muted">{message}</Text>}
             {children}
           </ScrollView>

@@ -27,6 +27,7 @@ const FilterPills = <T,>({
           selected={option.value === value}
           disabled={disabled}
           onPress={() => onChange(option.value)}
+          compact={fill}
           style={fill && styles.share}
         />
       ))}

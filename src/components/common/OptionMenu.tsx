@@ -37,7 +37,7 @@ const OptionMenu = <T,>({
   const current = options.find(option => option.value === value);
   const borderColor = colors.tileBorder;
 
-  const anchor = (
+  const button = (
     <Touchable
       aria-label={current ? `${label}: ${current.label}` : label}
       aria-expanded={open}
@@ -57,11 +57,11 @@ const OptionMenu = <T,>({
     </Touchable>
   );
 
-  return (
+  const menu = (
     <Menu
-      visible={open}
+      visible
       onDismiss={() => setOpen(false)}
-      anchor={anchor}
+      anchor={<View style={styles.anchor} />}
       anchorPosition="bottom"
       overlayAccessibilityLabel={t('common.close')}
       contentStyle={[styles.menu, { width, borderColor }]}
@@ -97,12 +97,24 @@ const OptionMenu = <T,>({
       </View>
     </Menu>
   );
+
+  // Mounted only while open: Paper's Menu stays hidden for good if `visible`
+  // becomes true during its hide animation, which also runs on mount.
+  return (
+    <View>
+      {button}
+      {open && <View style={styles.bottomEdge}>{menu}</View>}
+    </View>
+  );
 };
 
 export default OptionMenu;
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  bottomEdge: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  // Paper waits until the anchor has a size.
+  anchor: { height: 1 },
   menu: {
     marginTop: space.xs,
     paddingVertical: 0,

@@ -19,6 +19,8 @@ const Slider = (props: SliderProps) => {
   const { colors } = useTheme();
   const { shown, share, gesture, handlers } = useSlider(props);
   const filled = useAnimatedStyle(() => ({ width: `${share.get() * 100}%` }));
+  // Without a value the thumb rests at the start, which must not read as the minimum.
+  const color = isKnown(shown) ? colors.green : colors.track;
   const text = isKnown(shown) ? format(shown) : t('common.notAvailable');
 
   return (
@@ -49,12 +51,12 @@ const Slider = (props: SliderProps) => {
         >
           <View style={[styles.track, { backgroundColor: colors.track }]}>
             <Animated.View
-              style={[styles.fill, { backgroundColor: colors.green }, filled]}
+              style={[styles.fill, { backgroundColor: color }, filled]}
             >
               <View
                 style={[
                   styles.thumb,
-                  { backgroundColor: colors.onFill, borderColor: colors.green },
+                  { backgroundColor: colors.onFill, borderColor: color },
                 ]}
               />
             </Animated.View>

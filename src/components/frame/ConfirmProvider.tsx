@@ -29,6 +29,7 @@ const ConfirmProvider = ({ children }: { children: ReactNode }) => {
       {asked && (
         <Dialog
           title={asked.title}
+          carName={asked.carName}
           message={asked.message}
           cancelLabel={asked.cancelLabel}
           confirm={{

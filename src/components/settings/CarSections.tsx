@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActiveVehicle } from '../../hooks/useCars';
+import { useCramped } from '../../hooks/useCramped';
 import { useFormat } from '../../hooks/useFormat';
 import { useSave } from '../../hooks/useSave';
 import { useCarSettings, useSettings } from '../../hooks/useSettings';
@@ -30,6 +31,7 @@ const UNITS = [
 const CarSections = () => {
   const { t } = useTranslation();
   const { carName } = useFormat();
+  const cramped = useCramped();
   const vehicle = useActiveVehicle();
   const settings = useCarSettings();
   const vin = useSettings(state => state.activeVin);
@@ -44,11 +46,12 @@ const CarSections = () => {
   return (
     <>
       <SectionCard title={titled(t('settings.units.title'))}>
-        {UNITS.map(({ name, units, ...look }) => (
+        {UNITS.map(({ name, units, icon, hue }) => (
           <StatusRow
             key={name}
             label={t(`settings.units.${name}`)}
-            {...look}
+            icon={cramped ? undefined : icon}
+            hue={hue}
             trailing={
               <View style={styles.pills}>
                 <FilterPills
@@ -88,5 +91,5 @@ const CarSections = () => {
 export default CarSections;
 
 const styles = StyleSheet.create({
-  pills: { width: 148 },
+  pills: { width: 132 },
 });
