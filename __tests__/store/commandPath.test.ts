@@ -70,7 +70,83 @@ test('a full disk does not stop a command, and is reported', async () => {
   expect(control.state(S).locked).toBe(false);
 });
 
+test('every question names the car that the command goes to', async () => {
+  const { control, owner } = await atTheControls();
+  control.sleep(S);
+
+  await owner.send('unlock');
+
+  expect(owner.questions).toMatchObject([
+    { carName: 'Silver Arrow' },
+    { carName: 'Silver Arrow' },
+  ]);
+});
+
+test('a PIN that the service echoes in its error is masked in the log', async () => {
+  const { control, owner } = await atTheControls();
+  answerWith(control, { result: false, reason: 'invalid password 0937' });
+
+  await owner.send('valet', { on: true, pin: '0937' });
+
+  expect(await owner.log()).toMatchObject([
+    { reason: 'The car refused: “invalid password ••••”.' },
+  ]);
+});
+
+describe('with a stale reading', () => {
+  test.each([
+    ['climate', { on: false }],
+    ['keeper', { mode: 'camp' }],
+  ])('%s %j asks before it ends Dog Mode', async (id, values) => {
+    const { control, owner } = await atTheControls();
+    control.set(S, { climateOn: true, keeperMode: 2 });
+    owner.answers.push(false);
+
+    await owner.send(id, values);
+
+    expect(titles(owner)).toEqual(['End Dog Mode?']);
+    expect(control.commands(S)).toEqual([]);
+  });
+
+  test('the passenger temperature keeps the current driver temperature', async () => {
+    const { control, owner } = await atTheControls();
+    control.set(S, { driverTempC: 25 });
+
+    await owner.send('passengerTemperature', { tempC: 18 });
+
+    expect(control.state(S)).toMatchObject({
+      driverTempC: 25,
+      passengerTempC: 18,
+    });
+  });
+});
+
 describe('a sleeping car', () => {
+  test('that is already waking is not asked about again', async () => {
+    const { world, control, owner } = await atTheControls();
+    control.sleep(S);
+    void owner.begin('lights');
+    await world.clock.advance(SECOND);
+
+    await owner.send('horn');
+
+    expect(titles(owner)).toEqual(['Wake car?']);
+    expect(control.commands(S)).toHaveLength(2);
+  });
+
+  test('that is erased during the wake leaves no log entry', async () => {
+    const { world, control, owner } = await atTheControls();
+    control.sleep(S);
+    const outcome = owner.begin('lock');
+    await world.clock.advance(SECOND);
+
+    await world.services.deleteAllRecordings();
+    await world.services.signOut();
+    await world.clock.until(outcome);
+
+    expect(await owner.log()).toEqual([]);
+  });
+
   test.each(['asleep', 'offline'])(
     'that says %s is woken once',
     async state => {

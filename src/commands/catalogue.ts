@@ -1,8 +1,8 @@
 import type { Reading } from '../types/reading';
 import type { Command, Group, Row } from './command';
-import { access } from './groups/access';
+import { access, frontTrunk, lock, unlock } from './groups/access';
 import { charging } from './groups/charging';
-import { climate, moreClimate } from './groups/climate';
+import { climate, climatePower, moreClimate } from './groups/climate';
 import { drivers } from './groups/drivers';
 import { media } from './groups/media';
 import { schedules } from './groups/schedules';
@@ -18,6 +18,9 @@ export const FURTHER_GROUPS = [
   drivers,
   software,
 ];
+
+/** The commands that the Dashboard offers too. */
+export const QUICK_COMMANDS = [lock, unlock, climatePower, frontTrunk];
 
 export function commandsOf(row: Row): Command[] {
   if ('list' in row) {

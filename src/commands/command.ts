@@ -43,6 +43,8 @@ export interface Command<P = Params, V = Values> {
   confirm?(values: V, car: CarFacts): Worded<'confirm'> | false;
   /** A sentence to add to that question. */
   warning?(car: CarFacts): Worded<'warnings'> | false;
+  /** Whether `confirm` or `body` depends on state that must be read again first. */
+  needsFreshReading?(values: V): boolean;
   /** If so, the car's position is read afresh, and nothing is sent without one. */
   needsPosition?(values: V, route: CommandRoute): boolean;
   /** The carmaker's name for it, by which its route is chosen. */

@@ -16,6 +16,7 @@ import {
 
 export interface Question {
   title: string;
+  carName?: string;
   message: string;
   confirmLabel: string;
 }

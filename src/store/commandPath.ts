@@ -23,6 +23,7 @@ export interface Outcome {
 
 /** A car reports a change a moment after it has accepted the command. */
 const SETTLE_MS = SECOND;
+const PIN_MASK = '••••';
 
 function failureOf({ t, clock }: KeyServices, error: unknown): Outcome {
   const reason =
@@ -81,6 +82,23 @@ const succeeds = (write: Promise<void>) =>
     () => false,
   );
 
+/** The service's error text may echo the request body, and is written to the log. */
+function redactPin(outcome: Outcome, { values: { pin } }: Order): Outcome {
+  return typeof pin === 'string' && outcome.reason
+    ? { ...outcome, reason: outcome.reason.split(pin).join(PIN_MASK) }
+    : outcome;
+}
+
+/** Skips a car that was erased while its command waited, so the app stays empty. */
+async function saveEntry(
+  { cars, database }: KeyServices,
+  entry: CommandLogEntry,
+) {
+  if (cars.getState().vehicles.some(({ vin }) => vin === entry.vin)) {
+    await database.commandLog.save(entry);
+  }
+}
+
 /**
  * The one way to the car: confirm, wake, send, log, read the state again.
  * Null if the owner declines. Never rejects, and a full disk stops no command.
@@ -91,7 +109,6 @@ export async function followCommandPath(
   report: (step: Step) => void,
 ): Promise<(Outcome & { logged: boolean }) | null> {
   const { clock, cars, database } = services;
-  const log = database.commandLog;
 
   let route: CommandRoute;
   try {
@@ -102,13 +119,15 @@ export async function followCommandPath(
     }
     const failure = failureOf(services, error);
     const entry = { ...pendingEntry(services, order, null), ...endOf(failure) };
-    return { ...failure, logged: await succeeds(log.save(entry)) };
+    return { ...failure, logged: await succeeds(saveEntry(services, entry)) };
   }
 
   const entry = pendingEntry(services, order, route);
-  const begun = await succeeds(log.save(entry));
-  const outcome = await deliver(services, order, route);
-  const ended = await succeeds(log.finish(entry.id, endOf(outcome)));
+  const begun = await succeeds(saveEntry(services, entry));
+  const outcome = redactPin(await deliver(services, order, route), order);
+  const ended = await succeeds(
+    database.commandLog.finish(entry.id, endOf(outcome)),
+  );
   // The cars store keeps a failed read, for the screen to show.
   clock.after(SETTLE_MS, () =>
     Promise.allSettled([cars.getState().refreshCar(entry.vin)]),

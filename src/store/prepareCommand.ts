@@ -23,20 +23,21 @@ export type Step = 'asking' | 'waking' | 'sending';
 export class NotSent extends Error {}
 
 /** A suspended app can resume a wake hours later, when nobody expects a trunk to move. */
-const CONSENT_LASTS_MS = 2 * MINUTE;
+const CONSENT_TIMEOUT_MS = 2 * MINUTE;
 
 export const factsOf = (services: KeyServices, vin: string): CarFacts => ({
   reading: services.cars.getState().snapshots[vin]?.[0]?.reading,
   garage: settingsOf(services.settings.getState(), vin).garage,
 });
 
-async function locate(services: KeyServices, vin: string, route: CommandRoute) {
-  const read = services.cars.getState().refreshCar(vin);
-  // Beside the car, with no network, its last known position has to do.
+async function refreshReading(
+  { cars }: KeyServices,
+  vin: string,
+  route: CommandRoute,
+) {
+  const read = cars.getState().refreshCar(vin);
+  // Bluetooth works without a network, and then uses the last stored reading.
   await (route === 'bluetooth' ? Promise.allSettled([read]) : read);
-  if (!factsOf(services, vin).reading?.drive.position) {
-    throw new NotSent(services.t('controls.failures.noPosition'));
-  }
 }
 
 /** All that comes before sending. Rejects with `Cancelled` if the owner declines. */
@@ -45,15 +46,17 @@ export async function prepareCommand(
   { vehicle, command, values, ask }: Order,
   report: (step: Step) => void,
 ): Promise<CommandRoute> {
-  const { t, clock, router } = services;
-  const wording = createWording(t, services.formatFor(vehicle.vin));
-  const car = () => factsOf(services, vehicle.vin);
+  const { t, cars, clock, router } = services;
+  const format = services.formatFor(vehicle.vin);
+  const wording = createWording(t, format);
+  const getFacts = () => factsOf(services, vehicle.vin);
   let consentAt = clock.now();
 
-  async function consent(question: Question | undefined) {
+  async function requestConsent(question: Question | undefined) {
     if (question) {
       report('asking');
-      if (!(await ask(question))) {
+      // The active car may have changed since the command was started.
+      if (!(await ask({ ...question, carName: format.carName(vehicle) }))) {
         throw new Cancelled();
       }
       consentAt = clock.now();
@@ -61,18 +64,20 @@ export async function prepareCommand(
     }
   }
 
-  if (!appliesTo(command, car().reading)) {
+  const initialFacts = getFacts();
+  if (!appliesTo(command, initialFacts.reading)) {
     throw new NotSent(t('controls.reasons.notSupported'));
   }
-  const warned = command.warning?.(car());
-  await consent(wording.confirmation(command, values, car()));
+  await requestConsent(wording.confirmation(command, values, initialFacts));
 
   const plan = await router.plan(vehicle, command.name);
   if (!plan.route) {
     throw new NotSent(t(`keys.noRoute.${plan.reason}`));
   }
   if (plan.wakeFirst) {
-    await consent(wording.question('wake'));
+    if (!cars.getState().waking.includes(vehicle.vin)) {
+      await requestConsent(wording.question('wake'));
+    }
     report('waking');
     if (!(await router.wake(vehicle, plan.route))) {
       throw new NotSent(t('controls.failures.didNotWake'));
@@ -80,13 +85,22 @@ export async function prepareCommand(
     report('sending');
   }
 
-  if (command.needsPosition?.(values, plan.route)) {
-    await locate(services, vehicle.vin, plan.route);
+  const needsPosition = command.needsPosition?.(values, plan.route);
+  if (needsPosition || command.needsFreshReading?.(values)) {
+    await refreshReading(services, vehicle.vin, plan.route);
   }
-  if (!warned && command.warning?.(car())) {
-    await consent(wording.confirmation(command, values, car()));
+  const facts = getFacts();
+  if (needsPosition && !facts.reading?.drive.position) {
+    throw new NotSent(t('controls.failures.noPosition'));
   }
-  if (clock.now() - consentAt > CONSENT_LASTS_MS) {
+  const hasNewQuestion =
+    command.confirm?.(values, facts) && !command.confirm(values, initialFacts);
+  const hasNewWarning =
+    command.warning?.(facts) && !command.warning(initialFacts);
+  if (hasNewQuestion || hasNewWarning) {
+    await requestConsent(wording.confirmation(command, values, facts));
+  }
+  if (clock.now() - consentAt > CONSENT_TIMEOUT_MS) {
     throw new NotSent(t('controls.failures.tooLate'));
   }
   return plan.route;

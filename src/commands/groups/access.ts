@@ -6,7 +6,7 @@ import { flag } from '../params';
 const lockState = ({ body }: Reading) =>
   either(body.locked, 'locked', 'unlocked');
 
-const lock = command({
+export const lock = command({
   id: 'lock',
   icon: 'lock',
   state: lockState,
@@ -14,7 +14,7 @@ const lock = command({
   name: 'door_lock',
 });
 
-const unlock = command({
+export const unlock = command({
   id: 'unlock',
   icon: 'lock-open',
   state: lockState,
@@ -46,6 +46,8 @@ const trunk = (end: 'front' | 'rear') =>
     body: () => ({ which_trunk: end }),
   });
 
+export const frontTrunk = trunk('front');
+
 const sentry = command({
   id: 'sentry',
   icon: 'shield-halved',
@@ -65,7 +67,7 @@ export const access: Group = {
   icon: 'key',
   rows: [
     [lock, unlock, horn, lights],
-    [trunk('front'), trunk('rear'), triggerGarage],
+    [frontTrunk, trunk('rear'), triggerGarage],
     sentry,
   ],
 };

@@ -22,12 +22,13 @@ const bothSides = (driver: number, passenger: number) => ({
 const endsDogMode = ({ reading }: CarFacts) =>
   reading?.climate.keeperMode === 'dog' && 'dogModeOff';
 
-const power = command({
+export const climatePower = command({
   id: 'climate',
   icon: 'fan',
   params: { on: flag },
   present: reading => ({ on: reading.climate.on }),
   confirm: ({ on }, car) => !on && endsDogMode(car),
+  needsFreshReading: ({ on }) => !on,
   name: 'auto_conditioning_start',
   offName: 'auto_conditioning_stop',
 });
@@ -48,6 +49,7 @@ const passengerTemperature = command({
   // The car takes both sides at once, so the driver's must be known.
   applies: reading => reading?.climate.driverTempC !== undefined,
   present: reading => ({ tempC: reading.climate.passengerTempC }),
+  needsFreshReading: () => true,
   name: 'set_temps',
   body: ({ tempC }, { reading }) =>
     bothSides(reading?.climate.driverTempC ?? tempC, tempC),
@@ -69,6 +71,7 @@ const keeper = command({
   applies: reading => !reading || reading.climate.keeperMode,
   present: reading => ({ mode: reading.climate.keeperMode }),
   confirm: ({ mode }, car) => mode !== 'dog' && endsDogMode(car),
+  needsFreshReading: ({ mode }) => mode !== 'dog',
   name: 'set_climate_keeper_mode',
   body: ({ mode }) => ({
     climate_keeper_mode: KEEPER_MODES.indexOf(mode),
@@ -123,7 +126,7 @@ export const climate: Group = {
     t('controls.headlines.inside', {
       value: format.text('temperature', reading.climate.insideTempC),
     }),
-  rows: [power, temperature],
+  rows: [climatePower, temperature],
 };
 
 export const moreClimate: Group = {
