@@ -34,7 +34,9 @@ test('acceptance 3: Lock on a sleeping car asks to wake it, and the log shows ok
   await phone.advance(10_000);
 
   await expect(toast(page, 'Car locked')).toBeVisible();
-  expect(control.commands(vin)).toEqual([{ name: 'door_lock', body: {} }]);
+  expect(control.commands(vin)).toEqual([
+    { name: 'door_lock', body: {}, route: 'plain' },
+  ]);
   await page.getByRole('button', { name: 'Command log' }).click();
   await expect(page.getByText('OK', { exact: true })).toBeVisible();
 });
@@ -53,7 +55,7 @@ test('acceptance 4: the charge limit dragged to 45 snaps to 50 and sends 50', as
   await expect(toast(page, 'Charge limit set to 50 %')).toBeVisible();
   await expect(slider).toHaveAttribute('aria-valuetext', '50 %');
   expect(control.commands(vin)).toEqual([
-    { name: 'set_charge_limit', body: { percent: 50 } },
+    { name: 'set_charge_limit', body: { percent: 50 }, route: 'plain' },
   ]);
 });
 

@@ -32,7 +32,7 @@ test.each(CASES)('$id sends $name $body', async example => {
   await owner.send(id, values);
 
   const car = example.fleet
-    ? `/fleet-na/api/1/vehicles/${carId}`
+    ? `/fleet-na/api/1/vehicles/${vin}`
     : `/owner/api/1/vehicles/${carId}`;
   expect(world.control.requests('/command/')).toEqual([
     expect.objectContaining({

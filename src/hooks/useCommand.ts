@@ -6,6 +6,7 @@ import { attemptKey } from '../store/commandStore';
 import type { Vehicle } from '../types/vehicle';
 import { useSnapshot } from './useCars';
 import { useConfirm } from './useConfirm';
+import { useFormat } from './useFormat';
 import { useRoutes } from './useRoutes';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
@@ -18,7 +19,8 @@ export function useCommand(
   schedule?: Values,
 ) {
   const { t } = useTranslation();
-  const { commands } = useServices();
+  const { commands, settings } = useServices();
+  const { carName } = useFormat();
   const wording = useWording();
   const ask = useConfirm();
   const toast = useToast();
@@ -40,8 +42,14 @@ export function useCommand(
       .filter(Boolean)
       .join(' ');
     const done = result === 'done';
+    const title = reason
+      ? wording.label(command)
+      : wording.done(command, values);
+    const isActiveCar = settings.getState().activeVin === vehicle.vin;
     toast[done ? 'success' : 'error'](
-      reason ? wording.label(command) : wording.done(command, values),
+      isActiveCar
+        ? title
+        : t('controls.otherCarResult', { car: carName(vehicle), title }),
       message,
     );
     return done;

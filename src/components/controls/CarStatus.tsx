@@ -21,7 +21,7 @@ const CarStatus = ({ vehicle, live, action }: Props) => {
 
   return (
     <>
-      <Row spread wrap>
+      <Row spread>
         {live.snapshot ? (
           <AgeLine
             at={live.snapshot.takenAt}

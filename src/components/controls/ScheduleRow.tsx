@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ScheduleList } from '../../commands/command';
-import type { Values } from '../../commands/params';
+import { schemaOf, type Values } from '../../commands/params';
 import { useCommand } from '../../hooks/useCommand';
 import { useWording } from '../../hooks/useWording';
 import { IconButton, SwitchRow } from '../common';
@@ -26,6 +26,13 @@ const ScheduleRow = ({ vehicle, hue, list, schedule }: Props) => {
   const repeats = wording.detail(list.save, { days, oneTime });
   const latest = remove.phase ? remove : save;
 
+  /** Opens the form if the car's schedule fails validation, as one with no days does. */
+  const setEnabled = (enabled: boolean) => {
+    const values = { ...save.values, on: enabled };
+    const { success } = schemaOf(list.save.params, values).safeParse(values);
+    return success ? save.send(values) : start({ id, on: enabled });
+  };
+
   return (
     <>
       <SwitchRow
@@ -33,7 +40,7 @@ const ScheduleRow = ({ vehicle, hue, list, schedule }: Props) => {
         label={label}
         note={latest.status ?? repeats}
         value={!!on}
-        onChange={next => save.send({ ...save.values, on: next })}
+        onChange={setEnabled}
         busy={latest.busy}
         disabled={save.disabled}
         trailing={

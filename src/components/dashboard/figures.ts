@@ -9,6 +9,13 @@ import { CORNERS, isPluggedIn, minutesText, stateWord } from './carStatus';
 
 type Name = keyof typeof dashboard.figures;
 
+function getLockHue(locked: boolean | undefined): Hue {
+  if (locked === undefined) {
+    return 'grey';
+  }
+  return locked ? 'green' : 'orange';
+}
+
 /** The tiles of each Dashboard section. A value that the car left out says so. */
 export function figuresOf(reading: Reading, t: TFunction, format: Format) {
   const { battery, charging, climate, body, security, drive, route, software } =
@@ -65,7 +72,7 @@ export function figuresOf(reading: Reading, t: TFunction, format: Format) {
   const locks = figure(
     'locks',
     body.locked === false ? 'lock-open' : 'lock',
-    body.locked === false ? 'orange' : 'green',
+    getLockHue(body.locked),
     either(body.locked, t('dashboard.locked'), t('dashboard.unlocked')),
   );
   const temperatures = [

@@ -1,42 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
-  appliesTo,
   EVERYDAY_GROUPS,
   FURTHER_GROUPS,
   narrow,
 } from '../../../commands/catalogue';
-import type { Command } from '../../../commands/command';
 import { Pill, Screen, SettingsRow, Stack } from '../../../components/common';
 import CarStatus from '../../../components/controls/CarStatus';
 import ControlGroup from '../../../components/controls/ControlGroup';
 import type { CarProps } from '../../../components/frame/withActiveCar';
 import KeyNeededCard from '../../../components/keys/KeyNeededCard';
+import { useCommandFilter } from '../../../hooks/useCommandFilter';
 import { useLiveReading } from '../../../hooks/useLiveReading';
-import { useRangeWatch, useRoutes } from '../../../hooks/useRoutes';
-import type { NoRoute } from '../../../types/routing';
-
-/** These do not pass by themselves, so their controls are left out, not disabled. */
-const LASTING: NoRoute[] = ['keyNeeded', 'fleetNeeded', 'unsupported'];
+import { useRangeWatch } from '../../../hooks/useRoutes';
 
 const Controls = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const live = useLiveReading(vehicle.vin);
-  const routeOf = useRoutes(vehicle);
+  const isOffered = useCommandFilter(vehicle);
   useRangeWatch(vehicle);
-
-  const isOffered = (command: Command) => {
-    const choice = routeOf(command.name);
-    return (
-      appliesTo(command, live.snapshot?.reading) &&
-      (choice.route !== null || !LASTING.includes(choice.reason))
-    );
-  };
 
   const logLink = (
     <Pill
-      label={t('frame.titles.CommandLog')}
+      icon="clock-rotate-left"
+      label={t('controls.log.link')}
+      aria-label={t('frame.titles.CommandLog')}
       onPress={() => navigation.navigate('CommandLog')}
     />
   );

@@ -7,6 +7,7 @@ import {
   StateCard,
 } from '../../../components/common';
 import Links from '../../../components/dashboard/Links';
+import QuickActions from '../../../components/dashboard/QuickActions';
 import Sections from '../../../components/dashboard/Sections';
 import SummaryCard from '../../../components/dashboard/SummaryCard';
 import {
@@ -62,6 +63,7 @@ const DashboardScreen = ({ vehicle }: CarProps) => {
         refreshing={refreshing}
         onRefresh={refresh}
       />
+      <QuickActions vehicle={vehicle} />
       {snapshot ? <Sections reading={snapshot.reading} /> : whyNoReading()}
       <Links />
     </Screen>
