@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { HOUR, SECOND } from '../../src/utils/clock';
 import { carsOf, connectFleet } from '../support/account';
 import { advance, aWorldWithCar, renderApp } from '../support/renderApp';
@@ -51,7 +51,7 @@ test('a result that arrives after a switch of cars names its own car', async () 
   world.control.sleep(S);
   fireEvent.press(screen.getByText('Lock'));
   await advance(world);
-  fireEvent.press(screen.getByText('Wake'));
+  fireEvent.press(within(screen.getByLabelText('Wake car?')).getByText('Wake'));
   await advance(world);
 
   await act(() => selectCar(world, X));

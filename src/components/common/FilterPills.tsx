@@ -28,7 +28,7 @@ const FilterPills = <T,>({
           disabled={disabled}
           onPress={() => onChange(option.value)}
           compact={fill}
-          style={fill && styles.share}
+          style={fill && [styles.share, options.length === 2 && styles.half]}
         />
       ))}
     </Row>
@@ -51,5 +51,7 @@ export default FilterPills;
 
 const styles = StyleSheet.create({
   share: { flexGrow: 1, maxWidth: '100%' },
+  // Just under half, which leaves room for the gap. Both then grow equally.
+  half: { minWidth: '45%' },
   scroller: { flexGrow: 0 },
 });
