@@ -40,6 +40,13 @@ test('the app asks for what recording and Bluetooth need, and no more', () => {
   );
 });
 
+test('the scan permission drops neverForLocation, which filters out iBeacons', () => {
+  expect(all(manifest, 'uses-permission').map(attributes)).toContainEqual({
+    name: 'android.permission.BLUETOOTH_SCAN',
+    remove: 'android:usesPermissionFlags',
+  });
+});
+
 test('the foreground service is a location service, which has no time limit', () => {
   expect(all(manifest, 'service').map(attributes)).toEqual([
     {
