@@ -13,6 +13,12 @@ type Callback = AuthorizeResult & {
  */
 const CANCELLED = /cancelled|appauth\.general\D*-3\b/i;
 
+/** Android reports the page's error as `code`, and its description as the message. */
+const isCancelled = (error: unknown) =>
+  error instanceof Error &&
+  (CANCELLED.test(error.message) ||
+    ('code' in error && error.code === 'login_cancelled'));
+
 export const browser: Browser = {
   async authorize(request) {
     try {
@@ -37,7 +43,7 @@ export const browser: Browser = {
         issuer: callback.additionalParameters?.issuer,
       };
     } catch (error) {
-      if (CANCELLED.test(String(error))) {
+      if (isCancelled(error)) {
         return null;
       }
       throw error;
