@@ -1,3 +1,4 @@
+import { FLEET_APP } from '../../service/accounts';
 import type { RemoteControl } from '../../service/remoteControl';
 import Action from './Action';
 import Group from './Group';
@@ -9,15 +10,18 @@ interface Props {
   keys: ServiceStatus['keys'];
 }
 
-function statusOf(keys: Props['keys']) {
-  if (!keys) {
+function describeKeys(status: Props['keys']) {
+  if (!status) {
     return 'This car needs none';
   }
-  return keys.waitingForCard ? 'Waiting for the card' : `${keys.keys} paired`;
+  if (status.waitingForCard) {
+    return 'Waiting for the card';
+  }
+  return `Paired: ${status.keys.join(', ') || 'none'}`;
 }
 
 const KeyGroup = ({ control, vin, keys }: Props) => (
-  <Group title="Key" status={statusOf(keys)}>
+  <Group title="Key" status={describeKeys(keys)}>
     <Action
       label="Bluetooth in range"
       icon="tower-broadcast"
@@ -32,11 +36,24 @@ const KeyGroup = ({ control, vin, keys }: Props) => (
       onPress={() => control.tapKeyCard(vin)}
     />
     <Action
+      label="Deny the key"
+      icon="ban"
+      disabled={!keys?.waitingForCard}
+      onPress={() => control.denyKey(vin)}
+    />
+    <Action
       label="Remove keys"
       icon="key"
-      disabled={!keys?.keys}
+      disabled={!keys?.keys.length}
       onPress={() => control.removeKeys(vin)}
     />
+    {keys && (
+      <p>
+        Fleet API set-up takes the ID <strong>{FLEET_APP.clientId}</strong>, the
+        secret <strong>{FLEET_APP.clientSecret}</strong> and any domain. Sharing
+        the key file hosts it.
+      </p>
+    )}
   </Group>
 );
 

@@ -3,7 +3,14 @@ import Action from './Action';
 import Group from './Group';
 
 const PhoneGroup = ({ phone }: { phone: BrowserPhone }) => {
-  const { connected, foreground, state, switches } = phone;
+  const { bluetooth, connected, foreground, state, switches } = phone;
+  const createBluetoothToggle = (fault: 'off' | 'refused') => {
+    const pressed = bluetooth.peekState() === fault;
+    return {
+      pressed,
+      onPress: () => bluetooth.setState(pressed ? 'ready' : fault),
+    };
+  };
   return (
     <Group
       title="Phone"
@@ -20,6 +27,16 @@ const PhoneGroup = ({ phone }: { phone: BrowserPhone }) => {
         icon="location-dot"
         pressed={!state.locationAllowed}
         onPress={() => (state.locationAllowed = !state.locationAllowed)}
+      />
+      <Action
+        label="Bluetooth off"
+        icon="tower-broadcast"
+        {...createBluetoothToggle('off')}
+      />
+      <Action
+        label="Refuse Bluetooth"
+        icon="ban"
+        {...createBluetoothToggle('refused')}
       />
       <Action
         label="Background"
