@@ -13,7 +13,8 @@ export interface FleetState {
   registerError?: unknown;
   /** Starts the set-up anew. */
   saveCredentials(credentials: FleetCredentials): Promise<void>;
-  register(): Promise<void>;
+  /** False if it failed with `registerError`. */
+  register(): Promise<boolean>;
   /** For a redirect that leads back to the app. False if cancelled. */
   signIn(): Promise<boolean>;
   /** For a redirect to a web address, which the owner then pastes. */
@@ -54,11 +55,15 @@ export function createFleetStore({ vault, signIn, cars, newId }: Parts) {
       set({ registerError: undefined });
       return vault.update({ ...NO_FLEET, credentials });
     },
-    register() {
+    async register() {
       set({ registerError: undefined });
-      return signIn
-        .registerFleet()
-        .catch(registerError => set({ registerError }));
+      try {
+        await signIn.registerFleet();
+        return true;
+      } catch (registerError) {
+        set({ registerError });
+        return false;
+      }
     },
     async signIn() {
       const signedIn = await signIn.fleet();

@@ -3,8 +3,10 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useActiveVehicle } from '../../hooks/useCars';
 import { useConnection } from '../../hooks/useConnection';
 import { useDollars, useFleetBill } from '../../hooks/useFleet';
+import { useKeys } from '../../hooks/useKeys';
 import { useNow } from '../../hooks/useNow';
 import { HOUR, SECOND } from '../../utils/clock';
 import { waitText } from '../../utils/errorText';
@@ -19,6 +21,10 @@ export function useConnectionNotice(): ComponentProps<typeof Banner> | null {
   const signIn = useAction(useAccount(state => state.signIn));
   const { costUsd, capUsd } = useFleetBill();
   const dollars = useDollars();
+  const activeVin = useActiveVehicle()?.vin;
+  const isPaired = useKeys(state =>
+    state.paired.some(vin => vin === activeVin),
+  );
   const now = useNow(retryAt ? SECOND : HOUR);
 
   const toFleet = (label: string) => ({
@@ -31,7 +37,11 @@ export function useConnectionNotice(): ComponentProps<typeof Banner> | null {
       tone: 'warning',
       icon: 'plug-circle-xmark',
       title: t('account.banner.offline'),
-      message: t('account.banner.offlineMessage'),
+      message: t(
+        isPaired
+          ? 'account.banner.offlinePairedMessage'
+          : 'account.banner.offlineMessage',
+      ),
     };
   }
   if (retryAt && retryAt > now) {

@@ -40,7 +40,7 @@ const StateCard = ({ icon, hue, title, message, action, children }: Props) => (
 export default StateCard;
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.xxl, paddingHorizontal: space.xl },
+  card: { padding: space.xl, paddingVertical: space.xxl },
   centered: { alignItems: 'center' },
   title: { marginTop: space.xs },
 });

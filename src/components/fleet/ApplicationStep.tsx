@@ -7,13 +7,7 @@ import { DEVELOPER_PAGE } from '../../utils/fleetSetup';
 import { Button, StatusRow, Text } from '../common';
 import CredentialsForm from './CredentialsForm';
 
-interface Props {
-  /** Tokens belong to one application, so it cannot change while connected. */
-  locked: boolean;
-  onSaved(): void;
-}
-
-const ApplicationStep = ({ locked, onSaved }: Props) => {
+const ApplicationStep = ({ onSaved }: { onSaved(): void }) => {
   const { t } = useTranslation();
   const { browser } = useServices().device;
   const { credentials } = useFleet();
@@ -26,14 +20,12 @@ const ApplicationStep = ({ locked, onSaved }: Props) => {
         label={credentials.domain}
         note={t(`fleet.regions.${credentials.region}`)}
         trailing={
-          !locked && (
-            <Button
-              variant="link"
-              size="small"
-              label={t('fleet.application.change')}
-              onPress={() => setEditing(true)}
-            />
-          )
+          <Button
+            variant="link"
+            size="small"
+            label={t('fleet.application.change')}
+            onPress={() => setEditing(true)}
+          />
         }
       />
     );

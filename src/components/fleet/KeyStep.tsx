@@ -25,7 +25,11 @@ const KeyStep = ({ domain }: { domain: string }) => {
     copyText(await publicKey());
     toast.success(t('common.copied'));
   });
-  const submit = useAction(register);
+  const submit = useAction(async () => {
+    if (await register()) {
+      toast.success(t('fleet.key.done'));
+    }
+  });
 
   return (
     <>
@@ -53,23 +57,31 @@ const KeyStep = ({ domain }: { domain: string }) => {
           label={t('fleet.key.copyKey')}
           onPress={copy.run}
         />
-      </Row>
-      {!registered && (
-        <>
-          <Text color="muted">{t('fleet.key.registerHelp')}</Text>
-          {!!registerError && (
-            <Banner
-              tone="danger"
-              title={t('fleet.key.failed')}
-              message={errorText(registerError)}
-            />
-          )}
+        {registered && (
           <Button
-            label={t('fleet.key.register')}
+            variant="outline"
+            size="small"
+            icon="arrows-rotate"
+            label={t('fleet.key.registerAgain')}
             onPress={submit.run}
             busy={submit.busy}
           />
-        </>
+        )}
+      </Row>
+      {!registered && <Text color="muted">{t('fleet.key.registerHelp')}</Text>}
+      {!!registerError && (
+        <Banner
+          tone="danger"
+          title={t('fleet.key.failed')}
+          message={errorText(registerError)}
+        />
+      )}
+      {!registered && (
+        <Button
+          label={t('fleet.key.register')}
+          onPress={submit.run}
+          busy={submit.busy}
+        />
       )}
     </>
   );

@@ -11,7 +11,7 @@ const SignInStep = ({ redirectUri }: { redirectUri: string }) => {
   const { t } = useTranslation();
   const { signIn, openSignInPage, signInWith } = useFleet();
   const toast = useToast();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, reset, setError } = useForm({
     defaultValues: { address: '' },
   });
   const byPasting = isWebAddress(redirectUri);
@@ -32,6 +32,7 @@ const SignInStep = ({ redirectUri }: { redirectUri: string }) => {
       if (fault) {
         setError('address', { message: t(`fleet.invalid.${fault}`) });
       } else {
+        reset();
         toast.success(t('fleet.signIn.done'));
       }
     }),

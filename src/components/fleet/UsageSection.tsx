@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDollars, useFleetBill } from '../../hooks/useFleet';
 import { useSave } from '../../hooks/useSave';
 import { FREE_CREDIT_USD } from '../../utils/fleetBill';
-import { ProgressBar, SectionCard, Slider, Text, Tile } from '../common';
+import { Badge, ProgressBar, SectionCard, Slider, Text, Tile } from '../common';
 import CallTiles from './CallTiles';
 
 const CAP_USD = { min: 1, max: 50 };
@@ -14,7 +14,17 @@ const UsageSection = () => {
   const { calls, costUsd, capUsd, cap, setCap } = useFleetBill();
   const saveCap = useSave(setCap);
   return (
-    <SectionCard title={t('fleet.usage.title')}>
+    <SectionCard
+      title={t('fleet.usage.title')}
+      action={
+        cap !== 'ok' && (
+          <Badge
+            tone={cap === 'near' ? 'warning' : 'danger'}
+            label={t(`fleet.usage.${cap}`)}
+          />
+        )
+      }
+    >
       <Tile>
         <ProgressBar
           label={t('fleet.usage.cost')}

@@ -5,7 +5,7 @@ import { Avatar, Dot, Icon, Row, Stack, Text } from '../common';
 interface Props {
   paired: boolean;
   title: string;
-  message: string;
+  message?: string;
 }
 
 const KeyHero = ({ paired, title, message }: Props) => {
@@ -23,9 +23,11 @@ const KeyHero = ({ paired, title, message }: Props) => {
       <Text variant="heading" role="heading" aria-live="polite" center>
         {title}
       </Text>
-      <Text color="muted" center>
-        {message}
-      </Text>
+      {!!message && (
+        <Text color="muted" center>
+          {message}
+        </Text>
+      )}
     </Stack>
   );
 };

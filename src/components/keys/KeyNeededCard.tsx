@@ -14,6 +14,7 @@ const KeyNeededCard = ({ vehicle }: { vehicle: Vehicle }) => {
   const range = useKeys(state =>
     state.paired.includes(vehicle.vin) ? state.range[vehicle.vin] : undefined,
   );
+  const lacksFleetKey = useKeys(state => state.lacksFleetKey[vehicle.vin]);
   const reason = choice.route === null && choice.reason;
 
   if (reason === 'keyNeeded') {
@@ -21,7 +22,9 @@ const KeyNeededCard = ({ vehicle }: { vehicle: Vehicle }) => {
       <StateCard
         icon="key"
         title={t('keys.needed.title')}
-        message={t('keys.needed.message')}
+        message={t(
+          lacksFleetKey ? 'keys.needed.fleetMessage' : 'keys.needed.message',
+        )}
         action={{
           label: t('keys.needed.action'),
           onPress: () => navigation.navigate('CarKey'),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
 import type { Pairing } from '../../types/keys';
 import { Stack, StepCard, Text } from '../common';
 
@@ -6,6 +7,7 @@ const STEPS = ['find', 'tap', 'confirm'] as const;
 
 const PairingSteps = ({ pairing }: { pairing: Pairing | null }) => {
   const { t } = useTranslation();
+  const { platform } = useServices().device;
   // The car does not say when the card was tapped, so the last two steps go together.
   const [first, later] =
     pairing?.step === 'tapCard'
@@ -28,6 +30,11 @@ const PairingSteps = ({ pairing }: { pairing: Pairing | null }) => {
           </StepCard>
         );
       })}
+      {platform === 'android' && !pairing && (
+        <Text variant="label" color="muted" center>
+          {t('keys.pair.androidHint')}
+        </Text>
+      )}
     </Stack>
   );
 };

@@ -31,16 +31,18 @@ const CarKey = () => {
 
   const { vin } = vehicle;
   const paired = keys.paired.includes(vin);
-  const words = paired ? 'paired' : 'pair';
+  const textKey = paired ? 'paired' : 'pair';
+  // During an attempt the steps need all the height of a small phone.
+  const isPairing = keys.pairing !== null && keys.pairing.step !== 'failed';
   return (
     <Screen footer={!paired && <PairingControls vin={vin} />}>
       <KeyHero
         paired={paired}
-        title={t(`keys.${words}.title`, { car: format.carName(vehicle) })}
-        message={t(`keys.${words}.message`)}
+        title={t(`keys.${textKey}.title`, { car: format.carName(vehicle) })}
+        message={keys.pairing ? undefined : t(`keys.${textKey}.message`)}
       />
       {paired ? <NearbyCard /> : <PairingSteps pairing={keys.pairing} />}
-      <FleetKeyCard vin={vin} />
+      {!isPairing && <FleetKeyCard vin={vin} />}
       {paired && <RemoveKeyCard vin={vin} />}
     </Screen>
   );
