@@ -10,6 +10,7 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import { useTotalsReport } from '../../hooks/useReports';
 import { LoadedView, Screen, StateCard } from '../common';
+import CostSummary from '../cost/CostSummary';
 import ExportButtons from '../export/ExportButtons';
 import BucketChartCard from './BucketChartCard';
 import BucketTable from './BucketTable';
@@ -60,6 +61,7 @@ const TotalsSection = ({
             />
             <TotalsCard vin={vin} kind="drive" report={report} />
             <TotalsCard vin={vin} kind="charge" report={report} />
+            <CostSummary vin={vin} period={period} />
             <ConsumptionCard
               vin={vin}
               factor="temperature"

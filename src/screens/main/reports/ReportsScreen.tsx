@@ -8,6 +8,7 @@ import {
   withActiveCar,
   type CarProps,
 } from '../../../components/frame/withActiveCar';
+import { useCramped } from '../../../hooks/useCramped';
 import { useToday } from '../../../hooks/useToday';
 import { space } from '../../../theme';
 import { SECTIONS, type SectionName } from './sections';
@@ -16,6 +17,7 @@ const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
 
 const ReportsScreen = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
+  const isCramped = useCramped();
   const today = useToday();
   const [sectionName, setSectionName] = useState<SectionName>('totals');
   const [period, setPeriod] = useState(() => getPeriod('month', today));
@@ -25,7 +27,7 @@ const ReportsScreen = ({ vehicle }: CarProps) => {
     <>
       <View style={[useColumn(), styles.pills]}>
         <FilterPills
-          fill
+          fill={!isCramped}
           label={t('reports.sections.label')}
           options={SECTION_NAMES.map(value => ({
             value,
