@@ -10,7 +10,7 @@ import { QUARTER_MS } from '../summary/charge';
 type Charge = Pick<RecordingStatsRow, 'zone' | 'stats'>;
 
 /** The energy that was added to the battery at one rate. */
-export interface CostPart {
+interface CostPart {
   tariff: Tariff;
   rate: Rate;
   addedKwh: number;
@@ -18,7 +18,7 @@ export interface CostPart {
   amount: number;
 }
 
-export type UnpricedReason =
+type UnpricedReason =
   'noPosition' | 'noPlace' | 'noTariff' | 'beforeTariff' | 'noEnergy';
 
 export type ChargeCost = { place: Place | null } & (
@@ -55,7 +55,7 @@ function findRate(tariffs: Tariff[], t: number, zone: string) {
  * holds energy from before the first tariff. Power is taken as constant within
  * a quarter of an hour; UTC offsets change only between quarters.
  */
-export function splitEnergyByRate(
+function splitEnergyByRate(
   { stats, zone }: Charge,
   tariffs: Tariff[],
 ): Map<Rate | null, number> {

@@ -21,7 +21,7 @@ export interface Endpoint extends OdometerReading {
   place: Place | null;
 }
 
-export interface ResolvedMark extends Mark {
+interface ResolvedMark extends Mark {
   /**
    * `own`: set on this entry. `gap`: set on unrecorded distance that this drive
    * later filled. `route`: the default for the drive's pair of places.
