@@ -81,3 +81,31 @@ test('toggling a schedule that has no days opens its form', async () => {
 
   expect(await screen.findByText('Send to car')).toBeOnTheScreen();
 });
+
+test('a screen reader can adjust a slider', async () => {
+  const world = await aWorldWithCar();
+  await renderApp(world);
+  fireEvent.press(screen.getAllByText('Controls')[0]);
+  const slider = await screen.findByRole('adjustable', {
+    name: 'Charge limit',
+  });
+
+  fireEvent(slider, 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await advance(world);
+
+  expect(world.control.state(S).chargeLimit).toBe(81);
+});
+
+test('the garage opener shows a rate limit', async () => {
+  const world = await aWorldWithCar();
+  await renderApp(world);
+  fireEvent.press(screen.getAllByText('Controls')[0]);
+  fireEvent.press(await screen.findByText('Garage'));
+  world.control.rateLimit(30);
+
+  fireEvent.press(await screen.findByLabelText('Refresh'));
+
+  expect(await screen.findByText('Try again in 30 s')).toBeOnTheScreen();
+});

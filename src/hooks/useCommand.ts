@@ -6,7 +6,6 @@ import { attemptKey } from '../store/commandStore';
 import type { Vehicle } from '../types/vehicle';
 import { useSnapshot } from './useCars';
 import { useConfirm } from './useConfirm';
-import { useFormat } from './useFormat';
 import { useRoutes } from './useRoutes';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
@@ -19,8 +18,7 @@ export function useCommand(
   schedule?: Values,
 ) {
   const { t } = useTranslation();
-  const { commands, settings } = useServices();
-  const { carName } = useFormat();
+  const { commands, settings, formatFor } = useServices();
   const wording = useWording();
   const ask = useConfirm();
   const toast = useToast();
@@ -45,11 +43,10 @@ export function useCommand(
     const title = reason
       ? wording.label(command)
       : wording.done(command, values);
+    const car = formatFor(vehicle.vin).carName(vehicle);
     const isActiveCar = settings.getState().activeVin === vehicle.vin;
     toast[done ? 'success' : 'error'](
-      isActiveCar
-        ? title
-        : t('controls.otherCarResult', { car: carName(vehicle), title }),
+      isActiveCar ? title : t('controls.otherCarResult', { car, title }),
       message,
     );
     return done;

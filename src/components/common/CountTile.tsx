@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { space, type Hue } from '../../theme';
@@ -10,6 +11,8 @@ import { useSurface } from './useSurface';
 
 interface Props extends Omit<TouchableProps, 'style' | 'children'> {
   icon: IconName;
+  /** Shown instead of `icon`. */
+  drawing?: ReactNode;
   hue?: Hue;
   /** The count or, on a button, its name. */
   value: string;
@@ -20,6 +23,7 @@ interface Props extends Omit<TouchableProps, 'style' | 'children'> {
 
 const CountTile = ({
   icon,
+  drawing,
   hue = 'green',
   value,
   caption,
@@ -43,7 +47,7 @@ const CountTile = ({
         {press.busy ? (
           <Spinner color={hue} />
         ) : (
-          <Icon name={icon} color={hue} />
+          drawing || <Icon name={icon} color={hue} />
         )}
       </View>
       <Text variant={press.onPress ? 'pill' : 'heading'} center>

@@ -35,7 +35,8 @@ const Slider = (props: SliderProps) => {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // On iOS, role="slider" does not set the trait that VoiceOver adjusts by.
+          accessibilityRole="adjustable"
           tabIndex={disabled ? -1 : 0}
           aria-label={label}
           accessibilityHint={note}

@@ -40,7 +40,6 @@ export { default as StateCard } from './StateCard';
 export { default as StatTile } from './StatTile';
 export { default as StatusRow } from './StatusRow';
 export { default as StepCard } from './StepCard';
-export { default as Stepper } from './Stepper';
 export { default as SwitchRow } from './SwitchRow';
 export { default as Table } from './Table';
 export { default as Text } from './Text';

@@ -23,5 +23,5 @@ const TabLabel = ({ routeName, focused }: Props) => (
 export default TabLabel;
 
 const styles = StyleSheet.create({
-  label: { marginTop: 3, marginHorizontal: -space.md },
+  label: { marginTop: 3, marginHorizontal: -space.md, letterSpacing: -0.3 },
 });

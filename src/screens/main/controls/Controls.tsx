@@ -12,14 +12,18 @@ import type { CarProps } from '../../../components/frame/withActiveCar';
 import KeyNeededCard from '../../../components/keys/KeyNeededCard';
 import { useCommandFilter } from '../../../hooks/useCommandFilter';
 import { useLiveReading } from '../../../hooks/useLiveReading';
-import { useRangeWatch } from '../../../hooks/useRoutes';
+import { useRangeWatch, useRoutes } from '../../../hooks/useRoutes';
 
 const Controls = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const live = useLiveReading(vehicle.vin);
   const isOffered = useCommandFilter(vehicle);
+  const lockRoute = useRoutes(vehicle)('door_lock');
   useRangeWatch(vehicle);
+
+  // While a key is needed, `KeyNeededCard` links to the same page.
+  const isKeyNeeded = !lockRoute.route && lockRoute.reason === 'keyNeeded';
 
   const logLink = (
     <Pill
@@ -50,7 +54,7 @@ const Controls = ({ vehicle }: CarProps) => {
             collapsible
           />
         ))}
-        {vehicle.needsSigning && (
+        {vehicle.needsSigning && !isKeyNeeded && (
           <SettingsRow
             icon="key"
             label={t('frame.titles.CarKey')}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { triggerGarage } from '../../../commands/garage';
+import { useConnectionNotice } from '../../../components/account/useConnectionNotice';
 import { Banner, Button, Screen, Stack } from '../../../components/common';
 import CarStatus from '../../../components/controls/CarStatus';
 import { markOf } from '../../../components/controls/control';
@@ -18,6 +19,7 @@ const Garage = ({ vehicle }: CarProps) => {
   const { garage } = useCarSettings(vehicle.vin);
   const control = useCommand(vehicle, triggerGarage);
   const choice = useRoutes(vehicle)(triggerGarage.name);
+  const connectionNotice = useConnectionNotice();
   useRangeWatch(vehicle);
   const blocked = choice.route ? undefined : choice.reason;
 
@@ -34,10 +36,8 @@ const Garage = ({ vehicle }: CarProps) => {
   return (
     <Screen onRefresh={live.refresh} footer={trigger}>
       <Stack>
+        {connectionNotice && <Banner {...connectionNotice} />}
         <CarStatus vehicle={vehicle} live={live} />
-        {blocked === 'offline' && (
-          <Banner tone="warning" title={t('keys.noRoute.offline')} />
-        )}
         <KeyNeededCard vehicle={vehicle} />
         <GaragePlace
           vin={vehicle.vin}
