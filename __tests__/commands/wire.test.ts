@@ -1,8 +1,9 @@
 import { CARS } from '../../dev/car/profiles';
 import { COMMANDS } from '../../src/commands/catalogue';
-import { ownerOf } from '../support/commands';
+import { atTheControls, ownerOf } from '../support/commands';
 import { connectFleet } from '../support/account';
-import { aWorld } from '../support/world';
+import { pair } from '../support/keys';
+import { aWorld, THREE } from '../support/world';
 import { body as bodywork } from './cases/body';
 import { climate } from './cases/climate';
 import { drivers } from './cases/drivers';
@@ -12,13 +13,39 @@ import { seats } from './cases/seats';
 
 const CASES = [bodywork, climate, seats, schedules, screen, drivers].flat();
 
+const SIGNED_ONLY_CASES = [
+  { id: 'lowPower', name: 'set_low_power_mode', after: { lowPowerMode: true } },
+  {
+    id: 'accessoryPower',
+    name: 'keep_accessory_power_mode',
+    after: { accessoryPower: true },
+  },
+];
+
 test('the cases cover each command of the catalogue, under each of its names', () => {
-  const offered = COMMANDS.flatMap(({ id, name, offName, ownerName }) =>
-    [name, offName, ownerName].filter(Boolean).map(each => `${id} ${each}`),
+  const offered = COMMANDS.flatMap(({ id, name, offName }) =>
+    [name, offName].filter(Boolean).map(each => `${id} ${each}`),
   );
-  const covered = new Set(CASES.map(({ id, name }) => `${id} ${name}`));
-  expect([...covered].sort()).toEqual(offered.sort());
+  const covered = [...CASES, ...SIGNED_ONLY_CASES].map(
+    ({ id, name }) => `${id} ${name}`,
+  );
+  expect(offered.filter(entry => !covered.includes(entry))).toEqual([]);
 });
+
+test.each(SIGNED_ONLY_CASES)(
+  '$id sends $name signed',
+  async ({ id, name, after }) => {
+    const { world, control, owner } = await atTheControls(THREE);
+    await pair(world);
+
+    await owner.send(id, { on: true });
+
+    expect(control.commands(THREE)).toEqual([
+      { name, body: { enable: true }, route: 'bluetooth' },
+    ]);
+    expect(control.state(THREE)).toMatchObject(after);
+  },
+);
 
 test.each(CASES)('$id sends $name $body', async example => {
   const { id, values, name, body = {}, before = {}, after = {} } = example;

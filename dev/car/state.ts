@@ -40,6 +40,8 @@ const battery = (profile: Profile) => ({
   portOpen: false,
   energyAddedKwh: 21.6,
   chargesToMax: 0,
+  lowPowerMode: false,
+  accessoryPower: false,
 });
 
 const schedules = () => ({

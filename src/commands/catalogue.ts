@@ -5,6 +5,7 @@ import { charging } from './groups/charging';
 import { climate, climatePower, moreClimate } from './groups/climate';
 import { drivers } from './groups/drivers';
 import { media } from './groups/media';
+import { parkedPower } from './groups/parkedPower';
 import { schedules } from './groups/schedules';
 import { seats } from './groups/seats';
 import { software } from './groups/software';
@@ -14,6 +15,7 @@ export const EVERYDAY_GROUPS = [access, climate, charging, seats, windows];
 export const FURTHER_GROUPS = [
   moreClimate,
   schedules,
+  parkedPower,
   media,
   drivers,
   software,

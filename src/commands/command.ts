@@ -18,8 +18,6 @@ export interface CarFacts {
 
 export interface RequestContext {
   reading: Reading | undefined;
-  /** The owner API spells two commands differently from the documented ones. */
-  ownerApi: boolean;
   now: number;
   locale: string;
 }
@@ -51,8 +49,6 @@ export interface Command<P = Params, V = Values> {
   name: string;
   /** Its name when `on` is false, if another. */
   offName?: string;
-  /** Its name on the owner API, if another. */
-  ownerName?: string;
   body?(values: V, context: RequestContext): CommandRequest['body'];
 }
 
@@ -90,12 +86,11 @@ export const command = <const P extends Params>(
 ) => description as Command;
 
 export const requestOf = (
-  { name, offName, ownerName, body }: Command,
+  { name, offName, body }: Command,
   values: Values,
   context: RequestContext,
 ): CommandRequest => ({
-  name:
-    (values.on === false && offName) || (context.ownerApi && ownerName) || name,
+  name: (values.on === false && offName) || name,
   body: body?.(values, context) ?? {},
 });
 

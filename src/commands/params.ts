@@ -30,6 +30,8 @@ export interface RangeParam {
 export interface ChoiceParam<Options extends Option = Option> {
   kind: 'choice';
   options: readonly Options[];
+  /** For options that stand for temperatures, which are then their labels. */
+  temperaturesC?: Partial<Record<Option, number>>;
   /** An option that this car does not have. */
   lacking?(reading: Reading): Option | false;
 }

@@ -48,8 +48,12 @@ export function createWording(t: TFunction, format: Format) {
         return param.quantity
           ? format.text(param.quantity, Number(given))
           : format.number(Number(given));
-      case 'choice':
-        return t(`controls.options.${given as Option}`);
+      case 'choice': {
+        const temperatureC = param.temperaturesC?.[given as Option];
+        return temperatureC === undefined
+          ? t(`controls.options.${given as Option}`)
+          : format.text('temperature', temperatureC);
+      }
       case 'time':
         return format.timeOfDay(Number(given));
       case 'days':

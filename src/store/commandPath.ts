@@ -37,11 +37,10 @@ async function deliver(
   { vehicle, command, values }: Order,
   route: CommandRoute,
 ): Promise<Outcome> {
-  const { t, clock, router, api, device } = services;
+  const { t, clock, router, device } = services;
   try {
     const request = requestOf(command, values, {
       reading: factsOf(services, vehicle.vin).reading,
-      ownerApi: route === 'plain' && api.connections()[0] === 'owner',
       now: clock.now(),
       locale: device.region.locale,
     });

@@ -76,6 +76,8 @@ interface Climate {
   /** 0 to 3. A seat that the car does not report is absent. */
   seatHeat: Partial<Record<Seat, number>>;
   seatCooling: Partial<Record<Seat, number>>;
+  /** Whether the car chooses the seat's level itself. */
+  seatAuto: Partial<Record<Seat, boolean>>;
 }
 
 /** True is open. Corners are the car's own left and right, whichever side drives. */

@@ -29,9 +29,22 @@ const coolers = [
   after: { seatCooling: { [body.seat_position]: body.seat_cooler_level } },
 }));
 
+const autoSeats = [
+  ['frontLeftAuto', 1],
+  ['frontRightAuto', 2],
+].map(([id, position]) => ({
+  id,
+  values: { on: true },
+  name: 'remote_auto_seat_climate_request',
+  body: { auto_seat_position: position, auto_climate_on: true },
+  before,
+  after: { autoSeatClimate: { [position]: true } },
+}));
+
 export const seats = [
   ...heaters,
   ...coolers,
+  ...autoSeats,
   {
     id: 'wheelHeater',
     values: { on: true },

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { clamp } from '../../../src/utils/numbers';
 import { isAtLimit, setCharging } from '../battery';
 import type { Car } from '../state';
-import { apply, change, command, inPark } from './command';
+import { apply, change, command, inPark, on } from './command';
 
 /** A finished charge goes on once its limit is raised. */
 function setLimit(car: Car, percent: number, alreadySo?: string) {
@@ -43,6 +43,12 @@ export const chargingCommands = {
   charge_max_range: command({}, car => setLimit(car, 100, 'already_max_range')),
   set_charge_limit: command({ percent: z.int() }, (car, { percent }) =>
     setLimit(car, percent),
+  ),
+  set_low_power_mode: command({ enable: on }, (car, { enable }) =>
+    apply(car, { lowPowerMode: enable }),
+  ),
+  keep_accessory_power_mode: command({ enable: on }, (car, { enable }) =>
+    apply(car, { accessoryPower: enable }),
   ),
   set_charging_amps: command({ charging_amps: z.int() }, (car, body) =>
     apply(car, { amps: clamp(body.charging_amps, 1, car.profile.maxAmps) }),

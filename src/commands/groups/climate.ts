@@ -2,7 +2,7 @@ import type { Reading } from '../../types/reading';
 import { isKnown, round } from '../../utils/numbers';
 import { command, type CarFacts, type Group } from '../command';
 import { choice, flag, type RangeParam } from '../params';
-import { seatCoolers } from './seats';
+import { autoSeats, seatCoolers } from './seats';
 
 /** In the order of the car's own numbers for them. */
 const KEEPER_MODES = ['off', 'keep', 'dog', 'camp'] as const;
@@ -101,7 +101,12 @@ const overheat = command({
 const overheatLevel = command({
   id: 'overheatLevel',
   icon: 'temperature-high',
-  params: { level: choice(OVERHEAT_LEVELS) },
+  params: {
+    level: {
+      ...choice(OVERHEAT_LEVELS),
+      temperaturesC: { low: 30, medium: 35, high: 40 },
+    },
+  },
   applies: reading => reading?.equipment.overheatLevel,
   present: reading => ({ level: reading.climate.overheatLevel }),
   name: 'set_cop_temp',
@@ -138,6 +143,7 @@ export const moreClimate: Group = {
     keeper,
     passengerTemperature,
     seatCoolers,
+    ...autoSeats,
     overheat,
     overheatLevel,
     bioweapon,

@@ -25,7 +25,6 @@ const destination = command({
   params: { address: { kind: 'text', maxLength: 500 } },
   applies: reading => reading?.equipment.navigation !== false,
   name: 'navigation_request',
-  ownerName: 'share',
   body: ({ address }, { locale, now }) => ({
     type: 'share_ext_content_raw',
     value: { 'android.intent.extra.TEXT': address },

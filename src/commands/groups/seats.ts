@@ -3,10 +3,10 @@ import { command, type Group, type SeatPlan } from '../command';
 import { choice, flag } from '../params';
 
 /** In the order of the car's own numbers for them. */
-const LEVELS = ['off', 'low', 'medium', 'high'] as const;
+export const SEAT_LEVELS = ['off', 'low', 'medium', 'high'] as const;
 
 const levelOf = (level: number | undefined) => ({
-  level: level === undefined ? undefined : LEVELS[level],
+  level: level === undefined ? undefined : SEAT_LEVELS[level],
 });
 
 function isHeated(seat: Seat, reading: Reading | undefined) {
@@ -23,13 +23,13 @@ const heater = (seat: Seat, number: number) =>
   command({
     id: `${seat}Heater`,
     icon: 'fire',
-    params: { level: choice(LEVELS) },
+    params: { level: choice(SEAT_LEVELS) },
     applies: reading => isHeated(seat, reading),
     present: ({ climate }) => levelOf(climate.seatHeat?.[seat]),
     name: 'remote_seat_heater_request',
-    body: ({ level }, { ownerApi }) => ({
-      [ownerApi ? 'heater' : 'seat_position']: number,
-      level: LEVELS.indexOf(level),
+    body: ({ level }) => ({
+      seat_position: number,
+      level: SEAT_LEVELS.indexOf(level),
     }),
   });
 
@@ -37,14 +37,28 @@ const cooler = (seat: 'frontLeft' | 'frontRight', number: number) =>
   command({
     id: `${seat}Cooler`,
     icon: 'snowflake',
-    params: { level: choice(LEVELS) },
+    params: { level: choice(SEAT_LEVELS) },
     applies: reading => reading?.equipment.seatCooling,
     present: ({ climate }) => levelOf(climate.seatCooling?.[seat]),
     name: 'remote_seat_cooler_request',
     body: ({ level }) => ({
       seat_position: number,
-      seat_cooler_level: LEVELS.indexOf(level),
+      seat_cooler_level: SEAT_LEVELS.indexOf(level),
     }),
+  });
+
+const createAutoSeatCommand = (
+  seat: 'frontLeft' | 'frontRight',
+  position: number,
+) =>
+  command({
+    id: `${seat}Auto`,
+    icon: 'wand-magic-sparkles',
+    params: { on: flag },
+    applies: reading => reading?.climate.seatAuto?.[seat] !== undefined,
+    present: ({ climate }) => ({ on: climate.seatAuto?.[seat] }),
+    name: 'remote_auto_seat_climate_request',
+    body: ({ on }) => ({ auto_seat_position: position, auto_climate_on: on }),
   });
 
 const wheelHeater = command({
@@ -60,6 +74,11 @@ const wheelHeater = command({
 export const seatCoolers: SeatPlan = {
   seats: [[cooler('frontLeft', 1), cooler('frontRight', 2)]],
 };
+
+export const autoSeats = [
+  createAutoSeatCommand('frontLeft', 1),
+  createAutoSeatCommand('frontRight', 2),
+];
 
 const seatHeaters: SeatPlan = {
   seats: [

@@ -16,6 +16,7 @@ const HUES: Record<Group['id'], Hue> = {
   windows: 'sky',
   moreClimate: 'sky',
   schedules: 'green',
+  parkedPower: 'green',
   media: 'purple',
   drivers: 'orange',
   software: 'blue',

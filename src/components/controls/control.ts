@@ -25,8 +25,5 @@ const RESULT_MARKS: Record<string, Mark> = {
 };
 
 /** A control's icon, which gives way to its result for a moment. */
-export const markOf = (
-  { command, phase }: Control,
-  hue: Hue,
-  icon = command.icon,
-): Mark => RESULT_MARKS[phase ?? ''] ?? { icon, hue };
+export const markOf = ({ command, phase }: Control, hue: Hue): Mark =>
+  RESULT_MARKS[phase ?? ''] ?? { icon: command.icon, hue };

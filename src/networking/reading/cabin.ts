@@ -36,6 +36,10 @@ export const climate = (state: Fields): Reading['climate'] =>
       thirdLeft: state.level('seat_heater_third_row_left'),
       thirdRight: state.level('seat_heater_third_row_right'),
     }),
+    seatAuto: present({
+      frontLeft: state.flag('auto_seat_climate_left'),
+      frontRight: state.flag('auto_seat_climate_right'),
+    }),
     seatCooling: present({
       frontLeft: state.level('seat_fan_front_left'),
       frontRight: state.level('seat_fan_front_right'),
