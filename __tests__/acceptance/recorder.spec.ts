@@ -14,7 +14,10 @@ async function startDrive({ page, app, control }, source) {
   control.drive(vin);
   await page.getByRole('radio', { name: source }).click();
   await press(page, 'Start recording');
-  await press(page.getByRole('dialog', { name: 'Keep recording in the background' }), 'Continue');
+  await press(
+    page.getByRole('dialog', { name: 'Keep recording in the background' }),
+    'Continue',
+  );
   const card = page.getByRole('group', { name });
   await expect(card).toContainText(new RegExp(`${source} · [1-9]\\d* sample`));
   return card;
@@ -25,7 +28,9 @@ const sampleTimes = page =>
     const { recordings, samples } = window.preview.services.database;
     const [{ id }] = await recordings.list();
     const times = [];
-    await samples.eachBlock(id, block => times.push(...block.map(({ t }) => t)));
+    await samples.eachBlock(id, block =>
+      times.push(...block.map(({ t }) => t)),
+    );
     return times;
   });
 
@@ -42,9 +47,9 @@ for (const dozes of [false, true]) {
     const from = await phone.now();
     await phone.background();
     await phone.advance(15 * MINUTE);
-    await expect(page.getByRole('dialog', { name: 'Lock screen' })).toContainText(
-      new RegExp(`${name}: [1-9][\\d.]+ km`),
-    );
+    await expect(
+      page.getByRole('dialog', { name: 'Lock screen' }),
+    ).toContainText(new RegExp(`${name}: [1-9][\\d.]+ km`));
     const times = await sampleTimes(page);
     expect(times[0]).toBeLessThanOrEqual(from);
     expect(times.at(-1)).toBeGreaterThan(from + 15 * MINUTE - 16 * SECOND);
@@ -54,7 +59,10 @@ for (const dozes of [false, true]) {
     await phone.foreground();
     await press(card, 'Stop');
     await expect(rowsOf(page)).toContainText('15 min');
-    expect(await phone.state()).toMatchObject({ notice: null, locationWatchers: 0 });
+    expect(await phone.state()).toMatchObject({
+      notice: null,
+      locationWatchers: 0,
+    });
   });
 }
 
@@ -105,12 +113,30 @@ test('with location refused, the app warns that it records only in the foregroun
   await phone.allowLocation(false);
   await startDrive({ page, app, control }, 'Polling');
   await expect(
-    page.getByRole('alert').filter({ hasText: 'Recording works only in the foreground' }),
+    page
+      .getByRole('alert')
+      .filter({ hasText: 'Recording works only in the foreground' }),
   ).toBeVisible();
   await app.expectAccessible();
 });
 
-test('a killed recording is listed as failed, and a swipe deletes it after a question', async ({
+test('after a refusal, a retry leads to the system settings and then starts the service', async ({
+  page,
+  app,
+  phone,
+  control,
+}) => {
+  await phone.allowLocation(false);
+  await startDrive({ page, app, control }, 'Polling');
+  await press(page, 'Try again');
+  await press(page, 'Open settings');
+  await press(page, 'Try again');
+  await expect
+    .poll(phone.state)
+    .toMatchObject({ notice: { title: 'Recording a drive' } });
+});
+
+test('a killed recording is listed as failed', async ({
   page,
   app,
   phone,
@@ -122,18 +148,27 @@ test('a killed recording is listed as failed, and a swipe deletes it after a que
   await expect(page.getByText('A recording was cut short.')).toBeVisible();
   await press(page, 'Got it');
   await app.goToTab('Recordings');
-  const row = rowsOf(page);
-  await expect(row).toContainText(/2 min.*Failed/);
+  await expect(rowsOf(page)).toContainText(/2 min.*Failed/);
   await app.expectAccessible();
+});
 
-  await row.scrollIntoViewIfNeeded();
+test('a swipe deletes a recording after confirmation', async ({
+  page,
+  app,
+  control,
+}) => {
+  await press(await startDrive({ page, app, control }, 'Polling'), 'Stop');
+  const row = rowsOf(page);
+  await row.hover({ position: { x: 250, y: 30 } });
   const { x, y } = await row.boundingBox();
-  await page.mouse.move(x + 250, y + 30);
   await page.mouse.down();
   await page.mouse.move(x + 100, y + 30, { steps: 12 });
   await page.mouse.up();
   await press(page, 'Delete');
-  await press(page.getByRole('dialog', { name: 'Delete this drive?' }), 'Delete');
+  await press(
+    page.getByRole('dialog', { name: 'Delete this drive?' }),
+    'Delete',
+  );
   await expect(page.getByText('No recordings yet')).toBeVisible();
   expect(await app.query('SELECT 1 FROM samples')).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '../../src/utils/clock';
+import { carOf } from '../support/account';
 import { S, X } from '../support/world';
 import { aScene, longestStep, stepsOf } from './scene';
 
@@ -70,6 +71,13 @@ describe('a drive', () => {
     await advance(SECOND);
     expect(await newest()).toMatchObject({ status: 'completed', endedAt });
     expect(reads()).toBe(1);
+  });
+
+  test("updates the car's state on screen when it loses its signal", async () => {
+    const { world, control, advance } = await polling();
+    control.set(S, { inCoverage: false });
+    await advance(20 * SECOND);
+    expect(carOf(world, S).state).toBe('offline');
   });
 
   test('completes when only the requests for car data time out', async () => {

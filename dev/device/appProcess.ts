@@ -66,6 +66,7 @@ export function startAppProcess() {
     foreground: { watch: subscription(device.foreground.watch) },
     location: {
       requestPermission: call(device.location.requestPermission),
+      openSettings: call(device.location.openSettings),
       watch: subscription(device.location.watch),
     },
     backgroundService: {

@@ -54,6 +54,8 @@ export function createStandInPhone(keychain = new Map<string, string>()) {
 
   const location: PhoneLocation = {
     requestPermission: async () => state.locationAllowed,
+    /** Simulates an owner who grants the permission there. */
+    openSettings: () => change(() => (state.locationAllowed = true)),
     watch(onFix, onError) {
       const cancelFixes = fixes.listen(onFix);
       const cancelErrors = locationErrors.listen(onError);

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import Geolocation, {
   PositionError,
   type GeoError,
@@ -32,6 +32,7 @@ export const location: PhoneLocation = {
     Platform.OS === 'ios'
       ? (await Geolocation.requestAuthorization('whenInUse')) === 'granted'
       : (await askAndroidFor(LOCATION_PERMISSIONS)).includes(true),
+  openSettings: () => Linking.openSettings(),
   watch(onFix, onError) {
     const id = Geolocation.watchPosition(
       ({ coords: { latitude, longitude, speed, accuracy } }) =>

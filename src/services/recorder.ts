@@ -15,7 +15,15 @@ export async function withRecorder(services: CommandServices) {
     vehicleFromVin(vin);
 
   async function readDataIfOnline(vin: string) {
-    if ((await api.readState(carOf(vin))) !== 'online') {
+    const state = await api.readState(carOf(vin));
+    if (state !== 'online') {
+      if (state !== carOf(vin).state) {
+        // Updates the state that the screens show. A failed write must not affect the recording.
+        cars
+          .getState()
+          .checkState(vin)
+          .catch(() => {});
+      }
       throw new CarError('carUnavailable');
     }
     // The service has just answered, so a timeout now is the car's, not the phone's.

@@ -50,6 +50,8 @@ export interface PhoneFix extends Position {
 export interface PhoneLocation {
   /** Asks for while-in-use permission, unless it was answered before. */
   requestPermission(): Promise<boolean>;
+  /** Opens the app's page in the system settings, where a refusal can be reversed. */
+  openSettings(): Promise<void>;
   /**
    * Updates come every few seconds, and keep the app running in the background.
    * `onError` means that they have stopped, as when location is switched off.

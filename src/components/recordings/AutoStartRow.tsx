@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useLocationPrimer } from '../../hooks/useLocationPrimer';
+import {
+  useLocationPrimer,
+  useLocationSettingsPrompt,
+} from '../../hooks/useLocationPrimer';
 import { useRecorder } from '../../hooks/useRecorder';
-import { useToast } from '../../hooks/useToast';
 import { SwitchRow } from '../common';
 
 interface Props {
@@ -11,8 +13,9 @@ interface Props {
 
 const AutoStartRow = ({ vin }: Props) => {
   const { t } = useTranslation();
-  const toast = useToast();
   const explainLocation = useLocationPrimer();
+  const offerSettings = useLocationSettingsPrompt();
+  const isRecording = useRecorder(state => vin in state.live);
   const armed = useRecorder(state => state.armed.includes(vin));
   const arm = useRecorder(state => state.arm);
   const disarm = useRecorder(state => state.disarm);
@@ -21,19 +24,17 @@ const AutoStartRow = ({ vin }: Props) => {
     if (!on) {
       disarm(vin);
     } else if ((await explainLocation()) && !(await arm(vin))) {
-      toast.error(
-        t('recordings.auto.refused'),
-        t('recordings.auto.refusedHelp'),
-      );
+      await offerSettings();
     }
   });
+  const armedState = isRecording ? 'recording' : 'on';
 
   return (
     <SwitchRow
       icon="wand-magic-sparkles"
       hue="green"
       label={t('recordings.auto.label')}
-      note={t(armed ? 'recordings.auto.on' : 'recordings.auto.off')}
+      note={t(`recordings.auto.${armed ? armedState : 'off'}`)}
       value={armed}
       onChange={toggle.run}
     />

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { useFormat } from '../../hooks/useFormat';
 import { useRecorder } from '../../hooks/useRecorder';
 import { space } from '../../theme';
-import { mainFigure } from '../../utils/mainFigure';
-import { Button, MeasureText, Row, SectionCard, Text, Tile } from '../common';
+import { Button, Row, SectionCard } from '../common';
 import { KIND_LOOKS } from './kinds';
 import LiveFigures from './LiveFigures';
+import LiveHeadline from './LiveHeadline';
 import LiveRemark from './LiveRemark';
 import StatusBadge from './StatusBadge';
 import { useCarName } from './useCarName';
@@ -19,7 +18,6 @@ interface Props {
 
 const LiveCard = ({ vin, onOpen }: Props) => {
   const { t } = useTranslation();
-  const format = useFormat(vin);
   const carName = useCarName(vin);
   const recorder = useRecorder(state => state);
   const stop = useAction(() => recorder.stop(vin));
@@ -28,15 +26,8 @@ const LiveCard = ({ vin, onOpen }: Props) => {
   if (!live) {
     return null;
   }
-  const { id, kind, status, sampleCount: count } = live.recording;
+  const { kind, status } = live.recording;
   const toggle = status === 'paused' ? 'resume' : 'pause';
-  const facts = [
-    t(`common.kinds.${kind}`),
-    status !== 'paused' &&
-      !live.trouble &&
-      t(`recordings.live.feed.${live.feed}`),
-    t('recordings.live.samples', { count, shown: format.number(count) }),
-  ];
 
   return (
     <SectionCard
@@ -44,24 +35,8 @@ const LiveCard = ({ vin, onOpen }: Props) => {
       {...KIND_LOOKS[kind]}
       action={<StatusBadge status={status} />}
     >
-      <Tile>
-        <Row spread wrap>
-          <MeasureText
-            variant="reading"
-            measure={mainFigure(live.recording, format)}
-          />
-          <Button
-            size="small"
-            variant="link"
-            label={t('recordings.live.open')}
-            onPress={() => onOpen(id)}
-          />
-        </Row>
-        <Text variant="label" color="muted">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-      </Tile>
-      <LiveFigures live={live} />
+      <LiveHeadline live={live} onOpen={onOpen} />
+      {live.latest && <LiveFigures live={live} />}
       <Row wrap style={styles.buttons}>
         <Button
           variant="outline"

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { useCramped } from '../../hooks/useCramped';
 import { useFormat } from '../../hooks/useFormat';
 import type { LiveRecording } from '../../recorder/runner';
-import type { Format } from '../../utils/format';
+import type { Format, Measure } from '../../utils/format';
 import { MetricTile, TileGrid } from '../common';
 
-const LOOKS = {
+const TILE_STYLES = {
   duration: { icon: 'clock', hue: 'purple' },
   speed: { icon: 'gauge-high', hue: 'sky' },
+  topSpeed: { icon: 'gauge-high', hue: 'sky' },
   power: { icon: 'bolt', hue: 'orange' },
+  averagePower: { icon: 'bolt', hue: 'orange' },
   battery: { icon: 'battery-three-quarters', hue: 'green' },
   energy: { icon: 'plug', hue: 'yellow' },
   consumption: { icon: 'leaf', hue: 'green' },
@@ -16,32 +19,41 @@ const LOOKS = {
   range: { icon: 'road', hue: 'sky' },
 } as const;
 
+type Figure = [name: keyof typeof TILE_STYLES, measure: Measure | string];
+
+/** While no readings arrive, statistics replace the speed and power of the last one. */
 function listFigures(
   { recording, latest, trouble }: LiveRecording,
   format: Format,
-) {
+): Figure[] {
   const { kind, stats, status } = recording;
-  // An old speed or power must not pass for the present one.
-  const now = status === 'paused' || trouble ? null : latest;
-  const duration = format.duration(stats.durationS);
-  const battery = format.measure('percent', latest?.soc);
-  return kind === 'drive'
-    ? ([
-        ['duration', duration],
-        ['speed', format.measure('speed', now?.speedKmh)],
-        ['power', format.measure('power', now?.powerKw)],
-        ['battery', battery],
-        ['energy', format.measure('energy', stats.energyUsedKwh)],
-        ['consumption', format.measure('consumption', stats.whPerKm)],
-      ] as const)
-    : ([
-        ['duration', duration],
-        ['power', format.measure('power', now?.chargerPowerKw)],
-        ['peak', format.measure('power', stats.peakPowerKw)],
-        ['battery', battery],
-        ['range', format.measure('distance', latest?.ratedRangeKm, 0)],
-        ['current', stats.current ?? format.number(null)],
-      ] as const);
+  const isStale = status === 'paused' || trouble !== null;
+  const duration: Figure = ['duration', format.duration(stats.durationS)];
+  const battery: Figure = ['battery', format.measure('percent', latest?.soc)];
+  const peak: Figure = ['peak', format.measure('power', stats.peakPowerKw)];
+
+  if (kind === 'charge') {
+    return [
+      duration,
+      isStale
+        ? ['averagePower', format.measure('power', stats.avgPowerKw)]
+        : ['power', format.measure('power', latest?.chargerPowerKw)],
+      peak,
+      battery,
+      ['range', format.measure('distance', latest?.ratedRangeKm, 0)],
+      ['current', stats.current ?? format.number(null)],
+    ];
+  }
+  return [
+    duration,
+    isStale
+      ? ['topSpeed', format.measure('speed', stats.maxSpeed)]
+      : ['speed', format.measure('speed', latest?.speedKmh)],
+    isStale ? peak : ['power', format.measure('power', latest?.powerKw)],
+    battery,
+    ['energy', format.measure('energy', stats.energyUsedKwh)],
+    ['consumption', format.measure('consumption', stats.whPerKm)],
+  ];
 }
 
 interface Props {
@@ -51,14 +63,15 @@ interface Props {
 const LiveFigures = ({ live }: Props) => {
   const { t } = useTranslation();
   const format = useFormat(live.recording.vin);
+  const columnCount = useCramped() ? 2 : 3;
   return (
-    <TileGrid columns={3}>
+    <TileGrid columns={columnCount}>
       {listFigures(live, format).map(([name, measure]) => (
         <MetricTile
           key={name}
           label={t(`recordings.live.${name}`)}
           measure={measure}
-          {...LOOKS[name]}
+          {...TILE_STYLES[name]}
         />
       ))}
     </TileGrid>

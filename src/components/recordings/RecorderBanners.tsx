@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useLocationSettingsPrompt } from '../../hooks/useLocationPrimer';
 import { useRecorder } from '../../hooks/useRecorder';
 import { Banner } from '../common';
 
@@ -14,6 +16,12 @@ const RecorderBanners = () => {
       state.foregroundOnly &&
       (Object.keys(state.live).length > 0 || state.armed.length > 0),
   );
+  const offerSettings = useLocationSettingsPrompt();
+  const retryBackground = useAction(async () => {
+    if (!(await allowBackground())) {
+      await offerSettings();
+    }
+  });
 
   return (
     <>
@@ -30,7 +38,7 @@ const RecorderBanners = () => {
           icon="location-dot"
           title={t('recordings.foregroundOnly.title')}
           message={t('recordings.foregroundOnly.message')}
-          action={{ label: t('common.retry'), onPress: allowBackground }}
+          action={{ label: t('common.retry'), onPress: retryBackground.run }}
         />
       )}
       {cutShort && (

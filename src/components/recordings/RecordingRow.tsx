@@ -29,6 +29,7 @@ const RecordingRow = ({ recording, onOpen }: Props) => {
   const placeTitle = usePlaceTitle(recording);
   const remove = useDeleteRecording(recording);
   const [noting, setNoting] = useState(false);
+  const [swiped, setSwiped] = useState(false);
 
   const kindLabel = t(`common.kinds.${kind}`);
   const title = [placeTitle ?? kindLabel, stats?.current]
@@ -48,8 +49,18 @@ const RecordingRow = ({ recording, onOpen }: Props) => {
   const act = (action: string) =>
     action === 'delete' ? remove() : setNoting(true);
 
+  function openUnlessSwiped() {
+    if (!swiped) {
+      onOpen(id);
+    }
+  }
+
   return (
-    <SwipeToDelete onDelete={remove}>
+    <SwipeToDelete
+      revealed={swiped}
+      onRevealedChange={setSwiped}
+      onDelete={remove}
+    >
       <ListCard
         title={title}
         subtitle={subtitle}
@@ -61,7 +72,7 @@ const RecordingRow = ({ recording, onOpen }: Props) => {
           )
         }
         trailing={<View style={styles.underMenu} />}
-        onPress={() => onOpen(id)}
+        onPress={openUnlessSwiped}
         accessibilityActions={actions.map(({ value, label }) => ({
           name: value,
           label,
