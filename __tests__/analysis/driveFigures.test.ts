@@ -199,7 +199,13 @@ it('agrees with the rules worked out over the whole list, on any log', () => {
   });
   const property = fc.property(
     fc.array(row, { minLength: 1, maxLength: 30 }),
-    rows => {
+    generatedRows => {
+      const isInGear = each => !!each?.gear && each.gear !== 'P';
+      const rows = generatedRows.map((each, index) =>
+        isInGear(each) || isInGear(generatedRows[index - 1])
+          ? each
+          : { ...each, km: 0 },
+      );
       const all = rows.map(({ gear, powerKw }, n) => {
         const km = sum(rows.slice(0, n + 1).map(each => each.km));
         const t = 1000 * sum(rows.slice(0, n + 1).map(each => each.stepS));
@@ -213,7 +219,7 @@ it('agrees with the rules worked out over the whole list, on any log', () => {
           rangeAddedKm: 100,
         };
       });
-      const moving = all.map(({ gear }) => !!gear && gear !== 'P');
+      const moving = all.map(isInGear);
       const first = moving.indexOf(true);
       fc.pre(first >= 0);
       const start = first > 0 && rows[first].stepS <= 120 ? first - 1 : first;
@@ -320,4 +326,43 @@ it('takes the exact odometer of a stop from the first poll that has one', () => 
     [80, { ...P, odometerKm: 101.04 * MILE }],
   ]);
   expect(distanceKm).toBeCloseTo(1.04 * MILE, 4);
+});
+
+describe('movement between two parked samples', () => {
+  const parkAt = odometerKm => ({ ...P, odometerKm });
+
+  it('counts when the whole drive lies in a gap', () => {
+    expect(
+      statsOf([
+        [0, parkAt(100)],
+        [10, parkAt(100)],
+        [910, parkAt(120)],
+        [920, parkAt(120)],
+      ]),
+    ).toMatchObject({
+      distanceKm: 20,
+      durationS: 900,
+      gapS: 900,
+      whPerKm: null,
+    });
+  });
+
+  it('makes the stop after it the final one', () => {
+    const rows = [
+      [0, { odometerKm: 99 }],
+      [60, parkAt(100)],
+      [960, parkAt(120)],
+      [970, parkAt(120)],
+    ];
+    expect(statsOf(rows)).toMatchObject({ distanceKm: 21, durationS: 960 });
+  });
+
+  it('does not count before the first sample in gear', () => {
+    const rows = [
+      [0, parkAt(100)],
+      [900, parkAt(120)],
+      [960, { odometerKm: 121 }],
+    ];
+    expect(statsOf(rows)).toMatchObject({ distanceKm: 1, durationS: 60 });
+  });
 });

@@ -4,7 +4,12 @@ import { summarize } from '../../src/analysis/summary';
 import { thinPeaks } from '../../src/analysis/thinning';
 import { aRecording } from '../support/builders';
 import { emptyDatabase } from '../support/database';
-import { START, steadyDrive, storeRecording } from '../support/samples';
+import {
+  samplesAt,
+  START,
+  steadyDrive,
+  storeRecording,
+} from '../support/samples';
 
 const tracesOf = samples => summarize('drive', samples).overview.traces;
 const secondsOf = samples => samples.map(({ t }) => (t - START) / 1000);
@@ -25,9 +30,27 @@ it('thins an hour to 200 points and keeps a peak of one sample', () => {
 
 it('draws the drive without the waits before and after it', () => {
   const { speedKmh } = tracesOf(
-    steadyDrive(900, 10, s => (s < 100 || s > 130 ? { gear: 'P' } : {})),
+    steadyDrive(900, 10, s => ({
+      gear: s < 100 || s > 130 ? 'P' : 'D',
+      odometerKm: undefined,
+    })),
   );
   expect(secondsOf(speedKmh)).toEqual([90, 100, 110, 120, 130, 140]);
+});
+
+it('draws up to the stop after a movement in a gap', () => {
+  const { soc } = tracesOf(
+    samplesAt(
+      [
+        [0, { gear: 'D', odometerKm: 99 }],
+        [60, { odometerKm: 100 }],
+        [960, { odometerKm: 120 }],
+        [970, { odometerKm: 120 }],
+      ],
+      { soc: 80 },
+    ),
+  );
+  expect(secondsOf(soc)).toEqual([0, 60, 960]);
 });
 
 it('keeps both edges of a gap', () => {

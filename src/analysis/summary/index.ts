@@ -43,12 +43,19 @@ export function createSummarizer(kind: RecordingKind) {
         checkpoints.push([sample.t, packJson(tally)]);
       }
       count += 1;
+      const { fromT: previousFromT, last: previousSample } = tally.running;
+      const previousStop = tally.stopped;
       const countedSample = addToTally(tally, sample);
-      if (tally.running.fromT === sample.t) {
+      if (tally.running.fromT !== previousFromT) {
         sketch = createSketch(kind);
+        if (previousSample && previousSample.t === tally.running.fromT) {
+          sketch.add(previousSample);
+        }
       }
       sketch.add(countedSample);
-      tracesAtStop = tally.stopped && (tracesAtStop ?? sketch.traces());
+      if (tally.stopped !== previousStop) {
+        tracesAtStop = tally.stopped && sketch.traces();
+      }
     },
     stats: () => statsOf(tally),
     summary(): Summary {

@@ -22,7 +22,7 @@ export const kwhPerRatedKm = (
 /** All that the statistics need to remember, as plain data of a bounded size. */
 export interface Tally {
   kind: RecordingKind;
-  /** Whether the car has moved, or charged. */
+  /** Whether a sample has been in gear, or charging. */
   begun: boolean;
   /** From the start of the drive or charge to the latest sample. */
   running: Totals;
@@ -56,16 +56,29 @@ function sharpenStop(stopped: Totals, poll: Sample) {
   frame.coarse = false;
 }
 
+/** A little over one step of the stream's odometer. */
+const MIN_MOVEMENT_KM = 0.2;
+
+/** Whether the odometer proves that the car moved since the last sample, as in a gap. */
+const hasMoved = ({ odometerKm }: Totals, sample: Sample): boolean =>
+  (sample.odometerKm ?? NaN) - (odometerKm.last ?? NaN) > MIN_MOVEMENT_KM;
+
 /** Returns the sample as it was counted. */
 export function addToTally(tally: Tally, rawSample: Sample): Sample {
   const isDrive = tally.kind === 'drive';
   const sample = isDrive ? normalizeParkedSample(rawSample) : rawSample;
   const active = isDrive ? !isParked(sample) : isCharging(sample);
-  if (!tally.begun) {
+  const hasMovedUnobserved =
+    isDrive && !active && hasMoved(tally.running, sample);
+  if (!tally.begun && active) {
     const parked = tally.running.last;
-    const leadsIn = isDrive && active && parked && !isGap(parked, sample);
-    tally.running = leadsIn ? tally.running : emptyTotals();
-    tally.begun = active;
+    tally.begun = true;
+    tally.running = emptyTotals();
+    if (isDrive && parked && !isGap(parked, sample)) {
+      addToTotals(tally.running, parked, tally);
+    }
+  } else if (!tally.begun && !tally.stopped && !hasMovedUnobserved) {
+    tally.running = emptyTotals();
   }
 
   const before = tally.running.last;
@@ -81,9 +94,9 @@ export function addToTally(tally: Tally, rawSample: Sample): Sample {
 
   if (active) {
     tally.stopped = undefined;
-  } else if (tally.stopped) {
+  } else if (tally.stopped && !hasMovedUnobserved) {
     sharpenStop(tally.stopped, sample);
-  } else if (tally.begun) {
+  } else if (tally.begun || hasMovedUnobserved) {
     tally.stopped = JSON.parse(JSON.stringify(tally.running));
   }
   return sample;
