@@ -54,6 +54,15 @@ export function samples(sql: Sql) {
     eachBlock,
     save: (recordingId: string, all: Sample[]) =>
       sql.write(putSamples(recordingId, all)),
+    /** The first block that starts after `afterT`, or no samples. */
+    async readBlockAfter(recordingId: string, afterT: number) {
+      const [row] = await samplesTable.select(
+        sql,
+        'WHERE recordingId = ? AND firstT > ? ORDER BY firstT LIMIT 1',
+        [recordingId, afterT],
+      );
+      return row ? unpackSamples(row.block) : [];
+    },
     /** The whole blocks that cover this stretch of time. */
     async covering(recordingId: string, from: number, to: number) {
       const rows = await samplesTable.select(

@@ -1,50 +1,46 @@
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 import type { MapProps } from '../types/nativeViews';
 
 const AnimatedMarker = Animated.createAnimatedComponent(Marker);
 
 const CENTRE = { x: 0.5, y: 0.5 };
-const NOWHERE = { latitude: 0, longitude: 0 };
+const ORIGIN = { latitude: 0, longitude: 0 };
 
-/** Google's map turns a marker itself. On Apple's, its content has to turn. */
-const turnsContent = Platform.OS === 'ios';
+/** Google Maps rotates the marker by `rotation`. Apple Maps ignores that prop. */
+const rotatesContent = Platform.OS === 'ios';
 
-const MovingMarker = ({ pose, color }: NonNullable<MapProps['marker']>) => {
-  const place = useAnimatedProps(() => {
-    const now = pose.get();
+const MovingMarker = ({ pose, content }: NonNullable<MapProps['marker']>) => {
+  const animatedProps = useAnimatedProps(() => {
+    const current = pose.get();
     return {
-      coordinate: now ? { latitude: now.lat, longitude: now.lon } : NOWHERE,
-      opacity: now ? 1 : 0,
-      rotation: now?.headingDeg ?? 0,
+      coordinate: current
+        ? { latitude: current.lat, longitude: current.lon }
+        : ORIGIN,
+      opacity: current ? 1 : 0,
+      rotation: current?.headingDeg ?? 0,
     };
   });
-  const turn = useAnimatedStyle(() => {
-    const degrees = turnsContent ? (pose.get()?.headingDeg ?? 0) : 0;
+  const rotationStyle = useAnimatedStyle(() => {
+    const degrees = rotatesContent ? (pose.get()?.headingDeg ?? 0) : 0;
     return { transform: [{ rotate: `${degrees}deg` }] };
   });
 
   return (
     <AnimatedMarker
       flat
+      zIndex={1}
       anchor={CENTRE}
-      coordinate={NOWHERE}
-      animatedProps={place}
+      coordinate={ORIGIN}
+      animatedProps={animatedProps}
     >
-      <Animated.View style={[styles.arrow, turn]}>
-        <Svg viewBox="0 0 32 32">
-          <Path d="M16 3 26 27 16 21 6 27Z" fill={color} />
-        </Svg>
-      </Animated.View>
+      <Animated.View style={rotationStyle}>{content}</Animated.View>
     </AnimatedMarker>
   );
 };
-
-const styles = StyleSheet.create({ arrow: { width: 32, height: 32 } });
 
 export default MovingMarker;

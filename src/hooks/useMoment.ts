@@ -1,72 +1,103 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import {
   useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import type { RoutePoint } from '../analysis/geometry/route';
 import type { OpenRecording } from '../analysis/openRecording';
 import { createReplayReader, type Moment } from '../analysis/replay/reader';
 import { poseAt, trackOf, type Waypoint } from '../analysis/replay/track';
 import { createQueue } from '../utils/queue';
-import type { Playback } from './usePlayback';
+import type { Playback, Playhead } from './usePlayback';
 import { useServices } from './useServices';
 
-/** Values change no faster than this while playing: the stream's rate, and still legible. */
-const REDRAW_MS = 250;
+/** How long playback stays in a gap before it skips to the next sample. */
+const GAP_SKIP_DELAY_MS = 1500;
 
-/** The values at the play head, and the car's pose, which moves without a render. */
+/** Each value subscribes on its own, so that an update renders only what changed. */
+export type MomentStore = StoreApi<Moment>;
+
+/** The values at the playhead, and the car's pose, which moves without a render. */
 export function useMoment(
   open: OpenRecording,
   route: RoutePoint[],
-  { position, running, rate }: Playback,
+  { position, readoutPosition }: Playhead,
 ) {
   const { database } = useServices();
-  const start = open.stats.fromT ?? 0;
-  const [{ data, error }, setAnswer] = useState<{
-    data?: Moment;
-    error?: unknown;
-  }>({});
-  const exact = useSharedValue<Waypoint[]>([]);
+  const startT = open.stats.fromT ?? 0;
+  const [store, setStore] = useState<MomentStore>();
+  const [error, setError] = useState<unknown>();
+  const exactTrack = useSharedValue<Waypoint[]>([]);
 
-  const show = useMemo(() => {
-    const momentAt = createReplayReader(database, open);
-    const inTurn = createQueue();
-    let wanted = 0;
-    return (ms: number) => {
-      wanted = ms;
-      // A scrub asks faster than samples are read: only the latest is answered.
-      inTurn(async () => {
-        if (ms === wanted) {
-          const moment = await momentAt(start + ms);
-          exact.set(moment.track);
-          setAnswer({ data: moment });
+  const loadMoment = useMemo(() => {
+    const readMoment = createReplayReader(database, open);
+    const enqueue = createQueue();
+    let momentStore: MomentStore | undefined;
+    let latestMs = 0;
+    return (elapsedMs: number) => {
+      latestMs = elapsedMs;
+      enqueue(async () => {
+        // A scrub requests faster than samples load, so stale requests are dropped.
+        if (elapsedMs !== latestMs) {
+          return;
         }
-      }).catch(failure => setAnswer({ error: failure }));
+        const moment = await readMoment(startT + elapsedMs);
+        exactTrack.set(moment.track);
+        if (momentStore) {
+          momentStore.setState(moment, true);
+        } else {
+          momentStore = createStore(() => moment);
+          setStore(momentStore);
+        }
+      }).catch(setError);
     };
-  }, [database, open, start, exact]);
+  }, [database, open, startT, exactTrack]);
 
-  const step = running ? REDRAW_MS * rate : 1;
   useAnimatedReaction(
-    () => Math.floor(position.get() / step),
-    (now, before) => {
-      if (now !== before) {
-        scheduleOnRN(show, position.get());
+    () => readoutPosition.get(),
+    (elapsedMs, previousMs) => {
+      if (elapsedMs !== previousMs) {
+        scheduleOnRN(loadMoment, elapsedMs);
       }
     },
   );
 
-  // A scrub outruns the exact track, and then follows the thinned route.
-  const rough = useMemo(
+  // Until the samples of a seek have loaded, the marker follows the thinned route.
+  const thinnedTrack = useMemo(
     () => trackOf(route, (_, after) => after.afterGap === true),
     [route],
   );
   const pose = useDerivedValue(() => {
-    const t = start + position.get();
-    return poseAt(exact.get(), t) ?? poseAt(rough, t);
+    const t = startT + position.get();
+    return poseAt(exactTrack.get(), t) ?? poseAt(thinnedTrack, t);
   });
 
-  const reload = () => show(position.get());
-  return { loaded: { data, error, reload }, pose };
+  const reload = () => {
+    setError(undefined);
+    loadMoment(readoutPosition.get());
+  };
+  return { loaded: { data: store, error, reload }, pose };
+}
+
+/** Skips the rest of a gap while playing: a gap can last hours and has no values. */
+export function useGapSkip(
+  store: MomentStore,
+  { playing, skipForwardTo }: Playback,
+  startT: number,
+) {
+  const gapEndT = useStore(store, ({ gap }) => gap?.toT);
+  useEffect(() => {
+    if (!playing || gapEndT === undefined) {
+      return undefined;
+    }
+    // An interval, because a skip has no effect during a scrub.
+    const timer = setInterval(
+      () => skipForwardTo(gapEndT - startT),
+      GAP_SKIP_DELAY_MS,
+    );
+    return () => clearInterval(timer);
+  }, [playing, gapEndT, startT, skipForwardTo]);
 }

@@ -1,78 +1,141 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import {
-  cancelAnimation,
-  Easing,
-  ReduceMotion,
+  useFrameCallback,
   useSharedValue,
-  withTiming,
+  type FrameInfo,
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { SECOND } from '../utils/clock';
 import { clamp } from '../utils/numbers';
 
-export const RATES = [1, 4, 16];
+/** Values update at this interval while playing: the stream's rate, and still legible. */
+const READOUT_INTERVAL_MS = 250;
 
-/** A play head that runs from 0 to `length` milliseconds, off the JavaScript thread. */
-export function usePlayback(length: number) {
+/** Caps one frame's step, so that time spent in the background does not move the playhead. */
+const MAX_FRAME_MS = 500;
+
+/** A playhead from 0 to `durationMs` that advances on the UI thread, with no render. */
+export function usePlayback(durationMs: number) {
   const position = useSharedValue(0);
+  /** Follows `position` on every seek, and every `READOUT_INTERVAL_MS` while playing. */
+  const readoutPosition = useSharedValue(0);
+  const isScrubbing = useSharedValue(false);
+  /** Mirrors `playing` on the UI thread, where a pause must precede the seek after it. */
+  const isAdvancing = useSharedValue(false);
   const [playing, setPlaying] = useState(false);
-  // Each release is a new object, so that playing restarts after a mere tap too.
-  const [touch, setTouch] = useState({ held: false });
   const [rate, setRate] = useState(1);
-  const running = playing && !touch.held;
 
-  /** At rest the head stands on a whole second, which is what its clock shows. */
-  const seek = useCallback(
+  const seekTo = useCallback(
     (ms: number) => {
       'worklet';
-      const whole = ms >= length ? length : Math.round(ms / SECOND) * SECOND;
-      position.set(clamp(whole, 0, length));
+      const clampedMs = clamp(ms, 0, durationMs);
+      position.set(clampedMs);
+      readoutPosition.set(clampedMs);
     },
-    [length, position],
+    [durationMs, position, readoutPosition],
   );
 
-  useEffect(() => {
-    if (!running) {
-      return undefined;
-    }
-    scheduleOnUI(() => {
+  /** Rounds to a whole second, so that the values belong to the time displayed. */
+  const seekToSecond = useCallback(
+    (ms: number) => {
       'worklet';
-      const timing = {
-        duration: (length - position.get()) / rate,
-        easing: Easing.linear,
-        reduceMotion: ReduceMotion.Never,
-      };
-      position.set(
-        withTiming(length, timing, finished => {
-          if (finished) {
-            scheduleOnRN(setPlaying, false);
-          }
-        }),
-      );
-    });
-    return () => cancelAnimation(position);
-  }, [running, touch, rate, length, position]);
+      seekTo(ms >= durationMs ? ms : Math.round(ms / SECOND) * SECOND);
+    },
+    [durationMs, seekTo],
+  );
 
-  return useMemo(
-    () => ({
-      length,
-      position,
-      playing,
-      running,
+  const advancePlayhead = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      if (!isAdvancing.get() || isScrubbing.get()) {
+        return;
+      }
+      const frameMs = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
+      const nextMs = position.get() + frameMs * rate;
+      if (nextMs >= durationMs) {
+        seekTo(durationMs);
+        isAdvancing.set(false);
+        scheduleOnRN(setPlaying, false);
+      } else if (nextMs - readoutPosition.get() >= READOUT_INTERVAL_MS * rate) {
+        seekTo(nextMs);
+      } else {
+        position.set(nextMs);
+      }
+    },
+    [
+      durationMs,
       rate,
-      setRate,
-      seek,
-      /** A finger on the scrubber holds the head, and playing goes on after it. */
-      hold: (held: boolean) =>
-        setTouch(last => (held && last.held ? last : { held })),
-      toggle() {
-        const at = position.get();
-        seek(!playing && at >= length ? 0 : at);
-        setPlaying(!playing);
+      seekTo,
+      position,
+      readoutPosition,
+      isAdvancing,
+      isScrubbing,
+    ],
+  );
+
+  const frameCallback = useFrameCallback(advancePlayhead, false);
+  useEffect(() => frameCallback.setActive(playing), [frameCallback, playing]);
+
+  const controls = useMemo(
+    () => ({
+      play() {
+        setPlaying(true);
+        scheduleOnUI(() => {
+          'worklet';
+          seekTo(position.get() < durationMs ? position.get() : 0);
+          isAdvancing.set(true);
+        });
+      },
+      pause() {
+        setPlaying(false);
+        scheduleOnUI(() => {
+          'worklet';
+          isAdvancing.set(false);
+          seekToSecond(position.get());
+        });
+      },
+      pauseAt(ms: number) {
+        setPlaying(false);
+        scheduleOnUI(() => {
+          'worklet';
+          isAdvancing.set(false);
+          seekTo(ms);
+        });
+      },
+      seekBy(offsetMs: number) {
+        scheduleOnUI(() => {
+          'worklet';
+          seekToSecond(position.get() + offsetMs);
+        });
+      },
+      /** Does nothing during a scrub, or once the playhead is past `ms`. */
+      skipForwardTo(ms: number) {
+        scheduleOnUI(() => {
+          'worklet';
+          if (!isScrubbing.get() && ms > position.get()) {
+            seekTo(ms);
+          }
+        });
       },
     }),
-    [length, position, playing, running, rate, seek],
+    [durationMs, seekTo, seekToSecond, position, isAdvancing, isScrubbing],
   );
+
+  const playhead = useMemo(
+    () => ({
+      durationMs,
+      position,
+      readoutPosition,
+      isScrubbing,
+      seekToSecond,
+    }),
+    [durationMs, position, readoutPosition, isScrubbing, seekToSecond],
+  );
+
+  return { ...controls, playhead, playing, rate, setRate };
 }
 
 export type Playback = ReturnType<typeof usePlayback>;
+
+/** The shared values and worklets of a playback. Its identity is stable. */
+export type Playhead = Playback['playhead'];

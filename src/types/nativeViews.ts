@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Position } from './common';
 
@@ -17,12 +17,26 @@ export interface Pose extends Position {
   headingDeg: number;
 }
 
-/** A view-only map that fills its parent and frames its lines and pins. */
-export interface MapProps {
+export interface MapContent {
   lines: MapLine[];
   pins: MapPin[];
-  /** An arrow that moves without a render. Hidden while the pose is null. */
-  marker?: { pose: SharedValue<Pose | null>; color: string };
+  /** A view that moves and rotates without a render. Hidden while `pose` is null. */
+  marker?: { pose: SharedValue<Pose | null>; content: ReactNode };
+}
+
+/** The centre and the extent of the visible area, in degrees. */
+export interface MapRegion {
+  latitude: number;
+  longitude: number;
+  latitudeDelta: number;
+  longitudeDelta: number;
+}
+
+/** A view-only map that fills its parent. */
+export interface MapProps extends MapContent {
+  region: MapRegion;
+  /** Enables pan and zoom. Otherwise a drag scrolls the page. */
+  interactive: boolean;
   dark: boolean;
 }
 

@@ -114,12 +114,3 @@ export function timeAxis(
     },
   };
 }
-
-/** Time over weeks or years. Dates are wide, so it takes fewer steps. */
-export function dateAxis(format: Format, zone: string): Axis {
-  const { scale } = timeAxis(format, zone);
-  return {
-    text: at => format.date(at, zone),
-    scale: (values, steps) => scale(values, steps * 0.7),
-  };
-}

@@ -63,6 +63,26 @@ function runsOf<P extends ChartPoint>(points: P[]): P[][] {
   return starts.map((start, n) => points.slice(start, starts[n + 1]));
 }
 
+/** Adds a point wherever the line crosses y = 0, so that it can be split there. */
+const insertZeroCrossings = (points: ChartPoint[]): ChartPoint[] =>
+  points.flatMap((point, index) => {
+    const previous = points[index - 1];
+    if (!previous || point.afterGap || previous.y * point.y >= 0) {
+      return point;
+    }
+    const fraction = previous.y / (previous.y - point.y);
+    return [{ x: previous.x + (point.x - previous.x) * fraction, y: 0 }, point];
+  });
+
+/** The segments at or below y = 0 of a line that has its zero crossings. */
+const selectNegativeSegments = (points: ChartPoint[]): ChartPoint[][] =>
+  points.flatMap((point, index) => {
+    const previous = points[index - 1];
+    return previous && !point.afterGap && previous.y + point.y < 0
+      ? [[previous, point]]
+      : [];
+  });
+
 const isFinitePoint = ({ x, y }: Point) => isKnown(x) && isKnown(y);
 
 export const hasPoints = (chart: Chart): boolean =>
@@ -85,6 +105,11 @@ export function plotChart(chart: Chart, { width, height }: Size) {
   const across = ruler(chart.x, xs, 0, width);
   const up = yRuler(chart.y, ys, height);
 
+  const toPixels = ({ x, y }: Point): Point => ({
+    x: across.place(x),
+    y: up.place(y),
+  });
+
   /** The shape between two values of each point, broken at gaps. */
   const between = (
     points: ChartPoint[],
@@ -104,19 +129,19 @@ export function plotChart(chart: Chart, { width, height }: Size) {
   const series = thinned.map(({ points, ...rest }) => {
     const { hue, look, belowZero } = rest;
     const placed = points.map(point => ({
-      x: across.place(point.x),
-      y: up.place(point.y),
+      ...toPixels(point),
       afterGap: point.afterGap || look === 'dots',
       hue: point.y < 0 && belowZero ? belowZero.hue : hue,
       source: point,
     }));
     const runs = runsOf(placed);
+    const outline = belowZero ? insertZeroCrossings(points) : points;
     const fills: { hue: Hue; path: string }[] = [];
     if (look === 'area') {
-      fills.push({ hue, path: between(points, p => [0, Math.max(p.y, 0)]) });
+      fills.push({ hue, path: between(outline, p => [0, Math.max(p.y, 0)]) });
     }
     if (belowZero) {
-      const path = between(points, p => [Math.min(p.y, 0), 0]);
+      const path = between(outline, p => [Math.min(p.y, 0), 0]);
       fills.push({ hue: belowZero.hue, path });
     }
     if (points.some(point => point.band)) {
@@ -126,6 +151,10 @@ export function plotChart(chart: Chart, { width, height }: Size) {
       ...rest,
       points: placed,
       line: runs.map(pathThrough).join(''),
+      /** The parts of `line` to draw again in the hue of `belowZero`. */
+      belowZeroLine: selectNegativeSegments(outline)
+        .map(segment => pathThrough(segment.map(toPixels)))
+        .join(''),
       /** Points that no line reaches. */
       dots: runs.filter(run => run.length === 1).flat(),
       fills,

@@ -1,5 +1,6 @@
 import type { Hue } from '../../theme';
 import type { Position } from '../../types/common';
+import type { MapContent, MapRegion } from '../../types/nativeViews';
 import type { Sample } from '../../types/sample';
 import type { Units } from '../../types/settings';
 import type { Format } from '../../utils/format';
@@ -32,26 +33,57 @@ export interface Projection {
   pixelsPerLon: number;
 }
 
-/** Fits the positions into a box, also when they lie on both sides of 180°. */
+/** The centre and spans in degrees, also for positions on both sides of 180°. */
+function measureBounds(positions: Position[]) {
+  const origin = positions[0]?.lon ?? 0;
+  const lats = positions.map(({ lat }) => lat);
+  const lons = positions.map(({ lon }) => origin + turnBetween(origin, lon));
+  const [south, north] = [Math.min(...lats), Math.max(...lats)];
+  const [west, east] = [Math.min(...lons), Math.max(...lons)];
+  return {
+    middle: { lat: (south + north) / 2, lon: (west + east) / 2 },
+    latSpan: north - south,
+    lonSpan: east - west,
+  };
+}
+
+export const listPositions = ({ lines, pins }: MapContent): Position[] => [
+  ...pins,
+  ...lines.flatMap(line => line.points),
+];
+
+/** About a kilometre. */
+const MIN_REGION_DEG = 0.01;
+
+/** Leaves room for the pins at a route's ends. */
+const REGION_PADDING_FACTOR = 1.4;
+
+/** The region of the system map that shows all of `positions`. */
+export function fitRegion(positions: Position[]): MapRegion {
+  const { middle, latSpan, lonSpan } = measureBounds(positions);
+  return {
+    latitude: middle.lat,
+    longitude: turnBetween(0, middle.lon),
+    latitudeDelta: Math.max(latSpan * REGION_PADDING_FACTOR, MIN_REGION_DEG),
+    longitudeDelta: Math.max(lonSpan * REGION_PADDING_FACTOR, MIN_REGION_DEG),
+  };
+}
+
+/** Fits `positions` into a box, inside `margin`. */
 export function fitProjection(
   positions: Position[],
   { width, height }: Size,
   margin: number,
 ): Projection {
-  const origin = positions[0]?.lon ?? 0;
-  const lats = positions.map(({ lat }) => lat);
-  const lons = positions.map(({ lon }) => origin + turnBetween(origin, lon));
-  const middleOf = (all: number[]) => (Math.min(...all) + Math.max(...all)) / 2;
-  const spanOf = (all: number[]) => Math.max(...all) - Math.min(...all);
+  const { middle, latSpan, lonSpan } = measureBounds(positions);
   const fit = (pixels: number, degrees: number) =>
     Math.max(pixels - 2 * margin, 1) /
     Math.max(degrees, LEAST_SPAN_M / METRES_PER_DEGREE);
 
-  const middle = { lat: middleOf(lats), lon: middleOf(lons) };
   const narrowing = Math.cos(radians(middle.lat));
   const pixelsPerLat = Math.min(
-    fit(height, spanOf(lats)),
-    fit(width, spanOf(lons) * narrowing),
+    fit(height, latSpan),
+    fit(width, lonSpan * narrowing),
   );
   return {
     middle,
@@ -84,6 +116,19 @@ export function scaleBar(projection: Projection, format: Format, least = 40) {
     pixels: (least * length) / rough,
     label: `${format.number(length)} ${format.unit(quantity)}`,
   };
+}
+
+/** SVG path data for grid lines `step` pixels apart, through the centre of the box. */
+export function buildGridPath({ width, height }: Size, step: number): string {
+  const listOffsets = (length: number) => {
+    const first = (length / 2) % step;
+    const count = Math.ceil((length - first) / step);
+    return Array.from({ length: count }, (_, index) => first + index * step);
+  };
+  return [
+    ...listOffsets(width).map(x => `M${x} 0V${height}`),
+    ...listOffsets(height).map(y => `M0 ${y}H${width}`),
+  ].join('');
 }
 
 const SPEED_CLASSES = [

@@ -5,7 +5,7 @@ import { SECOND } from '../../utils/clock';
 import { unpackJson } from '../../utils/packedJson';
 import { isPlaced } from '../geometry/route';
 import type { OpenRecording } from '../openRecording';
-import { GAP_MS, isGap } from '../steps';
+import { GAP_MS, isGap, isParked } from '../steps';
 import { statsOf } from '../summary/stats';
 import { addToTally, emptyTally, type Tally } from '../summary/tally';
 import { trackOf, type Waypoint } from './track';
@@ -13,7 +13,8 @@ import { trackOf, type Waypoint } from './track';
 /** A recording as it stood at one time. */
 export interface Moment {
   t: number;
-  inGap: boolean;
+  /** The times of the samples around the gap that `t` is in. */
+  gap: { fromT: number; toT: number } | null;
   /** The latest reading of each value. None in a gap. */
   values: Partial<Sample>;
   soFar: RecordingStats;
@@ -31,6 +32,7 @@ const SHOWN = [
   'powerKw',
   'soc',
   'elevationM',
+  'insideTempC',
   'outsideTempC',
   'ratedRangeKm',
   'chargerPowerKw',
@@ -40,8 +42,11 @@ const SHOWN = [
 
 /** Polls and stream frames each lack some values, so a value stands for a while. */
 function valuesAt(samples: Sample[], index: number): Partial<Sample> {
-  const since = (samples[index]?.t ?? 0) - GAP_MS;
-  const values: Partial<Sample> = {};
+  const latest = samples[index];
+  const since = (latest?.t ?? 0) - GAP_MS;
+  // A parked car omits its speed, so the last one in gear must not be held.
+  const values: Partial<Sample> =
+    latest && isParked(latest) ? { speedKmh: 0 } : {};
   for (const field of SHOWN) {
     for (let n = index; values[field] === undefined; n--) {
       const sample = samples[n];
@@ -83,15 +88,20 @@ export function createReplayReader(
     }
   }
 
-  async function readAhead(t: number) {
-    const loaded = window[window.length - 1]?.t ?? Infinity;
-    if (loaded < Math.min(t + AHEAD_MS, end)) {
-      const more = await stored.covering(id, loaded, t + GAP_MS);
-      const passed = window
+  /** Appends whole blocks until the window reaches `AHEAD_MS` past `t`, or ends. */
+  async function readAhead(t: number): Promise<void> {
+    const loadedT = window[window.length - 1]?.t ?? Infinity;
+    if (loadedT >= Math.min(t + AHEAD_MS, end)) {
+      return;
+    }
+    const block = await stored.readBlockAfter(id, loadedT);
+    if (block.length > 0) {
+      const expiredCount = window
         .slice(0, Math.max(next - 1, 0))
         .filter(sample => sample.t < t - 2 * GAP_MS).length;
-      window = window.slice(passed).concat(more.filter(s => s.t > loaded));
-      next -= passed;
+      window = window.slice(expiredCount).concat(block);
+      next -= expiredCount;
+      await readAhead(t);
     }
   }
 
@@ -106,16 +116,19 @@ export function createReplayReader(
     reached = t;
 
     const before = window[next - 1];
-    const inGap =
-      !!before && before.t < t && isGap(before, after ?? { t: end });
+    const following = after ?? { t: end };
+    const gap =
+      before && before.t < t && isGap(before, following)
+        ? { fromT: before.t, toT: following.t }
+        : null;
     const near = window.slice(
       Math.max(next - TRACK_BEHIND, 0),
       next + TRACK_AHEAD,
     );
     return {
       t,
-      inGap,
-      values: inGap ? {} : valuesAt(window, next - 1),
+      gap,
+      values: gap ? {} : valuesAt(window, next - 1),
       // The statistics also use exact readings that came after the stop.
       soFar: t < end ? statsOf(tally) : stats,
       track: trackOf(near.filter(isPlaced), isGap),

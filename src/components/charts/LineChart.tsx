@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -33,6 +33,8 @@ const LineChart = ({ chart }: { chart: Chart }) => {
       size && hasPoints(chart) ? plotChart(chart, plotSize(size)) : undefined,
     [chart, size],
   );
+  // A screen mounts several charts at once. Deferred, they render without blocking input.
+  const deferredPlot = useDeferredValue(plot);
 
   if (!hasPoints(chart)) {
     return (
@@ -81,7 +83,7 @@ const LineChart = ({ chart }: { chart: Chart }) => {
           onLayout={onLayout}
           style={styles.chart}
         >
-          {plot && <LinePlot plot={plot} />}
+          {deferredPlot && <LinePlot plot={deferredPlot} />}
           {touched && (
             <ChartCursor x={nearest?.x ?? touchX ?? 0} points={touched} />
           )}

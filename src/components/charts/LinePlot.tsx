@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart, type DataSet } from 'react-native-gifted-charts';
+import Svg, { Path } from 'react-native-svg';
 import type { Plot } from '../../analysis/geometry/chart';
 import { useTheme } from '../../hooks/useTheme';
 import ChartFrame from './ChartFrame';
@@ -52,11 +53,33 @@ const LinePlot = ({ plot }: { plot: Plot }) => {
           xAxisLabelTexts={[' ', ' ']}
         />
       </View>
+      {plot.series.map(
+        ({ label, belowZero, belowZeroLine }) =>
+          belowZero && (
+            <Svg
+              key={label}
+              width={width}
+              height={height}
+              style={styles.overlay}
+            >
+              <Path
+                d={belowZeroLine}
+                fill="none"
+                stroke={colors[belowZero.hue]}
+                strokeWidth={2}
+                strokeLinecap="round"
+              />
+            </Svg>
+          ),
+      )}
     </ChartFrame>
   );
 };
 
 export default memo(LinePlot);
 
-// The library draws lines one point above their value.
-const styles = StyleSheet.create({ lines: { marginTop: 1 } });
+const styles = StyleSheet.create({
+  // The library draws lines one point above their value.
+  lines: { marginTop: 1 },
+  overlay: { position: 'absolute', top: 0, left: MARGIN.left },
+});

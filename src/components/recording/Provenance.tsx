@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecorder } from '../../hooks/useRecorder';
+import { useSampleCount } from '../../hooks/useSampleCount';
 import type { Recording } from '../../types/recording';
 import { Text } from '../common';
 
@@ -8,10 +8,7 @@ import { Text } from '../common';
 const Provenance = ({ recording }: { recording: Recording }) => {
   const { t } = useTranslation();
   const format = useFormat(recording.vin);
-  const count = useRecorder(({ live }) => {
-    const running = live[recording.vin]?.recording;
-    return (running?.id === recording.id ? running : recording).sampleCount;
-  });
+  const count = useSampleCount(recording);
   const samples = t('detail.samples', { count, shown: format.number(count) });
   return (
     <Text variant="label" color="muted" center>

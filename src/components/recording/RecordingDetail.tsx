@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { OpenRecording } from '../../analysis/openRecording';
 import { useFormat } from '../../hooks/useFormat';
 import { Banner, SectionCard } from '../common';
+import RecordingAnnotations from '../places/RecordingAnnotations';
 import PositionMap from '../route/PositionMap';
 import Charts from './Charts';
 import HeadCard from './HeadCard';
@@ -32,9 +33,10 @@ const RecordingDetail = ({ open }: { open: OpenRecording }) => {
           message={t(`detail.gap.${kind}`)}
         />
       )}
+      {!!durationS && kind === 'drive' && <RouteCard {...open} />}
+      <RecordingAnnotations recording={open.recording} />
       {durationS ? (
         <>
-          {kind === 'drive' && <RouteCard {...open} />}
           <Statistics {...open} />
           <Charts open={open} />
         </>

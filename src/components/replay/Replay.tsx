@@ -1,44 +1,43 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { OpenRecording } from '../../analysis/openRecording';
-import { chartsOf } from '../../analysis/recordingCharts';
-import { useFormat } from '../../hooks/useFormat';
 import { useMoment } from '../../hooks/useMoment';
 import { usePlayback } from '../../hooks/usePlayback';
-import { LoadedView, Stack } from '../common';
+import { LoadedView, Screen, Stack } from '../common';
 import { useRoutePoints } from '../route/useRoutePoints';
-import Readout from './Readout';
-import Scrubber from './Scrubber';
+import LiveValues from './LiveValues';
+import Player from './Player';
+import RunningFigures from './RunningFigures';
 import Stage from './Stage';
-import Transport from './Transport';
 
-/** For a recording that spans some time. */
+/** The whole screen, for a recording whose duration is above 0. */
 const Replay = ({ open }: { open: OpenRecording }) => {
-  const { t } = useTranslation();
-  const format = useFormat(open.recording.vin);
-  const start = open.stats.fromT ?? 0;
+  const startT = open.stats.fromT ?? 0;
   const route = useRoutePoints(open.overview);
-  const playback = usePlayback((open.stats.toT ?? 0) - start);
-  const { loaded, pose } = useMoment(open, route, playback);
-  const [chart] = useMemo(() => chartsOf(open, format, t), [open, format, t]);
+  const playback = usePlayback((open.stats.toT ?? 0) - startT);
+  const { loaded, pose } = useMoment(open, route, playback.playhead);
 
   return (
-    <LoadedView loaded={loaded}>
-      {moment => (
-        <Stack style={styles.replay}>
-          <Stage {...open} moment={moment} route={route} pose={pose} />
-          <Readout {...open} moment={moment} />
-          <Scrubber
-            playback={playback}
-            elapsedMs={moment.t - start}
-            chart={chart}
-            format={format}
-          />
-          <Transport playback={playback} />
-        </Stack>
-      )}
-    </LoadedView>
+    <Screen
+      fill
+      footer={
+        loaded.data && (
+          <Player open={open} store={loaded.data} playback={playback} />
+        )
+      }
+    >
+      <LoadedView loaded={loaded}>
+        {store => (
+          <Stack style={styles.replay}>
+            <Stage
+              {...{ open, store, route, pose }}
+              onSelectTime={t => playback.pauseAt(t - startT)}
+            />
+            <LiveValues open={open} store={store} />
+            <RunningFigures open={open} store={store} />
+          </Stack>
+        )}
+      </LoadedView>
+    </Screen>
   );
 };
 

@@ -1,94 +1,80 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeSyntheticEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { useDerivedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import type { Chart } from '../../analysis/geometry/chart';
+import { useStore } from 'zustand';
+import { chartsOf } from '../../analysis/recordingCharts';
+import { useFormat } from '../../hooks/useFormat';
 import type { Playback } from '../../hooks/usePlayback';
-import { useSidewaysTouch } from '../../hooks/useSidewaysTouch';
-import { useSize } from '../../hooks/useSize';
 import { SECOND } from '../../utils/clock';
-import type { Format } from '../../utils/format';
 import { Row, Text } from '../common';
 import { DIRECTIONS, SLIDER_ACTIONS } from '../common/range';
+import type { ReplayProps } from './replayProps';
+import ScrubArea, { TRACE_INSET } from './ScrubArea';
 import SteadyText from './SteadyText';
-import Trace, { KNOB, TRACE_HEIGHT } from './Trace';
 
-interface Props {
+interface Props extends ReplayProps {
   playback: Playback;
-  /** Of the moment that is shown. */
-  elapsedMs: number;
-  chart: Chart;
-  format: Format;
 }
 
-/** How many presses of a key, or swipes of a screen reader, cross the whole. */
-const NUDGES = 50;
+/** The number of key presses, or screen reader swipes, from start to end. */
+const STEP_COUNT = 50;
 
-const Scrubber = ({ playback, elapsedMs, chart, format }: Props) => {
-  const { length, position, seek, hold } = playback;
+const Scrubber = ({ open, store, playback: { playhead, seekBy } }: Props) => {
+  const { durationMs } = playhead;
+  const startT = open.stats.fromT ?? 0;
   const { t } = useTranslation();
-  const { size, onLayout } = useSize();
-  const width = size?.width ?? 1;
-  const share = useDerivedValue(() => position.get() / length);
-  const elapsed = format.stopwatch(elapsedMs);
-  const total = format.stopwatch(length);
-
-  const gesture = useSidewaysTouch(
-    x => {
-      'worklet';
-      seek(((x - KNOB / 2) / width) * length);
-      scheduleOnRN(hold, true);
-    },
-    () => {
-      'worklet';
-      scheduleOnRN(hold, false);
-    },
+  const format = useFormat(open.recording.vin);
+  const [chart] = useMemo(() => chartsOf(open, format, t), [open, format, t]);
+  const elapsedS = useStore(store, moment =>
+    Math.floor((moment.t - startT) / SECOND),
   );
-  const nudge = (name: string) => {
-    const direction = DIRECTIONS[name];
+  const elapsed = format.stopwatch(elapsedS * SECOND);
+  const total = format.stopwatch(durationMs);
+
+  const handleStep = (keyOrAction: string) => {
+    const direction = DIRECTIONS[keyOrAction];
     if (direction) {
-      seek(position.get() + direction * Math.max(length / NUDGES, SECOND));
-      hold(false);
+      seekBy(direction * Math.max(durationMs / STEP_COUNT, SECOND));
     }
   };
-  const keys = {
+  const keyboardProps = {
     onKeyDown: (event: NativeSyntheticEvent<{ key: string }>) =>
-      nudge(event.nativeEvent.key),
+      handleStep(event.nativeEvent.key),
   };
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        tabIndex={0}
-        aria-label={t('replay.timeline')}
-        aria-valuemin={0}
-        aria-valuemax={Math.floor(length / SECOND)}
-        aria-valuenow={Math.floor(elapsedMs / SECOND)}
-        aria-valuetext={t('replay.elapsed', { elapsed, total })}
-        accessibilityActions={SLIDER_ACTIONS}
-        onAccessibilityAction={event => nudge(event.nativeEvent.actionName)}
-        {...keys}
-      >
-        <View onLayout={onLayout} style={styles.trace}>
-          {size && <Trace chart={chart} width={width} share={share} />}
-        </View>
-        <Row spread style={styles.times}>
-          <SteadyText variant="pill">{elapsed}</SteadyText>
-          <Text variant="pill" color="muted">
-            {total}
-          </Text>
-        </Row>
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      // On iOS, `role="slider"` does not set the trait that lets VoiceOver adjust it.
+      accessibilityRole="adjustable"
+      tabIndex={0}
+      aria-label={t('replay.timeline')}
+      aria-valuemin={0}
+      aria-valuemax={Math.floor(durationMs / SECOND)}
+      aria-valuenow={elapsedS}
+      aria-valuetext={t('replay.elapsed', { elapsed, total })}
+      accessibilityActions={SLIDER_ACTIONS}
+      onAccessibilityAction={event => handleStep(event.nativeEvent.actionName)}
+      {...keyboardProps}
+    >
+      <ScrubArea chart={chart} playhead={playhead} />
+      <Row spread style={styles.times}>
+        <SteadyText variant="pill">{elapsed}</SteadyText>
+        <Text variant="pill" color="muted">
+          {total}
+        </Text>
+      </Row>
+    </View>
   );
 };
 
 export default Scrubber;
 
 const styles = StyleSheet.create({
-  trace: { height: TRACE_HEIGHT, marginHorizontal: KNOB / 2 },
-  times: { margin: KNOB / 2, marginBottom: 0 },
+  // Overlaps the scrub area, so that a finger just under the knob still drags it.
+  times: {
+    marginTop: -TRACE_INSET / 2,
+    marginHorizontal: TRACE_INSET,
+    pointerEvents: 'none',
+  },
 });

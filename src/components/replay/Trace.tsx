@@ -17,21 +17,20 @@ interface Props {
   chart: Chart;
   width: number;
   /** How much has been played, from 0 to 1. */
-  share: SharedValue<number>;
+  progress: SharedValue<number>;
 }
 
 export const TRACE_HEIGHT = 44;
-export const KNOB = 18;
+const KNOB = 18;
 const RAIL = 4;
 
-/** A chart's first line, lit up to the play head. It moves by transforms alone. */
-const Trace = ({ chart, width, share }: Props) => {
+/** A chart's first line, highlighted up to the playhead and dashed in gaps. Only transforms animate. */
+const Trace = ({ chart, width, progress }: Props) => {
   const { colors } = useTheme();
   const height = TRACE_HEIGHT - RAIL;
-  const [series] = hasPoints(chart)
-    ? plotChart(chart, { width, height }).series
-    : [];
-  const drawn = (color: string) => (
+  const plot = hasPoints(chart) ? plotChart(chart, { width, height }) : null;
+  const series = plot?.series[0];
+  const renderTrace = (color: string) => (
     <Svg width={width} height={TRACE_HEIGHT}>
       <G fill={color}>
         <Path d={series?.fills[0]?.path ?? ''} fillOpacity={0.3} />
@@ -43,22 +42,33 @@ const Trace = ({ chart, width, share }: Props) => {
         />
         <Rect y={height} width={width} height={RAIL} rx={RAIL / 2} />
       </G>
+      {plot?.gaps.map(({ from, to }) => (
+        <Path
+          key={from}
+          d={`M${from} ${height + RAIL / 2}H${to}`}
+          stroke={colors.page}
+          strokeWidth={RAIL}
+          strokeDasharray="3 3"
+        />
+      ))}
     </Svg>
   );
-  const window = useAnimatedStyle(() => ({
-    transform: [{ translateX: (share.get() - 1) * width }],
+  const clipStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (progress.get() - 1) * width }],
   }));
-  const heldStill = useAnimatedStyle(() => ({
-    transform: [{ translateX: (1 - share.get()) * width }],
+  const contentStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (1 - progress.get()) * width }],
   }));
 
   return (
     <View style={styles.trace}>
-      {drawn(colors.outline)}
-      <Animated.View style={[StyleSheet.absoluteFill, styles.window, window]}>
-        <Animated.View style={heldStill}>{drawn(colors.green)}</Animated.View>
+      {renderTrace(colors.outline)}
+      <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
+        <Animated.View style={contentStyle}>
+          {renderTrace(colors.green)}
+        </Animated.View>
       </Animated.View>
-      <Animated.View style={[styles.head, window]}>
+      <Animated.View style={[styles.head, clipStyle]}>
         <View style={[styles.needle, { backgroundColor: colors.text }]} />
         <View
           style={[
@@ -75,7 +85,7 @@ export default memo(Trace);
 
 const styles = StyleSheet.create({
   trace: { height: TRACE_HEIGHT, pointerEvents: 'none' },
-  window: { overflow: 'hidden' },
+  clip: { overflow: 'hidden' },
   head: {
     position: 'absolute',
     top: 0,

@@ -1,38 +1,41 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { layoutPinLabels, PIN_LABEL } from '../../analysis/geometry/pinLabels';
 import type { Size } from '../../analysis/geometry/plane';
 import {
   fitProjection,
+  listPositions,
   project,
   routePath,
   scaleBar,
 } from '../../analysis/geometry/route';
 import { useTheme } from '../../hooks/useTheme';
-import type { MapProps } from '../../types/nativeViews';
+import type { MapContent } from '../../types/nativeViews';
 import type { Format } from '../../utils/format';
 import MapPaper from './MapPaper';
 import MovingMark from './MovingMark';
 
-interface Props extends Omit<MapProps, 'dark'> {
+interface Props extends MapContent {
   size: Size;
   format: Format;
 }
 
-/** Leaves room for a pin's label. */
-const MARGIN = 40;
+/** Keeps the route clear of the clock and the scale bar. */
+const MARGIN = 48;
 
 /** Draws what the phone's map would, with no ground under it. */
 const DrawnRoute = ({ lines, pins, marker, size, format }: Props) => {
   const { colors } = useTheme();
-  const projection = useMemo(() => {
-    const positions = [...pins, ...lines.flatMap(line => line.points)];
-    return fitProjection(positions, size, MARGIN);
-  }, [lines, pins, size]);
+  const positions = listPositions({ lines, pins });
+  const projection = fitProjection(positions, size, MARGIN);
   const pathOf = (some: typeof lines) =>
     some.map(line => routePath(projection, line.points)).join('');
   const driven = lines.filter(line => !line.dashed);
-  const placed = pins.map(pin => ({ ...pin, ...project(projection, pin) }));
-  const highest = [...placed].sort((a, b) => a.y - b.y)[0];
+  const labelledPins = layoutPinLabels(
+    pins.map(pin => ({ ...pin, ...project(projection, pin) })),
+    positions.map(position => project(projection, position)),
+    size,
+  );
 
   return (
     <>
@@ -54,27 +57,31 @@ const DrawnRoute = ({ lines, pins, marker, size, format }: Props) => {
             />
           ))}
         </G>
-        {placed.map(pin => (
-          <G key={pin.label} transform={`translate(${pin.x} ${pin.y})`}>
+        {labelledPins.map(({ x, y, color, label, labelCentre }) => (
+          <G key={label}>
             <Circle
+              cx={x}
+              cy={y}
               r={6}
               fill={colors.onFill}
-              stroke={pin.color}
+              stroke={color}
               strokeWidth={4}
             />
-            <G transform={`translate(0 ${pin === highest ? -22 : 22})`}>
-              <Rect
-                x={-22}
-                y={-10}
-                width={44}
-                height={20}
-                rx={10}
-                fill={colors.text}
-              />
-              <SvgText y={4} textAnchor="middle" fill={colors.page}>
-                {pin.label}
-              </SvgText>
-            </G>
+            <Rect
+              {...PIN_LABEL}
+              x={labelCentre.x - PIN_LABEL.width / 2}
+              y={labelCentre.y - PIN_LABEL.height / 2}
+              rx={PIN_LABEL.height / 2}
+              fill={colors.text}
+            />
+            <SvgText
+              x={labelCentre.x}
+              y={labelCentre.y + 4}
+              textAnchor="middle"
+              fill={colors.page}
+            >
+              {label}
+            </SvgText>
           </G>
         ))}
       </MapPaper>

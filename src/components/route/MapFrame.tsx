@@ -1,21 +1,30 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Size } from '../../analysis/geometry/plane';
+import { fitRegion, listPositions } from '../../analysis/geometry/route';
 import { useNativeViews } from '../../hooks/useServices';
 import { useSize } from '../../hooks/useSize';
 import { useTheme } from '../../hooks/useTheme';
 import { radius } from '../../theme';
-import type { MapProps } from '../../types/nativeViews';
+import type { MapContent } from '../../types/nativeViews';
 
 interface Props {
   label: string;
-  native: Omit<MapProps, 'dark'>;
+  native: MapContent;
+  /** Lets the system map pan and zoom. */
+  interactive?: boolean;
   /** Our own drawing, for where the phone has no map. */
   children(size: Size): ReactNode;
   style: StyleProp<ViewStyle>;
 }
 
-const MapFrame = ({ label, native, children, style }: Props) => {
+const MapFrame = ({
+  label,
+  native,
+  interactive = false,
+  children,
+  style,
+}: Props) => {
   const { Map } = useNativeViews();
   const { colors, dark } = useTheme();
   const { size, onLayout } = useSize();
@@ -27,7 +36,16 @@ const MapFrame = ({ label, native, children, style }: Props) => {
       onLayout={onLayout}
       style={[styles.frame, { backgroundColor: colors.card }, style]}
     >
-      {Map ? <Map {...native} dark={dark} /> : size && children(size)}
+      {Map ? (
+        <Map
+          {...native}
+          region={fitRegion(listPositions(native))}
+          interactive={interactive}
+          dark={dark}
+        />
+      ) : (
+        size && children(size)
+      )}
     </View>
   );
 };

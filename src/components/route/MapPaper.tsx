@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import type { Size } from '../../analysis/geometry/plane';
+import { buildGridPath } from '../../analysis/geometry/route';
 import { useTheme } from '../../hooks/useTheme';
 import { fonts, space, typeScale } from '../../theme';
 
@@ -11,21 +12,10 @@ interface Props extends Size {
   children: ReactNode;
 }
 
-/** Where lines fall that are `step` apart and pass through the middle. */
-function gridLines(length: number, step: number): number[] {
-  const first = (length / 2) % step;
-  const count = Math.ceil((length - first) / step);
-  return Array.from({ length: count }, (_, n) => first + n * step);
-}
-
 /** The ground of our own map: a grid as wide as its scale bar, and a north arrow. */
 const MapPaper = ({ width, height, scale, children }: Props) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const grid = [
-    ...gridLines(width, scale.pixels).map(x => `M${x} 0V${height}`),
-    ...gridLines(height, scale.pixels).map(y => `M0 ${y}H${width}`),
-  ];
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <G
@@ -33,7 +23,11 @@ const MapPaper = ({ width, height, scale, children }: Props) => {
         fontFamily={fonts.medium}
         fontSize={typeScale.tiny.fontSize}
       >
-        <Path d={grid.join('')} stroke={colors.track} strokeOpacity={0.5} />
+        <Path
+          d={buildGridPath({ width, height }, scale.pixels)}
+          stroke={colors.track}
+          strokeOpacity={0.5}
+        />
         {children}
         <G transform={`translate(${space.md} ${height - space.md})`}>
           <Path

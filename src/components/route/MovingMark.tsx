@@ -3,10 +3,10 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
 import { project, type Projection } from '../../analysis/geometry/route';
 import type { Pose } from '../../types/nativeViews';
-import CarMark, { CAR_MARK_SIZE as SIZE } from './CarMark';
+import { CAR_MARK_SIZE as SIZE } from './CarMark';
+import CarMarker from './CarMarker';
 
 interface Props {
   pose: SharedValue<Pose | null>;
@@ -28,13 +28,7 @@ const MovingMark = ({ pose, projection }: Props) => {
   });
   return (
     <Animated.View testID="car-mark" style={[styles.mark, placed]}>
-      <Svg
-        width={SIZE}
-        height={SIZE}
-        viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}
-      >
-        <CarMark pointing />
-      </Svg>
+      <CarMarker />
     </Animated.View>
   );
 };

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Circle, G, Text as SvgText } from 'react-native-svg';
 import type { Size } from '../../analysis/geometry/plane';
 import { fitProjection, scaleBar } from '../../analysis/geometry/route';
+import { formatPosition } from '../../analysis/places/labels';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import { space } from '../../theme';
@@ -27,11 +28,7 @@ const PositionMap = ({ position, headingDeg, vin }: Props) => {
   const { colors } = useTheme();
   const format = useFormat(vin);
   const { lat, lon } = position;
-  const degrees = (value: number) => `${format.number(Math.abs(value), 4)}°`;
-  const place = [
-    `${degrees(lat)} ${t(lat < 0 ? 'detail.map.south' : 'detail.map.north')}`,
-    `${degrees(lon)} ${t(lon < 0 ? 'detail.map.west' : 'detail.map.east')}`,
-  ].join(' · ');
+  const place = formatPosition(t, format, position);
 
   const drawn = (size: Size) => {
     const projection = fitProjection([position], size, 0);

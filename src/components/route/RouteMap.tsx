@@ -6,6 +6,7 @@ import { routeLines, type RoutePoint } from '../../analysis/geometry/route';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import type { Pose } from '../../types/nativeViews';
+import CarMarker from './CarMarker';
 import DrawnRoute from './DrawnRoute';
 import MapFrame from './MapFrame';
 
@@ -35,12 +36,17 @@ const RouteMap = ({ route, vin, pose, style }: Props) => {
         ...pin(route[0], t('detail.map.start'), colors.green),
         ...pin(route[route.length - 1], t('detail.map.end'), colors.red),
       ],
-      marker: pose && { pose, color: colors.primary },
+      marker: pose && { pose, content: <CarMarker /> },
     };
   }, [route, pose, format, colors, t]);
 
   return (
-    <MapFrame label={t('detail.map.route')} native={content} style={style}>
+    <MapFrame
+      label={t('detail.map.route')}
+      native={content}
+      interactive={!!pose}
+      style={style}
+    >
       {size => <DrawnRoute {...content} size={size} format={format} />}
     </MapFrame>
   );

@@ -3,7 +3,12 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, LoadedView, Screen } from '../../../components/common';
+import {
+  Button,
+  LoadedView,
+  Screen,
+  TileGrid,
+} from '../../../components/common';
 import Gone from '../../../components/recording/Gone';
 import RecordingDetail from '../../../components/recording/RecordingDetail';
 import { useRecordingDetail } from '../../../hooks/useRecording';
@@ -18,12 +23,22 @@ const RecordingDetailScreen = ({ route }: Props) => {
   return (
     <Screen
       footer={
-        !!loaded.data?.stats.durationS && (
-          <Button
-            icon="play"
-            label={t('detail.replay')}
-            onPress={() => navigation.navigate('Replay', { id })}
-          />
+        loaded.data && (
+          <TileGrid>
+            {!!loaded.data.stats.durationS && (
+              <Button
+                icon="play"
+                label={t('detail.replay')}
+                onPress={() => navigation.navigate('Replay', { id })}
+              />
+            )}
+            <Button
+              variant="outline"
+              icon="arrow-up-from-bracket"
+              label={t('common.export')}
+              onPress={() => navigation.navigate('Export', { id })}
+            />
+          </TileGrid>
         )
       }
     >

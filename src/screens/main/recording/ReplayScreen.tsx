@@ -5,18 +5,17 @@ import NothingToShow from '../../../components/recording/NothingToShow';
 import Replay from '../../../components/replay/Replay';
 import { useRecordingSnapshot } from '../../../hooks/useRecording';
 
-const ReplayScreen = ({ route }: StaticScreenProps<{ id: string }>) => (
-  <Screen fill>
-    <LoadedView loaded={useRecordingSnapshot(route.params.id)} empty={<Gone />}>
-      {open =>
-        open.stats.durationS ? (
-          <Replay open={open} />
-        ) : (
-          <NothingToShow {...open} />
-        )
-      }
-    </LoadedView>
-  </Screen>
-);
+const ReplayScreen = ({ route }: StaticScreenProps<{ id: string }>) => {
+  const loaded = useRecordingSnapshot(route.params.id);
+  return loaded.data?.stats.durationS ? (
+    <Replay open={loaded.data} />
+  ) : (
+    <Screen>
+      <LoadedView loaded={loaded} empty={<Gone />}>
+        {open => <NothingToShow {...open} />}
+      </LoadedView>
+    </Screen>
+  );
+};
 
 export default ReplayScreen;
