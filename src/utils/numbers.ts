@@ -15,13 +15,14 @@ export const round = (value: number, digits = 0): number =>
 export const sum = (values: number[]): number =>
   values.reduce((total, value) => total + value, 0);
 
-/** The value `share` (0 to 1) of the way through the sorted values. NaN for none. */
-export function quantile(values: number[], share: number): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  const at = (sorted.length - 1) * share;
-  const below = sorted[Math.floor(at)] ?? NaN;
-  const above = sorted[Math.ceil(at)] ?? NaN;
-  return below + (above - below) * (at % 1);
+/** The linearly interpolated quantile at `fraction` (0 to 1). NaN if `values` is empty. */
+export function quantile(values: number[], fraction: number): number {
+  // A typed array sorts numerically without a comparator, which is slow on Hermes.
+  const sorted = new Float64Array(values).sort();
+  const index = (sorted.length - 1) * fraction;
+  const lower = sorted[Math.floor(index)] ?? NaN;
+  const upper = sorted[Math.ceil(index)] ?? NaN;
+  return lower + (upper - lower) * (index % 1);
 }
 
 export const median = (values: number[]): number => quantile(values, 0.5);
