@@ -4,6 +4,7 @@ import { buildConsumptionChart } from '../../../src/analysis/reports/consumption
 import { buildTotalsCsv } from '../../../src/analysis/reports/totalsExport';
 import { summarize } from '../../../src/analysis/summary';
 import { i18n } from '../../../src/locales';
+import { getMoneyFormat } from '../../../src/utils/money';
 import { KM_PER_MILE, METRIC } from '../../../src/utils/units';
 import { aVehicle } from '../../support/builders';
 import { aFormat } from '../../support/format';
@@ -47,6 +48,7 @@ describe('consumption by temperature', () => {
 
   test.each([
     ['under 5 km', createStats(20, 4, 1)],
+    ['with an impossible temperature', createStats(900, 50, 10)],
     ['without a temperature', createStats(null, 50, 10)],
   ])('has no bar for a drive %s', (_, stats) => {
     expect(buildChart([stats]).bars).toEqual([]);
@@ -68,6 +70,15 @@ test('a drive at 72 km/h and 18 kW is 250 Wh/km in the band from 60 km/h', () =>
   expect(listBars(chart)).toEqual([['60', 250]]);
 });
 
+test('a speed band with under 2 % of the distance has no bar', () => {
+  const speedBands = [
+    [10, -1],
+    [990, 148.5],
+  ];
+  const chart = buildConsumptionChart(t, metric, 'speed', [{ speedBands }]);
+  expect(listBars(chart)).toEqual([['20', 150]]);
+});
+
 describe('a running week', () => {
   const loadWeek = stats =>
     loadReport([createDrive('2026-06-02T08:00:00Z', stats)], {
@@ -75,8 +86,13 @@ describe('a running week', () => {
       now: '2026-06-03T12:00:00Z',
     });
 
-  const getCsvColumn = (report, header) => {
-    const { columns, rows } = buildTotalsCsv(t, imperial, aVehicle(), report);
+  const getCsvColumn = (report, header, charges = []) => {
+    const costs = { charges, money: getMoneyFormat('en-GB', 'EUR') };
+    const { columns, rows } = buildTotalsCsv(t, imperial, {
+      vehicle: aVehicle(),
+      report,
+      costs,
+    });
     return rows.map(columns.find(column => column.header === header).getCell);
   };
 
@@ -94,6 +110,28 @@ describe('a running week', () => {
   test('exports one row for each day up to today, in the car’s unit', async () => {
     const report = await loadWeek({ distanceKm: 10 * KM_PER_MILE });
     expect(getCsvColumn(report, 'Distance (mi)')).toEqual([0, 10, 0]);
+  });
+
+  test('exports an unpriced charge as unpriced, not as free', async () => {
+    const report = await loadWeek();
+    const charges = [
+      {
+        recording: { day: '2026-06-01', stats: {} },
+        cost: { source: 'entered', amount: 12.5 },
+      },
+      {
+        recording: { day: '2026-06-02', stats: {} },
+        cost: { source: 'unpriced', amount: null },
+      },
+    ];
+    expect(getCsvColumn(report, 'Charging cost (EUR)', charges)).toEqual([
+      12.5,
+      null,
+      null,
+    ]);
+    expect(getCsvColumn(report, 'Unpriced charges', charges)).toEqual([
+      0, 1, 0,
+    ]);
   });
 
   test('exports missing energy as an empty cell', async () => {

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Hue } from '../../theme';
 import { SPEED_BAND_KMH, type RecordingStats } from '../../types/summary';
 import type { Format } from '../../utils/format';
-import { isKnown } from '../../utils/numbers';
+import { isKnown, sum } from '../../utils/numbers';
 import { quantityAxis } from '../geometry/axes';
 import type { Bars } from '../geometry/bars';
 import { computeConsumption, sumEnergyUse, type EnergyUse } from './totals';
@@ -11,10 +11,15 @@ export const CONSUMPTION_FACTORS = ['temperature', 'speed'] as const;
 
 export type ConsumptionFactor = (typeof CONSUMPTION_FACTORS)[number];
 
-/** A bin with less distance has no bar. */
 const MIN_BIN_DISTANCE_KM = 5;
 
+/** A speed band with a smaller fraction of the distance is mostly acceleration and braking. */
+const MIN_SPEED_BAND_FRACTION = 0.02;
+
 const TEMPERATURE_BIN_WIDTHS = { C: 5, F: 10 };
+
+/** A larger magnitude is a faulty reading, which would add many empty bins. */
+const MAX_ABS_TEMP_C = 70;
 
 const HUES: Record<ConsumptionFactor, Hue> = {
   temperature: 'orange',
@@ -27,6 +32,8 @@ const NO_USE: EnergyUse = { distanceKm: 0, energyKwh: 0 };
 interface Histogram {
   binWidth: number;
   bins: Map<number, EnergyUse>;
+  /** A bin with less distance has no bar. */
+  minDistanceKm: number;
 }
 
 function addToBin(bins: Histogram['bins'], index: number, use: EnergyUse) {
@@ -41,12 +48,13 @@ function binByTemperature(drives: RecordingStats[], format: Format): Histogram {
   const binWidth = TEMPERATURE_BIN_WIDTHS[format.units.tempUnit];
   const bins = new Map<number, EnergyUse>();
   for (const drive of drives) {
-    if (isKnown(drive.outsideTempC)) {
-      const temperature = format.convert('temperature', drive.outsideTempC);
+    const { outsideTempC } = drive;
+    if (isKnown(outsideTempC) && Math.abs(outsideTempC) <= MAX_ABS_TEMP_C) {
+      const temperature = format.convert('temperature', outsideTempC);
       addToBin(bins, Math.floor(temperature / binWidth), sumEnergyUse([drive]));
     }
   }
-  return { binWidth, bins };
+  return { binWidth, bins, minDistanceKm: MIN_BIN_DISTANCE_KM };
 }
 
 function binBySpeed(drives: RecordingStats[], format: Format): Histogram {
@@ -56,13 +64,21 @@ function binBySpeed(drives: RecordingStats[], format: Format): Histogram {
       addToBin(bins, index, { distanceKm, energyKwh }),
     );
   }
-  return { binWidth: format.convert('speed', SPEED_BAND_KMH), bins };
+  const totalKm = sum([...bins.values()].map(use => use.distanceKm));
+  return {
+    binWidth: format.convert('speed', SPEED_BAND_KMH),
+    bins,
+    minDistanceKm: Math.max(
+      MIN_BIN_DISTANCE_KM,
+      totalKm * MIN_SPEED_BAND_FRACTION,
+    ),
+  };
 }
 
 /** Returns every index from the lowest to the highest bin with enough distance. */
-function listBinIndexes({ bins }: Histogram): number[] {
+function listBinIndexes({ bins, minDistanceKm }: Histogram): number[] {
   const indexes = [...bins]
-    .filter(([, use]) => use.distanceKm >= MIN_BIN_DISTANCE_KM)
+    .filter(([, use]) => use.distanceKm >= minDistanceKm)
     .map(([index]) => index);
   if (indexes.length === 0) {
     return [];
@@ -96,7 +112,7 @@ export function buildConsumptionChart(
     endTick: formatEdge((binIndexes[0] ?? 0) + binIndexes.length),
     bars: binIndexes.map(index => {
       const use = histogram.bins.get(index) ?? NO_USE;
-      const whPerKm = computeConsumption(use, MIN_BIN_DISTANCE_KM);
+      const whPerKm = computeConsumption(use, histogram.minDistanceKm);
       return {
         label: t('reports.consumption.bin', {
           from: formatEdge(index),
@@ -118,4 +134,5 @@ export const describeConsumptionChart = (
 ): string =>
   t(`reports.consumption.${factor}.method`, {
     distance: format.text('distance', MIN_BIN_DISTANCE_KM, 0),
+    share: format.text('percent', MIN_SPEED_BAND_FRACTION * 100),
   });

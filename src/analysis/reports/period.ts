@@ -17,6 +17,9 @@ export interface Period extends DayRange {
   unit: PeriodUnit;
 }
 
+export const containsDay = ({ from, to }: DayRange, day: string): boolean =>
+  day >= from && day <= to;
+
 function getFirstDay(unit: PeriodUnit, day: Dayjs): Dayjs {
   const daysSinceMonday = (day.day() + 6) % 7;
   return unit === 'week'

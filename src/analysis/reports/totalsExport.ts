@@ -22,6 +22,11 @@ import {
   CONSUMPTION_FACTORS,
   describeConsumptionChart,
 } from './consumptionCharts';
+import {
+  buildCostBlocks,
+  buildCostColumns,
+  type PeriodCosts,
+} from './costExport';
 import { BUCKET_UNITS, formatPeriod } from './period';
 import {
   buildTotalsFigures,
@@ -34,12 +39,17 @@ import {
 } from './totalsFigures';
 import type { Bucket, TotalsReport } from './totalsReport';
 
+interface TotalsContent {
+  vehicle: Vehicle;
+  report: TotalsReport;
+  costs: PeriodCosts;
+}
+
 /** One row for each bucket up to today. There is no total row, so columns can be summed. */
 export function buildTotalsCsv(
   t: TFunction,
   format: Format,
-  vehicle: Vehicle,
-  report: TotalsReport,
+  { vehicle, report, costs }: TotalsContent,
 ): CsvTable<Bucket> {
   const column = createColumnBuilder<Bucket>(format);
   const createMetricColumn = (key: MetricKey) => {
@@ -67,6 +77,7 @@ export function buildTotalsCsv(
         bucket => bucket.totals.coveredKm,
       ),
       ...METRIC_KEYS.charge.map(createMetricColumn),
+      ...buildCostColumns(t, format, costs),
     ],
     rows: report.buckets.filter(bucket => !bucket.isFuture),
   };
@@ -112,8 +123,7 @@ const buildConsumptionBlocks = (
 export function buildTotalsPdf(
   t: TFunction,
   format: Format,
-  vehicle: Vehicle,
-  report: TotalsReport,
+  { vehicle, report, costs }: TotalsContent,
 ): PdfDocument {
   const buildFigures = (kind: RecordingKind): PdfBlock => ({
     kind: 'figures',
@@ -130,6 +140,7 @@ export function buildTotalsPdf(
     blocks: [
       buildFigures('drive'),
       buildFigures('charge'),
+      ...buildCostBlocks(t, format, costs),
       {
         kind: 'note',
         text: [

@@ -75,7 +75,8 @@ export function formatMetric(
       unit: t('reports.hours'),
     };
   }
-  const hasDecimal = quantity !== 'consumption' && value < LARGE_TOTAL;
+  const hasDecimal =
+    quantity !== 'consumption' && format.convert(quantity, value) < LARGE_TOTAL;
   return format.measure(quantity, value, hasDecimal ? 1 : 0);
 }
 

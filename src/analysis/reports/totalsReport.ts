@@ -2,6 +2,7 @@ import type { Dayjs } from 'dayjs';
 import type { RecordingStatsRow } from '../../types/recording';
 import { DAY_FORMAT, wallClock } from '../../utils/zone';
 import {
+  containsDay,
   shiftPeriod,
   splitPeriod,
   type DayRange,
@@ -29,8 +30,8 @@ interface Baseline extends DayRange {
   isPartial: boolean;
 }
 
-const filterByDays = (rows: RecordingStatsRow[], { from, to }: DayRange) =>
-  rows.filter(({ day }) => day >= from && day <= to);
+const filterByDays = (rows: RecordingStatsRow[], days: DayRange) =>
+  rows.filter(({ day }) => containsDay(days, day));
 
 /** Returns the wall-clock time one `unit` before `localNow`. */
 function getBaselineEnd(unit: PeriodUnit, localNow: Dayjs): Dayjs {

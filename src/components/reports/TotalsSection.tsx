@@ -3,12 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChartMetricKey } from '../../analysis/reports/bucketViews';
 import { hasRecordings } from '../../analysis/reports/totals';
-import {
-  buildTotalsCsv,
-  buildTotalsPdf,
-} from '../../analysis/reports/totalsExport';
 import { useFormat } from '../../hooks/useFormat';
 import { useTotalsReport } from '../../hooks/useReports';
+import { useTotalsExport } from '../../hooks/useTotalsExport';
 import { LoadedView, Screen, StateCard } from '../common';
 import CostSummary from '../cost/CostSummary';
 import ExportButtons from '../export/ExportButtons';
@@ -29,6 +26,7 @@ const TotalsSection = ({
   const navigation = useNavigation();
   const format = useFormat(vin);
   const loadedReport = useTotalsReport(vin, period);
+  const { buildCsv, buildPdf } = useTotalsExport(vehicle);
   const [metricKey, setMetricKey] = useState<ChartMetricKey>('distanceKm');
 
   const emptyState = (
@@ -76,8 +74,8 @@ const TotalsSection = ({
                 t(`reports.period.units.${period.unit}`),
                 period.from,
               ]}
-              buildCsv={() => buildTotalsCsv(t, format, vehicle, report)}
-              buildPdf={() => buildTotalsPdf(t, format, vehicle, report)}
+              buildCsv={() => buildCsv(report)}
+              buildPdf={() => buildPdf(report)}
             />
           </>
         )}
