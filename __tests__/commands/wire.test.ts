@@ -1,9 +1,10 @@
 import { CARS } from '../../dev/car/profiles';
+import { createWorld } from '../../dev/world';
 import { COMMANDS } from '../../src/commands/catalogue';
 import { atTheControls, ownerOf } from '../support/commands';
 import { connectFleet } from '../support/account';
 import { pair } from '../support/keys';
-import { aWorld, THREE } from '../support/world';
+import { THREE } from '../support/world';
 import { body as bodywork } from './cases/body';
 import { climate } from './cases/climate';
 import { drivers } from './cases/drivers';
@@ -50,7 +51,8 @@ test.each(SIGNED_ONLY_CASES)(
 test.each(CASES)('$id sends $name $body', async example => {
   const { id, values, name, body = {}, before = {}, after = {} } = example;
   const { vin, id: carId } = CARS[example.car ?? 'x'];
-  const world = await aWorld();
+  // Not `aWorld`: its old SQLite build has a fixed heap, too small for this many databases.
+  const world = await createWorld();
   await (example.fleet ? connectFleet(world) : world.signIn());
   world.control.set(vin, before);
   const owner = ownerOf(world, vin);
