@@ -7,6 +7,26 @@ const read = file => fs.readFileSync(`ios/${file}`, 'utf8');
 const info = plist.parse(read('Odowatt/Info.plist'));
 const { objects } = parseProject(read('Odowatt.xcodeproj/project.pbxproj'));
 
+test('the scene manifest names SceneDelegate', () => {
+  const { UISceneConfigurations } = info.UIApplicationSceneManifest;
+  expect(
+    UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+  ).toMatchObject([
+    { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+  ]);
+});
+
+test('every Swift file is in the Sources build phase', () => {
+  const compiledPaths = Object.values(objects)
+    .find(object => object.isa === 'PBXSourcesBuildPhase')
+    .files.map(id => objects[objects[id].fileRef].path);
+  const expectedPaths = fs
+    .readdirSync('ios/Odowatt')
+    .filter(name => name.endsWith('.swift'))
+    .map(name => `Odowatt/${name}`);
+  expect(compiledPaths.sort()).toEqual(expectedPaths);
+});
+
 test('location updates go on in the background', () => {
   expect(info.UIBackgroundModes).toEqual(['location']);
 });
