@@ -2,10 +2,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { Job } from '../types/common';
 import { Cancelled } from '../utils/job';
 import { round } from '../utils/numbers';
+import { createTimeSlicer } from '../utils/timeSlicer';
 import { useServices } from './useServices';
-
-/** How long work may hold the screen before it gives way. */
-const STRETCH_MS = 25;
 
 /** Runs long work in pieces, with progress. Leaving the screen cancels it. */
 export function useJob() {
@@ -29,15 +27,16 @@ export function useJob() {
       const state = { cancelled: false };
       running.current = state;
       setProgress(0);
-      let gaveWayAt = 0;
+      let latestProgress = 0;
+      const yieldIfDue = createTimeSlicer(() => {
+        setProgress(round(latestProgress, 2));
+        return device.nextTurn();
+      });
       try {
         return await work({
           async step(done) {
-            if (Math.abs(Date.now() - gaveWayAt) >= STRETCH_MS) {
-              setProgress(round(done, 2));
-              await device.nextTurn();
-              gaveWayAt = Date.now();
-            }
+            latestProgress = done;
+            await yieldIfDue();
             if (state.cancelled) {
               throw new Cancelled();
             }

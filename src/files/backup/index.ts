@@ -11,7 +11,7 @@ import { readFrames, writeFrames } from './frames';
 import { newHeader, readHeader, type Header } from './header';
 
 /** Small enough for a phone to seal or open without a visible pause. */
-const FRAME_CHARACTERS = 24_000;
+const FRAME_CHARACTERS = 12_000;
 const SALT_BYTES = 16;
 
 /** How much of the progress bar the passphrase takes. */
