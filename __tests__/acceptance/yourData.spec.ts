@@ -27,7 +27,7 @@ test('signed out, an import asks for zone and car, previews, and lists its recor
     createUpload('tessie.csv', text),
   ]);
 
-  await getButton(page, /^Time zone/).click();
+  await getButton(page, 'Choose a time zone').click();
   await page
     .getByRole('searchbox', { name: 'City or country' })
     .fill('new york');

@@ -72,7 +72,7 @@ export async function createImportStage(sql: Sql) {
   let bufferedRowCount = 0;
   let blockCount = 0;
 
-  function packOpenBlocks() {
+  async function packOpenBlocks(yieldToUi: () => Promise<void>) {
     for (const { source, stream, samples } of openBlocks.values()) {
       samples.sort((a, b) => a.t - b.t);
       const firstT = samples[0]?.t ?? 0;
@@ -81,6 +81,7 @@ export async function createImportStage(sql: Sql) {
       writes.push(
         stageTable.add({ id: blockCount, source, stream, firstT, block }),
       );
+      await yieldToUi();
     }
     openBlocks.clear();
     bufferedRowCount = 0;
@@ -135,16 +136,16 @@ export async function createImportStage(sql: Sql) {
       openBlocks.set(key, block);
       bufferedRowCount += 1;
     },
-    async flushIfFull() {
+    async flushIfFull(yieldToUi: () => Promise<void>) {
       if (bufferedRowCount >= BLOCK_SIZE) {
-        packOpenBlocks();
+        await packOpenBlocks(yieldToUi);
       }
       if (writes.length >= BLOCKS_PER_WRITE) {
         await sql.write(writes.splice(0));
       }
     },
-    async flush() {
-      packOpenBlocks();
+    async flush(yieldToUi: () => Promise<void>) {
+      await packOpenBlocks(yieldToUi);
       await sql.write(writes.splice(0));
     },
     readSorted,

@@ -1,7 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import { offsetAt } from './zone';
 
-const MAX_RESULT_COUNT = 8;
+const MAX_RESULT_COUNT = 10;
 
 interface ZoneOption {
   /** The IANA name. */
@@ -29,7 +29,11 @@ const normalizeText = (text: string) =>
     .toLowerCase();
 
 function buildSearchIndex() {
-  const options = rawTimeZones.map(entry => {
+  // The populous zones have the most aliases, so they are listed first.
+  const entries = [...rawTimeZones].sort(
+    (a, b) => b.group.length - a.group.length,
+  );
+  const options = entries.map(entry => {
     const description = `${entry.countryName}: ${entry.mainCities.join(', ')}`;
     const terms = [
       description,

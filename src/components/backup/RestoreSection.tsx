@@ -13,6 +13,7 @@ const RestoreSection = () => {
       title={t('backup.restore.title')}
       icon="clock-rotate-left"
       hue="sky"
+      padded
     >
       <SettingsRow
         icon="folder-open"

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { ImportFormat } from '../../files/import/types';
-import { Avatar, Caption, Row } from '../common';
-import { FORMAT_ICONS } from './formatIcons';
+import { Avatar, Caption, Row, type IconName } from '../common';
+
+const FORMAT_ICONS: Record<ImportFormat, IconName> = {
+  teslaFi: 'file-csv',
+  tessie: 'file-zipper',
+  tessieRaw: 'file-zipper',
+  teslaMate: 'database',
+};
 
 interface Props {
   format: ImportFormat;
@@ -13,11 +19,7 @@ const FormatHeading = ({ format, notes }: Props) => {
   return (
     <Row gap="md">
       <Avatar icon={FORMAT_ICONS[format]} hue="orange" />
-      <Caption
-        variant="title"
-        title={t(`imports.formats.${format}`)}
-        notes={notes}
-      />
+      <Caption title={t(`imports.formats.${format}`)} notes={notes} />
     </Row>
   );
 };

@@ -50,12 +50,12 @@ const ImportPreview = ({ preview, filesLabel, onConfirm, onCancel }: Props) => {
           message={t('imports.preview.estimatedTimesNote')}
         />
       )}
-      {skipped.map(({ reason, rowCount, example = '' }) => (
+      {skipped.map(({ reason, rowCount, explanation }) => (
         <Banner
           key={reason}
           tone="warning"
           title={t('imports.skipped.title', getCountValues(rowCount))}
-          message={`${t(`imports.skipped.${reason}`)}\n${example}`.trim()}
+          message={explanation}
         />
       ))}
       {newCount > 0 && (

@@ -32,15 +32,15 @@ const QuestionsForm = ({
   onCancel,
 }: Props) => {
   const { format, questions } = inspection;
+  const { hint, abbreviation } = questions.zone ?? {};
   const { t } = useTranslation();
   const phoneZone = useServices().device.region.timeZone();
   const hasVehicles = useKnownVehicles().length > 0;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createAnswersSchema(t, questions)),
     defaultValues: {
-      zone: matchesOffsetHint(phoneZone, questions.zone?.hint)
-        ? phoneZone
-        : undefined,
+      // A wrong zone shifts every recording, so only a confirmed one is preselected.
+      zone: hint && matchesOffsetHint(phoneZone, hint) ? phoneZone : undefined,
       car: hasVehicles ? undefined : OTHER_CAR,
       typedVin: '',
     },
@@ -49,7 +49,6 @@ const QuestionsForm = ({
   const dateOrder = useController({ control, name: 'dateOrder' }).field;
   const car = useController({ control, name: 'car' }).field;
   const { errors } = formState;
-  const abbreviation = questions.zone?.abbreviation;
   const submitForm = handleSubmit(answers => onSubmit(answers));
 
   return (
@@ -66,11 +65,7 @@ const QuestionsForm = ({
           ]}
           error={errors.zone?.message}
         >
-          <ZonePicker
-            zone={zone.value}
-            hint={questions.zone.hint}
-            onChange={zone.onChange}
-          />
+          <ZonePicker zone={zone.value} hint={hint} onChange={zone.onChange} />
         </Question>
       )}
       {questions.dateOrder && (

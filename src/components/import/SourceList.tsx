@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StatusRow, Text } from '../common';
-import { FORMAT_ICONS } from './formatIcons';
+import { Text } from '../common';
+import FormatHeading from './FormatHeading';
 
 const SOURCES = ['teslaFi', 'tessie', 'teslaMate'] as const;
 
@@ -10,12 +10,10 @@ const SourceList = () => {
     <>
       <Text color="muted">{t('imports.intro')}</Text>
       {SOURCES.map(source => (
-        <StatusRow
+        <FormatHeading
           key={source}
-          icon={FORMAT_ICONS[source]}
-          hue="orange"
-          label={t(`imports.formats.${source}`)}
-          note={t(`imports.sources.${source}`)}
+          format={source}
+          notes={[t(`imports.sources.${source}`)]}
         />
       ))}
     </>

@@ -41,7 +41,7 @@ const ZonePicker = ({ zone, hint, onChange }: Props) => {
         note={zone ? undefined : hintText}
         onPress={() => setIsOpen(true)}
       />
-      {!!zone && !matchesOffsetHint(zone, hint) && (
+      {!!zone && hint && !matchesOffsetHint(zone, hint) && (
         <Banner tone="warning" title={t('zoneMismatch')} message={hintText} />
       )}
       {isOpen && (

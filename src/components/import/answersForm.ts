@@ -7,8 +7,8 @@ import { offsetAt } from '../../utils/zone';
 /** The `car` value for a VIN that the owner types. */
 export const OTHER_CAR = 'other';
 
-export const matchesOffsetHint = (zone: string, hint?: OffsetHint): boolean =>
-  !hint || offsetAt(hint.t, zone) === hint.offsetMs;
+export const matchesOffsetHint = (zone: string, hint: OffsetHint): boolean =>
+  offsetAt(hint.t, zone) === hint.offsetMs;
 
 /** Requires an answer to each of `questions`, and to nothing else. */
 export const createAnswersSchema = (t: TFunction, questions: ImportQuestions) =>

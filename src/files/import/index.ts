@@ -75,11 +75,12 @@ export function createImporter(database: Database, newId: () => string) {
 
     await readDocuments(files, reader.createParser, {
       async step(progress) {
-        await stage.flushIfFull();
-        await job.step(progress * PARSE_SHARE);
+        const yieldToUi = () => job.step(progress * PARSE_SHARE);
+        await yieldToUi();
+        await stage.flushIfFull(yieldToUi);
       },
     });
-    await stage.flush();
+    await stage.flush(() => job.step(PARSE_SHARE));
 
     const staged = { stage, reader, zone };
     const totals = createTotals();

@@ -6,7 +6,7 @@ import type { SkippedRows, SkipReason } from './types';
 const MAX_INVALID_ROW_COUNT = 10;
 const MAX_INVALID_ROW_SHARE = 0.1;
 
-const MAX_EXAMPLE_LENGTH = 40;
+const MAX_VALUE_LENGTH = 40;
 
 type InvalidRowReason = Exclude<SkipReason, 'duplicate' | 'unknownCar'>;
 
@@ -17,9 +17,12 @@ export class InvalidRowError extends Error {
   constructor(reason: InvalidRowReason, column?: string, value?: string) {
     super(`Invalid row: reason=${reason}, column=${column}`);
     this.reason = reason;
-    this.values = { column, value: value?.slice(0, MAX_EXAMPLE_LENGTH) };
+    this.values = { column, value: value?.slice(0, MAX_VALUE_LENGTH) };
   }
 }
+
+const explainSkip = (reason: SkipReason, values: object): string =>
+  i18n.t(`imports.skipped.${reason}`, { replace: values });
 
 /** Counts the rows of an import, and the skipped ones by reason. */
 export function createRowLog() {
@@ -27,32 +30,26 @@ export function createRowLog() {
   let totalRowCount = 0;
   let hasEstimatedTimes = false;
 
-  function skipRow(reason: SkipReason, example?: string) {
+  function skipRow(reason: SkipReason, values: object = {}) {
     const entry = skippedByReason.get(reason) ?? {
       reason,
       rowCount: 0,
-      example,
+      explanation: explainSkip(reason, values),
     };
     entry.rowCount += 1;
     skippedByReason.set(reason, entry);
   }
 
   function openDocument(fileName: string) {
-    const examples = new Map<InvalidRowReason, string>();
     let rowCount = 0;
     let invalidRowCount = 0;
-    let lastExample = '';
+    let firstExplanation = '';
 
     function skipInvalidRow(error: InvalidRowError, lineNumber: number) {
-      const { reason, values } = error;
-      lastExample =
-        examples.get(reason) ??
-        i18n.t(`imports.examples.${reason}`, {
-          replace: { ...values, fileName, lineNumber },
-        });
-      examples.set(reason, lastExample);
+      const values = { ...error.values, fileName, lineNumber };
+      firstExplanation ||= explainSkip(error.reason, values);
       invalidRowCount += 1;
-      skipRow(reason, lastExample);
+      skipRow(error.reason, values);
     }
 
     return {
@@ -80,7 +77,7 @@ export function createRowLog() {
           throw createRefusal('invalidRows', {
             invalidRowCount,
             rowCount,
-            example: lastExample,
+            explanation: firstExplanation,
           });
         }
       },

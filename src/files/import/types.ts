@@ -38,8 +38,8 @@ export type SkipReason =
 export interface SkippedRows {
   reason: SkipReason;
   rowCount: number;
-  /** Localized. Names the file, line and value of the first such row. */
-  example?: string;
+  /** Localized. For invalid rows, it names the file, line and value of the first. */
+  explanation: string;
 }
 
 /** The totals of one car's new recordings. */

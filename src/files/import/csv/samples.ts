@@ -28,6 +28,14 @@ const CHARGING_STATES = new Map(
   ].map(state => [normalizeKey(state), state]),
 );
 
+/** Without `text`, a positive charger power still proves a charge. */
+function parseChargingState(text: string | undefined, sample: Sample) {
+  if (text === undefined) {
+    return (sample.chargerPowerKw ?? 0) > 0 ? 'Charging' : undefined;
+  }
+  return CHARGING_STATES.get(normalizeKey(text)) ?? text;
+}
+
 function inferChargeCurrent(sample: Sample): Sample['current'] {
   if ((sample.chargerPowerKw ?? 0) > MAX_AC_POWER_KW) {
     return 'DC';
@@ -58,11 +66,10 @@ export function createSampleParser(
 
   return (cells: string[], t: number): Sample => {
     const sample = parseNumbers(cells, t);
-    const state = readCell(cells, stateIndex);
+    const state = parseChargingState(readCell(cells, stateIndex), sample);
     sample.gear = GEARS.get(normalizeKey(readCell(cells, gearIndex) ?? ''));
-    sample.chargingState =
-      state && (CHARGING_STATES.get(normalizeKey(state)) ?? state);
-    if (state && sample.chargingState !== 'Disconnected') {
+    sample.chargingState = state;
+    if (state && state !== 'Disconnected') {
       sample.current =
         parseChargeCurrent(readCell(cells, fastChargerIndex)) ??
         inferChargeCurrent(sample);

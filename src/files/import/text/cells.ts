@@ -35,6 +35,7 @@ export function parseNumber(text: string, decimalMark: DecimalMark): number {
   }
   const compact = text
     .replace(/(\d)[\s'’](?=\d{3})/g, '$1')
+    .replace(/(\d)\s?%$/, '$1')
     .replace('\u2212', '-');
   const ungrouped = GROUPED_NUMBER[decimalMark].test(compact)
     ? compact.replace(GROUP_SEPARATOR[decimalMark], '')

@@ -8,7 +8,7 @@ import { createZipExtractor, isZipFile } from './zip';
 /** Each read is a native call, so reads are larger than the chunks parsed. */
 const READ_BYTES = 256 * 1024;
 /** Parsed between two `job.step` calls. */
-const TEXT_CHUNK_BYTES = 16 * 1024;
+const TEXT_CHUNK_BYTES = 8 * 1024;
 const ZIP_CHUNK_BYTES = 4 * 1024;
 
 /** A picked file, or a CSV entry of a picked zip archive. */

@@ -4,7 +4,7 @@ import { createRefusal } from '../refusal';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
-export interface EntryChunk {
+interface EntryChunk {
   entryName: string;
   bytes: Uint8Array;
 }
