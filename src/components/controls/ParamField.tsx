@@ -3,9 +3,9 @@ import { PIN_LENGTH, type Param, type Value } from '../../commands/params';
 import { useWording } from '../../hooks/useWording';
 import {
   FilterPills,
-  Pill,
   Row,
   Stack,
+  SwitchRow,
   Text,
   TextField,
   TimePill,
@@ -34,13 +34,7 @@ const ParamField = ({ param, value, onSubmit, ...field }: Props) => {
 
   switch (param.kind) {
     case 'flag':
-      return (
-        <Pill
-          label={label}
-          selected={!!value}
-          onPress={() => onChange(!value)}
-        />
-      );
+      return <SwitchRow label={label} value={!!value} onChange={onChange} />;
     case 'choice':
       return (
         <Stack gap="xs">

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { maskReply } from '../../analysis/rawData/mask';
 import { useAction } from '../../hooks/useAction';
+import { useCramped } from '../../hooks/useCramped';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { Dialog, Pill, SwitchRow } from '../common';
@@ -16,6 +17,7 @@ const HandOver = ({ text, fileName }: Props) => {
   const { t } = useTranslation();
   const { device } = useServices();
   const toast = useToast();
+  const cramped = useCramped();
   const [way, setWay] = useState<'copy' | 'share'>();
   const [hidePrivate, setHidePrivate] = useState(true);
 
@@ -40,12 +42,12 @@ const HandOver = ({ text, fileName }: Props) => {
   return (
     <>
       <Pill
-        icon="copy"
+        icon={cramped ? undefined : 'copy'}
         label={t('rawData.copyAll')}
         onPress={() => setWay('copy')}
       />
       <Pill
-        icon="share-nodes"
+        icon={cramped ? undefined : 'share-nodes'}
         label={t('common.share')}
         busy={handOver.busy}
         onPress={() => setWay('share')}
