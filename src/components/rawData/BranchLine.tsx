@@ -20,6 +20,8 @@ const GROUPS = new Map<string, [IconName, Hue]>([
   ['gui_settings', ['display', 'purple']],
   ['vehicle_config', ['screwdriver-wrench', 'orange']],
   ['vehicle_state', ['car', 'red']],
+  ['charge_schedule_data', ['calendar-days', 'green']],
+  ['preconditioning_schedule_data', ['calendar-days', 'sky']],
   ['superchargers', ['charging-station', 'red']],
   ['destination_charging', ['plug', 'green']],
   ['release_notes', ['file-lines', 'sky']],
@@ -54,5 +56,5 @@ const BranchLine = ({ node, top, open, ...press }: Props) => {
 export default BranchLine;
 
 const styles = StyleSheet.create({
-  key: { flex: 1 },
+  key: { flex: 1, minWidth: 0 },
 });
