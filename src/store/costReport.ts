@@ -1,6 +1,7 @@
 import { calculateChargeCost } from '../analysis/cost/chargeCost';
 import { buildCostReport, type CostReport } from '../analysis/cost/costReport';
 import type { DayRange } from '../analysis/reports/period';
+import { hasActivity } from '../analysis/reports/totals';
 import type { CoreServices } from '../services/core';
 import { mapWithYields } from '../utils/mapWithYields';
 
@@ -15,11 +16,9 @@ export async function loadCostReport(
     database.places.list(),
     database.chargeTotals.getByRecordingId(vin, recordings),
   ]);
-  // A recording in which charging never began is not a charge.
-  const chargeRecordings = recordings.filter(
-    ({ id, kind, stats }) =>
-      kind === 'charge' && (stats.durationS || enteredTotals.has(id)),
-  );
+  const chargeRecordings = recordings
+    .filter(({ kind }) => kind === 'charge')
+    .filter(hasActivity);
   const charges = await mapWithYields(
     chargeRecordings,
     recording => ({

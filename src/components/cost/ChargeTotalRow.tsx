@@ -4,7 +4,7 @@ import { useMoneyFormat, usePersistCurrency } from '../../hooks/useCost';
 import { useServices } from '../../hooks/useServices';
 import { createDecimalSchema, formatDecimalInput } from '../../utils/decimal';
 import { SettingsRow } from '../common';
-import SingleFieldDialog from './SingleFieldDialog';
+import SingleFieldDialog from '../common/SingleFieldDialog';
 
 interface Props {
   recordingId: string;

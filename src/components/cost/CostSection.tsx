@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCostReport } from '../../hooks/useCost';
 import { FilterPills, ListScreen, LoadedView, StateCard } from '../common';
-import MethodCard from '../places/MethodCard';
+import MethodCard from '../logbook/MethodCard';
 import PeriodSelector from '../reports/PeriodSelector';
 import type { ReportSectionProps } from '../reports/sectionProps';
 import ChargeRow from './ChargeRow';
 import CostByPlace from './CostByPlace';
+import CostChartCard from './CostChartCard';
 import CostTotalsCard from './CostTotalsCard';
 
 const METHOD_TOPICS = ['cost', 'unpriced', 'perDistance'] as const;
@@ -54,6 +55,9 @@ const CostSection = ({
             {report => (
               <>
                 <CostTotalsCard vin={vehicle.vin} report={report} />
+                {report.pricedCount > 0 && (
+                  <CostChartCard period={period} charges={report.charges} />
+                )}
                 <CostByPlace byPlace={report.byPlace} />
                 <MethodCard
                   paragraphs={METHOD_TOPICS.map(topic =>

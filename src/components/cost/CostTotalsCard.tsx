@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { CostReport } from '../../analysis/cost/costReport';
 import { Button, SectionCard } from '../common';
-import HelpText from '../places/HelpText';
+import Footnote from '../reports/Footnote';
 import CostTiles from './CostTiles';
 
 interface Props {
@@ -26,9 +26,9 @@ const CostTotalsCard = ({ vin, report }: Props) => {
       }
     >
       <CostTiles vin={vin} report={report} />
-      <HelpText>
+      <Footnote>
         {t(report.pricedCount > 0 ? 'cost.basis' : 'cost.noPrices')}
-      </HelpText>
+      </Footnote>
     </SectionCard>
   );
 };

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useMoneyFormat } from '../../hooks/useCost';
 import { useSettings } from '../../hooks/useSettings';
 import { SettingsRow } from '../common';
-import SingleFieldDialog from './SingleFieldDialog';
+import SingleFieldDialog from '../common/SingleFieldDialog';
 
 const CURRENCY_CODE = /^[A-Z]{3}$/;
 

@@ -6,7 +6,7 @@ import { useMoneyFormat } from '../../hooks/useCost';
 import { useFormat } from '../../hooks/useFormat';
 import type { Tariff } from '../../types/places';
 import { FormField, IconButton, Row, TimePill } from '../common';
-import FieldError from '../places/FieldError';
+import FieldError from '../common/FieldError';
 
 interface Props {
   control: Control<TariffFormValues, unknown, Tariff>;

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import type { Tariff } from '../../types/places';
 import { formatDecimalInput } from '../../utils/decimal';
 import { Button, Dialog, Pill, Text } from '../common';
-import DayField from '../places/DayField';
+import DayField from '../common/DayField';
 import RateFields from './RateFields';
 
 /** The start hours offered for new rates: day, night, then evening peak. */

@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import type { Tariff } from '../../types/places';
 import { Pill, SettingsRow } from '../common';
-import HelpText from '../places/HelpText';
+import Footnote from '../reports/Footnote';
 import TariffDialog from './TariffDialog';
 
 interface Props {
@@ -40,7 +40,7 @@ const TariffList = ({ tariffs, onChange }: Props) => {
 
   return (
     <>
-      {isEmpty && <HelpText>{t('cost.tariff.none')}</HelpText>}
+      {isEmpty && <Footnote>{t('cost.tariff.none')}</Footnote>}
       {tariffs.map(({ fromDay, rates }, index) => (
         <SettingsRow
           key={fromDay}

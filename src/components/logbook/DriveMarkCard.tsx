@@ -4,7 +4,7 @@ import { describeMark } from '../../analysis/logbook/labels';
 import { useDriveEntry } from '../../hooks/useLogbook';
 import type { Recording } from '../../types/recording';
 import { LoadedView, SectionCard, SettingsRow } from '../common';
-import HelpText from '../places/HelpText';
+import Footnote from '../reports/Footnote';
 import PositionRow from '../places/PositionRow';
 import EntryCategory from './EntryCategory';
 import EntryDialog from './EntryDialog';
@@ -21,7 +21,7 @@ const DriveMarkCard = ({ recording }: { recording: Recording }) => {
       <PositionRow kind="end" position={stats?.endPosition} />
       <LoadedView
         loaded={loaded}
-        empty={<HelpText>{t('logbook.entry.noDistance')}</HelpText>}
+        empty={<Footnote>{t('logbook.entry.noDistance')}</Footnote>}
       >
         {entry => {
           const [purpose, source] = describeMark(t, entry);

@@ -10,8 +10,8 @@ import type { DayRange } from '../../analysis/reports/period';
 import { useFormat } from '../../hooks/useFormat';
 import type { Mark } from '../../types/logbook';
 import { Button, Dialog, FormField, SwitchRow } from '../common';
-import DayField from '../places/DayField';
-import FieldError from '../places/FieldError';
+import DayField from '../common/DayField';
+import FieldError from '../common/FieldError';
 import CategoryControl from './CategoryControl';
 import RecentPurposes from './RecentPurposes';
 

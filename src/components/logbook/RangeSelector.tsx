@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DayRange, Period } from '../../analysis/reports/period';
 import { space } from '../../theme';
 import { Button, Card, Row } from '../common';
-import DayField from '../places/DayField';
+import DayField from '../common/DayField';
 import PeriodSelector from '../reports/PeriodSelector';
 
 interface Props {

@@ -7,7 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import type { Position } from '../../types/common';
 import { MINUTE } from '../../utils/clock';
 import { SectionCard, SettingsRow } from '../common';
-import HelpText from './HelpText';
+import Footnote from '../reports/Footnote';
 
 const AddPlaceSection = ({ unnamedStops }: { unnamedStops: UnnamedStop[] }) => {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ const AddPlaceSection = ({ unnamedStops }: { unnamedStops: UnnamedStop[] }) => {
           />
         );
       })}
-      <HelpText>{t('places.list.addHelp')}</HelpText>
+      <Footnote>{t('places.list.addHelp')}</Footnote>
     </SectionCard>
   );
 };

@@ -7,7 +7,7 @@ import {
 } from '../../../components/common';
 import CurrencyRow from '../../../components/cost/CurrencyRow';
 import AddPlaceSection from '../../../components/places/AddPlaceSection';
-import HelpText from '../../../components/places/HelpText';
+import Footnote from '../../../components/reports/Footnote';
 import PlaceRow from '../../../components/places/PlaceRow';
 import RouteMarkRow from '../../../components/places/RouteMarkRow';
 import { usePlaces, usePlacesOverview } from '../../../hooks/usePlaces';
@@ -46,7 +46,7 @@ const PlacesScreen = () => {
                     mark={mark}
                   />
                 ))}
-                <HelpText>{t('places.defaults.help')}</HelpText>
+                <Footnote>{t('places.defaults.help')}</Footnote>
               </SectionCard>
             )}
           </>

@@ -2,8 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Dialog, FormField } from '../common';
-import type { TextFieldProps } from '../common/TextField';
+import Dialog from './Dialog';
+import FormField from './FormField';
+import type { TextFieldProps } from './TextField';
 
 interface Props<Value> extends TextFieldProps {
   title: string;

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
-import { DatePill, Row, Text } from '../common';
+import DatePill from './DatePill';
+import Row from './Row';
+import Text from './Text';
 import FieldError from './FieldError';
 
 interface Props {

@@ -1,4 +1,4 @@
-import { Text } from '../common';
+import Text from './Text';
 
 /** The error of a form control that is not a text field. */
 const FieldError = ({ error }: { error?: { message?: string } }) =>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CollapsibleCard } from '../common';
-import HelpText from './HelpText';
+import Footnote from '../reports/Footnote';
 
 const MethodCard = ({ paragraphs }: { paragraphs: string[] }) => {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ const MethodCard = ({ paragraphs }: { paragraphs: string[] }) => {
       hue="sky"
     >
       {paragraphs.map(paragraph => (
-        <HelpText key={paragraph}>{paragraph}</HelpText>
+        <Footnote key={paragraph}>{paragraph}</Footnote>
       ))}
     </CollapsibleCard>
   );
