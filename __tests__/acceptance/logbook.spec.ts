@@ -45,12 +45,12 @@ test("a place named from the car's position keeps its radius and prices", async 
   await getButton(page, 'Save').click();
 
   await expect(
-    page.getByText('Within 125 m · €0.20 – €0.31/kWh'),
+    page.getByText('Within 125 m · £0.20 – £0.31/kWh'),
   ).toBeVisible();
   await getButton(page, /^Currency/).click();
-  await page.getByRole('textbox', { name: 'Currency code' }).fill('gbp');
+  await page.getByRole('textbox', { name: 'Currency code' }).fill('eur');
   await getButton(page, 'Save').click();
-  await getButton(page, /^Home.*£0\.31/).click();
+  await getButton(page, /^Home.*€0\.31/).click();
   await getButton(page, 'Delete this place').click();
   await getButton(page, 'Delete').click();
   await expect(page.getByText('No places yet')).toBeVisible();
@@ -105,7 +105,7 @@ test('an unpriced charge takes a typed total', async ({ page, app }) => {
   await app.loadDemoYear();
   await openReport(page, app, 'Cost');
   await getRadio(page, 'Year').click();
-  await expect(getGroup(page, /^Per 100 km: €\d/)).toBeVisible();
+  await expect(getGroup(page, /^Per 100 km: £\d/)).toBeVisible();
   await app.expectAccessible();
 
   await getRadio(page, 'Unpriced · 1').click();
@@ -113,8 +113,28 @@ test('an unpriced charge takes a typed total', async ({ page, app }) => {
   await getButton(page, 'Enter the total paid').click();
   await page.getByRole('textbox', { name: 'Total paid' }).fill('21,40');
   await getButton(page, 'Save').click();
-  await expect(getGroup(page, 'Charging cost')).toContainText('€21.40');
+  await expect(getGroup(page, 'Charging cost')).toContainText('£21.40');
 
   await app.goBack();
   await expect(getGroup(page, 'Unpriced: 0 charges')).toBeVisible();
+});
+
+test("a drive's detail names its start and marks it", async ({ page, app }) => {
+  await app.startWith(CARS.y);
+  await app.loadDemoYear();
+  await openReport(page, app, 'Logbook');
+  await getButton(page, /^Previous/).click();
+  await getRadio(page, /^To do/).click();
+  await getButton(page, /^Drive/)
+    .first()
+    .click();
+  await getButton(page, 'Open the recording').click();
+
+  const card = getGroup(page, /^Logbook$/);
+  await getButton(card, 'Name this place Start').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Cabin');
+  await getButton(page, 'Save').click();
+  await expect(getButton(card, 'Cabin Start')).toBeVisible();
+  await getRadio(card, 'Private').click();
+  await expect(getRadio(card, 'Private')).toBeChecked();
 });

@@ -18,7 +18,7 @@ const createDayNightRates = (dayPrice: number, nightPrice: number): Rate[] => [
   { fromMinute: 23 * 60, pricePerKwh: nightPrice },
 ];
 
-/** The lake has no name, and the fast charger no price for its older charges. */
+/** The lake and the cabin stay unnamed, and older fast charges stay unpriced. */
 const DEMO_PLACES: DemoPlace[] = [
   {
     key: 'home',
@@ -33,7 +33,6 @@ const DEMO_PLACES: DemoPlace[] = [
   { key: 'client', address: '80 Harbour Road', radiusM: 150 },
   { key: 'market' },
   { key: 'gym' },
-  { key: 'cabin', radiusM: 250 },
   {
     key: 'fastCharger',
     tariffs: [{ monthsAgo: 1, rates: [{ fromMinute: 0, pricePerKwh: 0.49 }] }],

@@ -14,18 +14,13 @@ export const GROUP_HUES: Record<EntryGroup, Hue> = {
   mismatch: 'red',
 };
 
-/** Such as "Home → Office" or "Unrecorded · To Home". */
-export function formatEntryTitle(
+/** Such as "Home → Office", or the entry's kind if neither end has a name. */
+export const formatEntryTitle = (
   t: TFunction,
   { kind, start, end }: LogbookEntry,
-): string {
-  const route = formatRoute(t, start.place, end.place);
-  const kindLabel = t(`logbook.kinds.${kind}`);
-  if (!route) {
-    return kindLabel;
-  }
-  return kind === 'drive' ? route : `${kindLabel} · ${route}`;
-}
+): string =>
+  (kind !== 'mismatch' && formatRoute(t, start.place, end.place)) ||
+  t(`logbook.kinds.${kind}`);
 
 /** The place's name and address, or else the coordinates. Empty if the position is unknown. */
 export function formatEndpoint(
@@ -39,30 +34,45 @@ export function formatEndpoint(
   return position ? formatPosition(t, format, position) : '';
 }
 
-/** The start and end of a drive, or the times of the two readings around a gap. */
+/** The start and end of a drive, or the readings around a gap. Empty for a gap that the owner dated. */
 export function formatEntryTimes(
   t: TFunction,
   format: Format,
   entry: LogbookEntry,
 ): string {
   const { kind, start, end, zone } = entry;
-  const days = getPossibleDays(entry);
-  const formatTime =
-    days.from === days.to || kind === 'drive' ? format.time : format.dateTime;
-  return t(kind === 'drive' ? 'logbook.range.text' : 'logbook.entry.between', {
-    from: formatTime(start.t, zone),
-    to: formatTime(end.t, zone),
-  });
+  const times = {
+    from: format.time(start.t, zone),
+    to: format.time(end.t, zone),
+  };
+  if (kind === 'drive') {
+    return t('logbook.range.text', times);
+  }
+  const { from, to } = getPossibleDays(entry);
+  if (from === to) {
+    return t('logbook.entry.between', times);
+  }
+  return entry.isDayEstimated
+    ? t('logbook.entry.between', { from: format.day(from), to: format.day(to) })
+    : '';
 }
 
-/** Such as "4 May 2026 · 07:41 – 08:05". An estimated day is left out. */
-export function formatEntryDate(
+/** Such as "4 May 2026 · 07:41 – 08:05" or "Unrecorded · 4 May 2026". */
+export function formatEntrySubtitle(
   t: TFunction,
   format: Format,
   entry: LogbookEntry,
 ): string {
-  const times = formatEntryTimes(t, format, entry);
-  return entry.isDayEstimated ? times : `${format.day(entry.day)} · ${times}`;
+  const { kind, start, end, day, isDayEstimated } = entry;
+  const isKindHidden =
+    kind === 'unrecorded' && (start.place ?? end.place) !== null;
+  return [
+    isKindHidden && t('logbook.kinds.unrecorded'),
+    !isDayEstimated && format.day(day),
+    formatEntryTimes(t, format, entry),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** Such as "84,120.3 – 84,141.0 km". */

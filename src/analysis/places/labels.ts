@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Position } from '../../types/common';
+import type { PlacePair } from '../../types/logbook';
 import type { Place } from '../../types/places';
 import type { Recording } from '../../types/recording';
 import type { Format } from '../../utils/format';
@@ -30,6 +31,18 @@ export function formatRecordingPlaces(
   return kind === 'drive'
     ? formatRoute(t, start, findPlace(places, stats?.endPosition))
     : start && t('places.chargeAt', { place: start.name });
+}
+
+/** Such as "Home ⇄ Office", in alphabetical order. `places` is sorted by name. */
+export function formatPlacePair(
+  t: TFunction,
+  { firstPlaceId, secondPlaceId }: PlacePair,
+  places: Place[],
+): string {
+  const [first, second = first] = places
+    .filter(({ id }) => id === firstPlaceId || id === secondPlaceId)
+    .map(({ name }) => name);
+  return t('places.pair', { first, second });
 }
 
 /** Such as "48.1371° N · 11.5754° E". */

@@ -4,14 +4,16 @@ import {
   type LogbookEntry,
 } from '../../analysis/logbook/entries';
 import {
-  formatEntryDate,
+  formatEntrySubtitle,
   formatEntryTitle,
   formatOdometerRange,
 } from '../../analysis/logbook/labels';
 import type { MarkValues } from '../../analysis/logbook/markForm';
 import { getPlacePair } from '../../analysis/places/findPlace';
+import { formatPlacePair } from '../../analysis/places/labels';
 import { useFormat } from '../../hooks/useFormat';
 import { useMarkActions } from '../../hooks/useLogbook';
+import { usePlaces } from '../../hooks/usePlaces';
 import { useServices } from '../../hooks/useServices';
 import MarkDialog from './MarkDialog';
 
@@ -27,6 +29,7 @@ const EntryDialog = ({ vin, entry, onOpenRecording, onClose }: Props) => {
   const { t } = useTranslation();
   const { database, clock } = useServices();
   const format = useFormat(vin);
+  const places = usePlaces();
   const { saveMark, removeMark } = useMarkActions(vin, entry);
   const pair = kind === 'drive' ? getPlacePair(start.place, end.place) : null;
   const possibleDays = getPossibleDays(entry);
@@ -59,17 +62,10 @@ const EntryDialog = ({ vin, entry, onOpenRecording, onClose }: Props) => {
   return (
     <MarkDialog
       title={formatEntryTitle(t, entry)}
-      message={`${formatEntryDate(t, format, entry)}\n${t('logbook.totals.odometer', { range })}`}
+      message={`${formatEntrySubtitle(t, format, entry)}\n${t('logbook.totals.odometer', { range })}`}
       mark={mark}
       dating={isDatable ? { day: entry.day, possibleDays } : undefined}
-      pairLabel={
-        pair
-          ? t('places.pair', {
-              first: start.place?.name,
-              second: end.place?.name,
-            })
-          : undefined
-      }
+      pairLabel={pair ? formatPlacePair(t, pair, places) : undefined}
       removal={
         mark?.source === 'own'
           ? { label: t('logbook.form.remove'), onRemove: removeMark }

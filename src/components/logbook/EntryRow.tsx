@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LogbookEntry } from '../../analysis/logbook/entries';
 import {
   describeMark,
-  formatEntryDate,
+  formatEntrySubtitle,
   formatEntryTitle,
 } from '../../analysis/logbook/labels';
 import { lacksPurpose } from '../../analysis/logbook/totals';
@@ -24,7 +24,7 @@ const EntryRow = ({ vin, entry, onEdit }: Props) => {
   const { colors } = useTheme();
   const format = useFormat(vin);
   const title = formatEntryTitle(t, entry);
-  const date = formatEntryDate(t, format, entry);
+  const subtitle = formatEntrySubtitle(t, format, entry);
   const promptColor = lacksPurpose(entry) ? 'warning' : 'muted';
 
   const heading = (
@@ -36,7 +36,7 @@ const EntryRow = ({ vin, entry, onEdit }: Props) => {
         </View>
       </Row>
       <Text variant="label" color="muted">
-        {date}
+        {subtitle}
       </Text>
     </>
   );
@@ -54,7 +54,7 @@ const EntryRow = ({ vin, entry, onEdit }: Props) => {
   return (
     <Card
       role="group"
-      aria-label={`${title}, ${date}`}
+      aria-label={`${title}, ${subtitle}`}
       filled={kind === 'drive'}
       style={[
         styles.card,

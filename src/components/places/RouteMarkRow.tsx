@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GROUP_HUES } from '../../analysis/logbook/labels';
+import { formatPlacePair } from '../../analysis/places/labels';
 import { usePlaces } from '../../hooks/usePlaces';
 import { useServices } from '../../hooks/useServices';
 import type { RouteMark } from '../../types/logbook';
@@ -13,11 +14,7 @@ const RouteMarkRow = ({ mark }: { mark: RouteMark }) => {
   const { database, clock } = useServices();
   const places = usePlaces();
   const [isEditing, setIsEditing] = useState(false);
-  const getName = (id: string) => places.find(place => place.id === id)?.name;
-  const title = t('places.pair', {
-    first: getName(mark.firstPlaceId),
-    second: getName(mark.secondPlaceId),
-  });
+  const title = formatPlacePair(t, mark, places);
 
   return (
     <>

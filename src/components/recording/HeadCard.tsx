@@ -39,7 +39,7 @@ const HeadCard = ({ recording, stats }: OpenRecording) => {
       subtitle={placeTitle ? `${kindLabel} · ${carName}` : carName}
       trailing={<StatusBadge status={recording.status} />}
     >
-      <Row wrap gap="lg">
+      <Row wrap gap="lg" style={styles.headlines}>
         {HEADLINES[kind].map(figure).map(({ label, measure, note: remark }) => (
           <View
             key={label}
@@ -75,4 +75,8 @@ const HeadCard = ({ recording, stats }: OpenRecording) => {
 
 export default HeadCard;
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 }, words: { flex: 1 } });
+const styles = StyleSheet.create({
+  headlines: { alignItems: 'flex-start' },
+  grow: { flexGrow: 1 },
+  words: { flex: 1 },
+});
