@@ -72,7 +72,7 @@ test('the logbook marks entries and exports a custom range', async ({
 
   const filters = page.getByRole('radiogroup', { name: 'Entries shown' });
   await getRadio(filters, 'Unrecorded').click();
-  const gap = getGroup(page, /^Unrecorded/).first();
+  const gap = getGroup(page, /Unrecorded/).first();
   await getRadio(gap, 'Business').click();
   await expect(getRadio(gap, 'Business')).toBeChecked();
   await getButton(gap, /Add a purpose/).click();

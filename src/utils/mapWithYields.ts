@@ -1,6 +1,5 @@
 import type { Device } from '../types/device';
-
-const TIME_SLICE_MS = 25;
+import { createTimeSlicer } from './timeSlicer';
 
 /** Like `Array.map`, but awaits `nextTurn` after each time slice so that the UI can render. */
 export async function mapWithYields<Item, Result>(
@@ -8,14 +7,11 @@ export async function mapWithYields<Item, Result>(
   mapItem: (item: Item) => Result,
   nextTurn: Device['nextTurn'],
 ): Promise<Result[]> {
+  const yieldIfDue = createTimeSlicer(nextTurn);
   const results: Result[] = [];
-  let sliceStartedAt = Date.now();
   for (const item of items) {
     results.push(mapItem(item));
-    if (Date.now() - sliceStartedAt >= TIME_SLICE_MS) {
-      await nextTurn();
-      sliceStartedAt = Date.now();
-    }
+    await yieldIfDue();
   }
   return results;
 }
