@@ -39,7 +39,7 @@ const createSavingFiles = (outputPath: string): Files => ({
 
 /** Writes every export of a recording to `outputDirectory` through the app's exporter, in metric units. */
 export async function writeExportFiles(
-  { database, device, t }: Services,
+  { database, device, places, t }: Services,
   recordingId: string,
   outputDirectory: string,
 ): Promise<void> {
@@ -52,6 +52,7 @@ export async function writeExportFiles(
     const files = createSavingFiles(path.join(outputDirectory, fileName));
     const exporter = createExporter({
       database,
+      places,
       device: { ...device, files },
       formatFor: () => createFormat(t, device.region, METRIC),
     });

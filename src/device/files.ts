@@ -6,6 +6,7 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { fromByteArray, toByteArray } from 'base64-js';
+import { strToU8 } from 'fflate';
 import RNFS from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { getCountry } from 'react-native-localize';
@@ -80,10 +81,11 @@ export const files: Files = {
     await RNFS.writeFile(path, '');
     return {
       ...exportFile(path),
-      append: piece =>
-        typeof piece === 'string'
-          ? RNFS.appendFile(path, piece, 'utf8')
-          : RNFS.appendFile(path, fromByteArray(piece), 'base64'),
+      append(piece) {
+        // RNFS's own UTF-8 encoder is slow JavaScript, and throws on a lone surrogate.
+        const bytes = typeof piece === 'string' ? strToU8(piece) : piece;
+        return RNFS.appendFile(path, fromByteArray(bytes), 'base64');
+      },
     };
   },
   async printPdf(name, html) {

@@ -1,6 +1,12 @@
 import type { Job } from '../types/common';
 
-const BATCH_SIZE = 100;
+/** A third of a storage block, which a phone encodes and writes without a visible stall. */
+const BATCH_SIZE = 80;
+
+export const splitIntoBatches = <Item>(items: Item[]): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
 
 /** Passes `items` to `processBatch` in slices, with a `job` step after each. */
 export async function forEachBatch<Item>(
@@ -8,9 +14,9 @@ export async function forEachBatch<Item>(
   job: Job,
   processBatch: (batch: Item[]) => unknown,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    const batch = items.slice(start, start + BATCH_SIZE);
+  const batches = splitIntoBatches(items);
+  for (const [index, batch] of batches.entries()) {
     await processBatch(batch);
-    await job.step((start + batch.length) / items.length);
+    await job.step((index + 1) / batches.length);
   }
 }

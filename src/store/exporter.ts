@@ -17,6 +17,7 @@ import type {
   RecordingExportKind,
 } from '../types/exports';
 import type { ExportFile, OutputFile } from '../types/files';
+import type { Place } from '../types/places';
 import type { Format } from '../utils/format';
 import { partOf } from '../utils/job';
 import { createQueue } from '../utils/queue';
@@ -26,6 +27,7 @@ import { wallClock } from '../utils/zone';
 interface Dependencies {
   database: Database;
   device: Pick<Device, 'files' | 'region' | 'clock'>;
+  places: { getState(): { places: Place[] } };
   formatFor(vin: string): Format;
 }
 
@@ -44,7 +46,12 @@ const MIME_TYPES = {
 const PROGRESS_BEFORE_PRINT = 0.7;
 
 /** Writes export files. A failed or cancelled export leaves no file. */
-export function createExporter({ database, device, formatFor }: Dependencies) {
+export function createExporter({
+  database,
+  device,
+  places,
+  formatFor,
+}: Dependencies) {
   const { files, region, clock } = device;
   // The native printer takes one document at a time, and a cancelled job cannot stop it.
   const enqueuePrint = createQueue();
@@ -94,7 +101,13 @@ export function createExporter({ database, device, formatFor }: Dependencies) {
     const vehicles = await database.vehicles.all();
     const vehicle = vehicles.find(stored => stored.vin === vin);
     const carName = format.carName(vehicle ?? vehicleFromVin(vin));
-    return { ...open, database, carName, format };
+    return {
+      ...open,
+      database,
+      carName,
+      format,
+      places: places.getState().places,
+    };
   }
 
   async function exportRecording(

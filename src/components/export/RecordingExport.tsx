@@ -29,7 +29,7 @@ const RecordingExport = ({ open: stored }: { open: OpenRecording }) => {
     />
   ) : (
     <Button
-      icon="share-nodes"
+      icon="arrow-up-from-bracket"
       label={t(`exports.kinds.${exportKind}.share`)}
       onPress={shareRecording}
     />

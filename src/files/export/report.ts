@@ -1,28 +1,44 @@
 import { FIGURE_KEYS, figureOf } from '../../analysis/figures';
 import { hasPoints } from '../../analysis/geometry/chart';
 import { isPlaced } from '../../analysis/geometry/route';
+import { formatRecordingPlaces } from '../../analysis/places/labels';
 import { chartsOf } from '../../analysis/recordingCharts';
 import { i18n } from '../../locales';
 import type { PdfBlock, PdfChart, PdfDocument } from '../../types/exports';
+import { dayOf } from '../../utils/zone';
 import { formatTitle, getStartTime, type ExportSource } from './source';
 
-/** The first two charts have the most detail, and get the full width. */
-const FULL_WIDTH_CHART_COUNT = 2;
+/** Such as "10:00 – 10:45". An end on a later day includes its date. */
+function formatTimeRange(source: ExportSource): string {
+  const {
+    recording: { zone },
+    stats,
+    format,
+  } = source;
+  const startTime = getStartTime(source);
+  const endTime = stats.toT ?? startTime;
+  const isSameDay = dayOf(startTime, zone) === dayOf(endTime, zone);
+  const start = format.time(startTime, zone);
+  const end = isSameDay
+    ? format.time(endTime, zone)
+    : format.dateTime(endTime, zone);
+  return start === end ? start : `${start} – ${end}`;
+}
 
 function formatSubtitle(source: ExportSource): string {
-  const { recording, stats, carName, format } = source;
-  const { zone, sampleCount } = recording;
-  const start = format.time(getStartTime(source), zone);
-  const end = stats.toT === null ? start : format.time(stats.toT, zone);
-  return [
+  const { recording, stats, carName, places, format } = source;
+  const { kind, sampleCount } = recording;
+  const parts = [
     carName,
-    start === end ? start : `${start} – ${end}`,
+    formatTimeRange(source),
+    formatRecordingPlaces(i18n.t, { kind, stats }, places),
     i18n.t(`detail.sources.${recording.source}`),
     i18n.t('detail.samples', {
       count: sampleCount,
       shown: format.number(sampleCount),
     }),
-  ].join(' · ');
+  ];
+  return parts.filter(part => part !== null).join(' · ');
 }
 
 function buildFigures({ recording, stats, format }: ExportSource): PdfBlock {
@@ -69,13 +85,13 @@ function buildRoute({ recording, overview }: ExportSource): PdfBlock[] {
   return recording.kind === 'drive' ? [{ kind: 'route', title, route }] : [];
 }
 
-/** Omits charts without readings. The last two share a row if neither needs the full width. */
+/** Omits charts without readings. A charge's last two share a row, so that its report fits one page. */
 function buildCharts(source: ExportSource): PdfBlock[] {
   const charts = chartsOf(source, source.format, i18n.t)
     .filter(hasPoints)
     .map((chart): PdfChart => ({ kind: 'lines', chart }));
-  const [left, right] = charts.slice(FULL_WIDTH_CHART_COUNT).slice(-2);
-  return left && right
+  const [left, right] = charts.slice(-2);
+  return source.recording.kind === 'charge' && left && right
     ? [...charts.slice(0, -2), { kind: 'chartPair', charts: [left, right] }]
     : charts;
 }

@@ -3,13 +3,16 @@ import { isGap } from '../../analysis/steps';
 import type { Database } from '../../database';
 import { i18n } from '../../locales';
 import type { Job } from '../../types/common';
+import type { Place } from '../../types/places';
 import type { Sample } from '../../types/sample';
 import type { Format } from '../../utils/format';
+import { splitIntoBatches } from '../batches';
 
 /** A recording, with everything that its export files are made from. */
 export interface ExportSource extends OpenRecording {
   database: Pick<Database, 'samples'>;
   carName: string;
+  places: Place[];
   /** Formats in the units of the recording's car. */
   format: Format;
 }
@@ -36,7 +39,7 @@ export function formatTitle(source: ExportSource): string {
   });
 }
 
-/** Passes the stored samples to `writeRows` one block at a time, so that memory use is constant. */
+/** Passes the stored samples to `writeRows` in batches, so that memory use is constant. */
 export async function streamSampleRows(
   { database, recording }: ExportSource,
   job: Job,
@@ -54,9 +57,11 @@ export async function streamSampleRows(
   }
 
   await database.samples.eachBlock(recording.id, async block => {
-    await writeRows(block.map(createRow));
-    rowCount += block.length;
-    // A running recording can hold more samples than `sampleCount`.
-    await job.step(Math.min(rowCount / recording.sampleCount, 1));
+    for (const batch of splitIntoBatches(block)) {
+      await writeRows(batch.map(createRow));
+      rowCount += batch.length;
+      // A running recording can hold more samples than `sampleCount`.
+      await job.step(Math.min(rowCount / recording.sampleCount, 1));
+    }
   });
 }

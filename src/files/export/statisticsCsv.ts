@@ -1,4 +1,5 @@
 import { FIGURE_KEYS, figureOf } from '../../analysis/figures';
+import { findPlace } from '../../analysis/places/findPlace';
 import { i18n } from '../../locales';
 import type { CsvTable } from '../../types/exports';
 import type { Recording } from '../../types/recording';
@@ -9,7 +10,7 @@ import { getStartTime, type ExportSource } from './source';
 export function buildStatisticsTable(
   source: ExportSource,
 ): CsvTable<Recording> {
-  const { recording, stats, carName, format } = source;
+  const { recording, stats, carName, places, format } = source;
   const labels = i18n.t('exports.statisticsColumns', { returnObjects: true });
   const column = createColumnBuilder<Recording>(format);
   const getZone = (row: Recording) => row.zone;
@@ -33,6 +34,14 @@ export function buildStatisticsTable(
       column.text(labels.kind, row => row.kind),
       column.time(labels.start, () => getStartTime(source), getZone),
       column.time(labels.end, row => stats.toT ?? row.endedAt, getZone),
+      column.text(
+        labels.startPlace,
+        () => findPlace(places, stats.startPosition)?.name,
+      ),
+      column.text(
+        labels.endPlace,
+        () => findPlace(places, stats.endPosition)?.name,
+      ),
       ...figureColumns,
       column.number(labels.sampleCount, row => row.sampleCount),
       column.text(labels.source, row => row.source),

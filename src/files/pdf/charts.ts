@@ -9,12 +9,13 @@ import {
 } from '../../analysis/geometry/chart';
 import type { Size } from '../../analysis/geometry/plane';
 import { i18n } from '../../locales';
-import { light as colors } from '../../theme';
+import { light as colors, type Hue } from '../../theme';
 import type { PdfChart } from '../../types/exports';
 import { markup, type Markup } from '../markup';
 import { renderCard, renderSvg } from './card';
 
-const PLOT_HEIGHT = 120;
+/** Five charts of this height fit one Letter page. */
+const PLOT_HEIGHT = 108;
 const MARGIN = { top: 8, right: 22, bottom: 18, left: 38 };
 const FILL_OPACITY = 0.22;
 
@@ -45,7 +46,14 @@ function renderAxes(
   );
 }
 
-function renderSeries({ fills, line, dots, hue }: Plot['series'][number]) {
+const renderAxisCaption = (caption?: string) =>
+  caption && markup`<p class="axis-title muted">${caption}</p>`;
+
+const renderLine = (path: string, hue: Hue, strokeWidth: number) =>
+  markup`<path d="${path}" fill="none" stroke="${colors[hue]}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>`;
+
+function renderSeries(series: Plot['series'][number]): Markup {
+  const { fills, line, belowZero, belowZeroLine, dots, hue } = series;
   const areas = fills.map(
     fill =>
       markup`<path d="${fill.path}" fill="${colors[fill.hue]}" fill-opacity="${FILL_OPACITY}"/>`,
@@ -54,7 +62,12 @@ function renderSeries({ fills, line, dots, hue }: Plot['series'][number]) {
     dot =>
       markup`<circle cx="${dot.x}" cy="${dot.y}" r="2.5" fill="${colors[dot.hue]}"/>`,
   );
-  return markup`${areas}<path d="${line}" fill="none" stroke="${colors[hue]}" stroke-width="1.25" stroke-linejoin="round"/>${circles}`;
+  const lines = [
+    renderLine(line, hue, 1.25),
+    // Wider, so that it covers the line beneath it.
+    belowZero && renderLine(belowZeroLine, belowZero.hue, 1.5),
+  ];
+  return markup`${areas}${lines}${circles}`;
 }
 
 function listLegendEntries({ series, gaps }: Plot): Legend[] {
@@ -85,7 +98,7 @@ function renderLineChart(chart: Chart, cardWidth: number): Markup {
   const xCaption = xTitle && x.unit ? `${xTitle} (${x.unit})` : x.unit;
   return renderCard(
     { title, unit: y.unit, legend: listLegendEntries(plot) },
-    markup`${svg}${xCaption && markup`<p class="axis-title muted">${xCaption}</p>`}`,
+    markup`${svg}${renderAxisCaption(xCaption)}`,
   );
 }
 
@@ -97,7 +110,7 @@ function renderBarChart(chart: Bars, cardWidth: number): Markup {
   });
   return renderCard(
     { title: chart.title, unit: chart.y.unit },
-    renderAxes(chart.title, plot, bars),
+    markup`${renderAxes(chart.title, plot, bars)}${renderAxisCaption(chart.xCaption)}`,
   );
 }
 

@@ -1,5 +1,7 @@
+import { i18n } from '../../locales';
 import { light as colors } from '../../theme';
 import type { PdfFigure } from '../../types/exports';
+import type { Measure } from '../../utils/format';
 import { markup, type Markup } from '../markup';
 
 /** In order of preference. */
@@ -11,6 +13,11 @@ const chooseColumnCount = (tileCount: number) =>
   COLUMN_COUNTS.find(count => tileCount % count === 0) ??
   Math.min(tileCount, DEFAULT_COLUMN_COUNT);
 
+const renderMeasure = ({ value, unit }: Measure) =>
+  value === i18n.t('common.notAvailable')
+    ? markup`<span class="missing">${value}</span>`
+    : markup`<b>${value}</b> <small>${unit}</small>`;
+
 const renderTile = ({
   label,
   measure,
@@ -19,7 +26,7 @@ const renderTile = ({
 }: PdfFigure) => markup`
   <div class="tile"><div style="border-color:${colors[hue]}">
     <p class="muted">${label}</p>
-    <p><b>${measure.value}</b> <small>${measure.unit}</small></p>
+    <p>${renderMeasure(measure)}</p>
     ${note && markup`<p class="muted">${note}</p>`}
   </div></div>`;
 

@@ -1,5 +1,7 @@
+import { layoutPinLabels, PIN_LABEL } from '../../analysis/geometry/pinLabels';
 import type { Point } from '../../analysis/geometry/plane';
 import {
+  buildGridPath,
   fitProjection,
   project,
   routeLines,
@@ -9,27 +11,27 @@ import {
   type RoutePoint,
 } from '../../analysis/geometry/route';
 import { i18n } from '../../locales';
-import { light as colors, space, type Hue } from '../../theme';
+import { light as colors, space } from '../../theme';
 import type { Format } from '../../utils/format';
 import { markup, type Markup } from '../markup';
 import { CARD_WIDTH, renderCard, renderSvg } from './card';
 
-const SIZE = { width: CARD_WIDTH.full, height: 280 };
+const SIZE = { width: CARD_WIDTH.full, height: 380 };
 
-/** Leaves space for a pin's label. */
-const MARGIN = 34;
-const LABEL_OFFSET = 19;
+/** Keeps the route and its labels clear of the scale bar. */
+const MARGIN = 44;
 
-const renderPin = (
-  { x, y }: Point,
-  label: string,
-  hue: Hue,
-  labelOffset: number,
-) => markup`
-  <g transform="translate(${x} ${y})">
-    <circle r="5" fill="${colors.onFill}" stroke="${colors[hue]}" stroke-width="3"/>
-    <rect x="-20" y="${labelOffset - 8}" width="40" height="16" rx="8" fill="${colors.text}"/>
-    <text y="${labelOffset + 3.5}" text-anchor="middle" fill="${colors.page}">${label}</text>
+interface Pin extends Point {
+  label: string;
+  labelCentre: Point;
+  color: string;
+}
+
+const renderPin = ({ x, y, color, label, labelCentre }: Pin) => markup`
+  <circle cx="${x}" cy="${y}" r="5" fill="${colors.onFill}" stroke="${color}" stroke-width="3"/>
+  <g transform="translate(${labelCentre.x} ${labelCentre.y})">
+    <rect x="${-PIN_LABEL.width / 2}" y="${-PIN_LABEL.height / 2}" width="${PIN_LABEL.width}" height="${PIN_LABEL.height}" rx="${PIN_LABEL.height / 2}" fill="${colors.text}"/>
+    <text y="3.5" text-anchor="middle" fill="${colors.page}">${label}</text>
   </g>`;
 
 const renderScale = ({ pixels, label }: ReturnType<typeof scaleBar>) => markup`
@@ -60,16 +62,29 @@ export function renderRoute(
     ({ points, hue, dashed }) =>
       markup`<path d="${routePath(projection, points)}" stroke="${colors[hue]}" ${dashed && markup`stroke-width="1.5" stroke-dasharray="1 5"`}/>`,
   );
-  const start = project(projection, first);
-  const end = project(projection, last);
-  // The labels point away from each other, so that they do not overlap on a round trip.
-  const startOffset = start.y <= end.y ? -LABEL_OFFSET : LABEL_OFFSET;
+  const pins = layoutPinLabels(
+    [
+      {
+        ...project(projection, first),
+        label: i18n.t('detail.map.start'),
+        color: colors.green,
+      },
+      {
+        ...project(projection, last),
+        label: i18n.t('detail.map.end'),
+        color: colors.red,
+      },
+    ],
+    route.map(position => project(projection, position)),
+    SIZE,
+  );
+  const scale = scaleBar(projection, format);
   const map = markup`
     <rect width="${SIZE.width}" height="${SIZE.height}" rx="${space.sm}" fill="${colors.card}"/>
-    <g fill="none" stroke-width="3" stroke-linecap="round" stroke-linejoin="round">${lines}</g>
-    ${renderPin(start, i18n.t('detail.map.start'), 'green', startOffset)}
-    ${renderPin(end, i18n.t('detail.map.end'), 'red', -startOffset)}
-    ${renderScale(scaleBar(projection, format))}`;
+    <path d="${buildGridPath(SIZE, scale.pixels)}" stroke="${colors.page}" stroke-opacity="0.7"/>
+    <g fill="none" stroke-width="3.5" stroke-linecap="round" stroke-linejoin="round">${lines}</g>
+    ${pins.map(renderPin)}
+    ${renderScale(scale)}`;
 
   const legend = speedLegend(format.units).map(({ hue, from }) => ({
     hue,

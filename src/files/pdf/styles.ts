@@ -6,6 +6,7 @@ import { markup, type Markup } from '../markup';
 const RULES: Markup = {
   source: `
 @page { margin: 36pt; }
+@page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 9px Poppins, sans-serif; color: ${colors.muted}; } }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { font: 11px/1.45 Poppins, -apple-system, Roboto, sans-serif; color: ${colors.text}; background: ${colors.page}; overflow-wrap: break-word; }
@@ -26,8 +27,10 @@ footer { margin-top: ${space.sm}px; text-align: center; break-before: avoid; }
 .figures, .card, .pair, .note, tr { break-inside: avoid; }
 .tiles { display: grid; gap: ${space.sm}px; }
 .tile, .note { padding: ${space.sm}px ${space.md}px; border-radius: ${radius.small}px; background: ${colors.card}; }
-.tile > div { padding-left: ${space.sm}px; border-left: 2px solid; }
-.tile b { font-size: 15px; }
+.tile { padding-right: ${space.xs}px; }
+.tile > div { height: 100%; padding-left: ${space.sm}px; border-left: 2px solid; }
+.tile b { font-size: 15px; line-height: 22px; }
+.tile .missing { line-height: 22px; color: ${colors.muted}; }
 .note p { white-space: pre-wrap; }
 
 .card { border: 1px solid ${colors.tileBorder}; border-radius: ${radius.small}px; padding: ${space.sm}px ${space.md}px; }
