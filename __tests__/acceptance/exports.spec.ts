@@ -1,0 +1,62 @@
+import Papa from 'papaparse';
+import { driveSamples } from '../../dev/demo/samples';
+import { MINUTE } from '../../src/utils/clock';
+import { CARS, expect, test } from './support';
+import { openSeededRecording, readStoredSamples } from './support/recordings';
+
+const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+
+test('acceptance 9: the samples CSV has a header row and one row per sample', async ({
+  page,
+  app,
+  phone,
+  control,
+}) => {
+  await app.startWith(CARS.s);
+  await app.goToTab('Recordings');
+  control.drive(CARS.s.vin);
+  await getButton(page, 'Start recording').click();
+  await getButton(page, 'Continue').click();
+  await expect(getButton(page, 'Stop')).toBeVisible();
+  await phone.advance(2 * MINUTE);
+  await getButton(page, 'Stop').click();
+  await page.getByRole('button', { name: /^Drive/ }).click();
+
+  await getButton(page, 'Export').click();
+  await page.getByRole('radio', { name: 'CSV samples' }).click();
+  await app.expectAccessible();
+  await getButton(page, 'Share CSV').click();
+  const file = await phone.saveSharedFile();
+
+  const [{ id }] = await app.query('SELECT id FROM recordings');
+  const samples = await readStoredSamples(page, id);
+  const [header, ...rows] = Papa.parse(file.text, {
+    skipEmptyLines: true,
+  }).data;
+  expect(file.mimeType).toBe('text/csv');
+  expect(header).toEqual(expect.arrayContaining(['Time', 'Power (kW)']));
+  expect(samples.length).toBeGreaterThan(10);
+  expect(rows.map(([time]) => Date.parse(time))).toEqual(
+    samples.map(sample => sample.t),
+  );
+});
+
+test('the PDF report shows the route and charts in the app’s font', async ({
+  page,
+  app,
+}) => {
+  await openSeededRecording({ page, app }, driveSamples({ minutes: 5 }));
+  await getButton(page, 'Export').click();
+  await page.getByRole('radio', { name: 'PDF report' }).click();
+  await getButton(page, 'Share PDF').click();
+
+  const report = page.frameLocator('iframe[title="Page to print"]');
+  await expect(report.getByRole('img', { name: 'Route' })).toBeVisible();
+  await expect(report.getByRole('img', { name: 'Speed' })).toBeVisible();
+  const getFontStatuses = () =>
+    report
+      .locator('body')
+      .evaluate(() => Array.from(document.fonts, font => font.status));
+  await expect.poll(getFontStatuses).toEqual(['loaded', 'loaded']);
+});
