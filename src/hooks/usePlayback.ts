@@ -8,8 +8,11 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { SECOND } from '../utils/clock';
 import { clamp } from '../utils/numbers';
 
-/** Values update at this interval while playing: the stream's rate, and still legible. */
-const READOUT_INTERVAL_MS = 250;
+/**
+ * Real time between two updates of the values while playing. 250 ms is the
+ * stream's interval. At high rates every digit changes, so each value stays longer.
+ */
+const getReadoutIntervalMs = (rate: number): number => (rate > 4 ? 400 : 250);
 
 /** Caps one frame's step, so that time spent in the background does not move the playhead. */
 const MAX_FRAME_MS = 500;
@@ -17,13 +20,14 @@ const MAX_FRAME_MS = 500;
 /** A playhead from 0 to `durationMs` that advances on the UI thread, with no render. */
 export function usePlayback(durationMs: number) {
   const position = useSharedValue(0);
-  /** Follows `position` on every seek, and every `READOUT_INTERVAL_MS` while playing. */
+  /** Follows `position` on every seek, and at intervals while playing. */
   const readoutPosition = useSharedValue(0);
   const isScrubbing = useSharedValue(false);
   /** Mirrors `playing` on the UI thread, where a pause must precede the seek after it. */
   const isAdvancing = useSharedValue(false);
   const [playing, setPlaying] = useState(false);
   const [rate, setRate] = useState(1);
+  const readoutStepMs = getReadoutIntervalMs(rate) * rate;
 
   const seekTo = useCallback(
     (ms: number) => {
@@ -56,7 +60,7 @@ export function usePlayback(durationMs: number) {
         seekTo(durationMs);
         isAdvancing.set(false);
         scheduleOnRN(setPlaying, false);
-      } else if (nextMs - readoutPosition.get() >= READOUT_INTERVAL_MS * rate) {
+      } else if (nextMs - readoutPosition.get() >= readoutStepMs) {
         seekTo(nextMs);
       } else {
         position.set(nextMs);
@@ -65,6 +69,7 @@ export function usePlayback(durationMs: number) {
     [
       durationMs,
       rate,
+      readoutStepMs,
       seekTo,
       position,
       readoutPosition,

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import type { Chart } from '../../analysis/geometry/chart';
@@ -22,7 +22,11 @@ const ScrubArea = ({ chart, playhead }: Props) => {
   const { durationMs, position, isScrubbing, seekToSecond } = playhead;
   const { size, onLayout } = useSize();
   const width = size?.width ?? 1;
-  const progress = useDerivedValue(() => position.get() / durationMs);
+  // Rounded to physical pixels, so that most frames update no view of the trace.
+  const pixelCount = PixelRatio.getPixelSizeForLayoutSize(width);
+  const progress = useDerivedValue(
+    () => Math.round((position.get() / durationMs) * pixelCount) / pixelCount,
+  );
   const gesture = useSidewaysTouch(
     x => {
       'worklet';

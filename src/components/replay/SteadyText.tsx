@@ -11,24 +11,30 @@ interface Props {
 /** The widest digit of Poppins, in font sizes. */
 const DIGIT_WIDTH = 0.67;
 
-/** Poppins has no figures of equal width, so each digit gets a cell of its own. */
-const SteadyText = ({ variant, children }: Props) => {
+/** Memoised, because most digits are the same from one value to the next. */
+const Cell = memo(({ variant, children }: Props) => {
   const { fontScale } = useWindowDimensions();
-  const cell = {
-    minWidth: typeScale[variant].fontSize * fontScale * DIGIT_WIDTH,
-  };
+  const minWidth = typeScale[variant].fontSize * fontScale * DIGIT_WIDTH;
+  return (
+    <Text
+      variant={variant}
+      center
+      style={[styles.part, /\d/.test(children) && { minWidth }]}
+    >
+      {children}
+    </Text>
+  );
+});
+
+/** Poppins has no tabular figures, so each digit gets a cell of a fixed width. */
+const SteadyText = ({ variant, children }: Props) => {
   const parts = children.match(/\d|\D+/g) ?? [];
   return (
     <View aria-hidden style={styles.cells}>
       {parts.map((part, index) => (
-        <Text
-          key={parts.length - index}
-          variant={variant}
-          center
-          style={[styles.part, /\d/.test(part) && cell]}
-        >
+        <Cell key={parts.length - index} variant={variant}>
           {part}
-        </Text>
+        </Cell>
       ))}
     </View>
   );
