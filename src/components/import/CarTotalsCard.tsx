@@ -28,7 +28,7 @@ const CarTotalsCard = ({ car, zone }: { car: CarTotals; zone: string }) => {
         />
       </Row>
       {car.driveCount > 0 && (
-        <TileGrid>
+        <TileGrid columns={3}>
           <MetricTile
             {...KIND_LOOKS.drive}
             label={t('drives')}
@@ -41,7 +41,7 @@ const CarTotalsCard = ({ car, zone }: { car: CarTotals; zone: string }) => {
         </TileGrid>
       )}
       {car.chargeCount > 0 && (
-        <TileGrid>
+        <TileGrid columns={3}>
           <MetricTile
             {...KIND_LOOKS.charge}
             label={t('charges')}

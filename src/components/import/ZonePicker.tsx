@@ -4,9 +4,9 @@ import type { OffsetHint } from '../../files/import/types';
 import { useFormat } from '../../hooks/useFormat';
 import { wallClock } from '../../utils/zone';
 import { formatZoneName } from '../../utils/zoneSearch';
-import { Banner, SettingsRow } from '../common';
+import { Banner, Dialog, SettingsRow } from '../common';
 import { matchesOffsetHint } from './answersForm';
-import ZoneDialog from './ZoneDialog';
+import ZoneSearch from './ZoneSearch';
 
 interface Props {
   zone?: string;
@@ -45,13 +45,14 @@ const ZonePicker = ({ zone, hint, onChange }: Props) => {
         <Banner tone="warning" title={t('zoneMismatch')} message={hintText} />
       )}
       {isOpen && (
-        <ZoneDialog
-          onSelect={selectedZone => {
-            setIsOpen(false);
-            onChange(selectedZone);
-          }}
-          onDismiss={() => setIsOpen(false)}
-        />
+        <Dialog title={t('zone')} onDismiss={() => setIsOpen(false)}>
+          <ZoneSearch
+            onSelect={selectedZone => {
+              setIsOpen(false);
+              onChange(selectedZone);
+            }}
+          />
+        </Dialog>
       )}
     </>
   );

@@ -15,7 +15,7 @@ export interface FoundRecording {
 }
 
 /** Receives one recording's samples, and then the finished recording. */
-export interface RecordingConsumer {
+interface RecordingConsumer {
   id: string;
   addSample?(sample: Sample): void;
   finish(found: FoundRecording): Promise<unknown>;

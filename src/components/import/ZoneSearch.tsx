@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { formatZoneName, searchZones } from '../../utils/zoneSearch';
-import { Dialog, SearchPill, SettingsRow, Stack, Text } from '../common';
+import { SearchPill, SettingsRow, Stack, Text } from '../common';
 
 interface Props {
   onSelect(zone: string): void;
-  onDismiss(): void;
 }
 
-const ZoneDialog = ({ onSelect, onDismiss }: Props) => {
+const ZoneSearch = ({ onSelect }: Props) => {
   const { t } = useTranslation('translation', {
     keyPrefix: 'imports.questions',
   });
@@ -20,7 +19,7 @@ const ZoneDialog = ({ onSelect, onDismiss }: Props) => {
     : [{ zone: phoneZone, description: t('phoneZone') }];
 
   return (
-    <Dialog title={t('zone')} onDismiss={onDismiss}>
+    <>
       <SearchPill label={t('zoneSearch')} value={query} onChange={setQuery} />
       <Stack>
         {options.map(({ zone, description }) => (
@@ -34,8 +33,8 @@ const ZoneDialog = ({ onSelect, onDismiss }: Props) => {
         ))}
         {options.length === 0 && <Text color="muted">{t('zoneNoMatch')}</Text>}
       </Stack>
-    </Dialog>
+    </>
   );
 };
 
-export default ZoneDialog;
+export default ZoneSearch;
