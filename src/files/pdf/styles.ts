@@ -25,6 +25,7 @@ header p { font-size: 12px; color: ${colors.muted}; }
 footer { margin-top: ${space.sm}px; text-align: center; break-before: avoid; }
 
 .figures, .card, .pair, .note, tr { break-inside: avoid; }
+.card + .note { break-before: avoid; }
 .tiles { display: grid; gap: ${space.sm}px; }
 .tile, .note { padding: ${space.sm}px ${space.md}px; border-radius: ${radius.small}px; background: ${colors.card}; }
 .tile { padding-right: ${space.xs}px; }
