@@ -24,13 +24,14 @@ const LiveHeadline = ({ live, onOpen }: Props) => {
   const format = useFormat(vin);
   const kindLabel = t(`common.kinds.${kind}`);
 
-  if (!live.latest) {
+  if (!live.latest || live.phase === 'awaitingCharge') {
+    const titleKey = live.latest ? 'notCharging' : 'waiting';
     return (
       <Tile>
         <Row gap="md">
           <Caption
             variant="title"
-            title={t('recordings.live.waiting')}
+            title={t(`recordings.live.${titleKey}`)}
             notes={[kindLabel]}
           />
           {status === 'recording' && <Spinner />}

@@ -32,10 +32,13 @@ const RecordingRow = ({ recording, onOpen }: Props) => {
   const [swiped, setSwiped] = useState(false);
 
   const kindLabel = t(`common.kinds.${kind}`);
-  const title = [placeTitle ?? kindLabel, stats?.current]
-    .filter(Boolean)
-    .join(' · ');
-  const subtitle = [kind === 'drive' && placeTitle && kindLabel, time, carName]
+  const title = placeTitle ?? kindLabel;
+  const subtitle = [
+    kind === 'drive' && placeTitle && kindLabel,
+    stats?.current,
+    time,
+    carName,
+  ]
     .filter(Boolean)
     .join(' · ');
   const actions = [
