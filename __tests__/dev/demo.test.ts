@@ -2,6 +2,8 @@ import { CARS } from '../../dev/car/profiles';
 import { loadDemoYear } from '../../dev/demo/demoYear';
 import { chargeSamples, driveSamples } from '../../dev/demo/samples';
 import { summarize } from '../../src/analysis/summary';
+import { loadCostReport } from '../../src/store/costReport';
+import { loadLogbook } from '../../src/store/logbook';
 import { median } from '../../src/utils/numbers';
 import { aVehicle } from '../support/builders';
 import { aWorld, X } from '../support/world';
@@ -88,6 +90,26 @@ describe('the demo year', () => {
     const full = readings.filter(({ soc }) => soc === 100);
     expect(readings.length).toBeGreaterThan(350);
     expect(full[0].ratedRangeKm - full.at(-1).ratedRangeKm).toBeCloseTo(1.2, 0);
+  });
+
+  const ALL_DAYS = { from: '2000-01-01', to: '2100-01-01' };
+
+  it('has logbook marks on drives, on gaps and by default', async () => {
+    const entries = await loadLogbook(world.services, {
+      vin: X,
+      days: ALL_DAYS,
+      distanceUnit: 'km',
+    });
+    expect(entries.map(({ kind, mark }) => `${kind}/${mark?.source}`)).toEqual(
+      expect.arrayContaining(['drive/own', 'drive/route', 'unrecorded/own']),
+    );
+  });
+
+  it('has charges with a tariff, with an entered total and with no price', async () => {
+    const report = await loadCostReport(world.services, X, ALL_DAYS);
+    expect(new Set(report.charges.map(({ cost }) => cost.source))).toEqual(
+      new Set(['tariff', 'entered', 'unpriced']),
+    );
   });
 
   it('adds nothing the second time', async () => {

@@ -93,6 +93,18 @@ function buildEntryRow(
   ];
 }
 
+const DECLARATION_FIELDS = ['name', 'plate', 'date', 'signature'] as const;
+const BLANK_LINE = '_'.repeat(24);
+
+const buildDeclaration = (t: TFunction): PdfTable => ({
+  kind: 'table',
+  title: t('logbook.export.declaration.title'),
+  columns: DECLARATION_FIELDS.map(field => ({
+    header: t(`logbook.export.declaration.${field}`),
+  })),
+  rows: [DECLARATION_FIELDS.map(() => BLANK_LINE)],
+});
+
 export interface Logbook {
   vehicle: Vehicle;
   days: DayRange;
@@ -156,11 +168,7 @@ export async function buildLogbookPdf(
         title: t('cost.method.title'),
         text: describeLogbookMethod(t, format).join(' '),
       },
-      {
-        kind: 'note',
-        title: t('logbook.export.declaration'),
-        text: t('logbook.export.signature'),
-      },
+      buildDeclaration(t),
     ],
   };
 }
