@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { space } from '../../theme';
 import type { IconName } from '../../types/icon';
@@ -38,6 +39,9 @@ const Banner = ({
 }: Props) => {
   const { colors } = useTheme();
   const { hue, usualIcon } = LOOKS[tone];
+  // `useToast` announces the floating ones.
+  const isInlineError = tone === 'danger' && !floating;
+  useAnnouncement(isInlineError ? title : undefined);
   return (
     <Row
       role="alert"

@@ -18,7 +18,7 @@ const DayField = ({ error, ...pill }: Props) => (
       <Text variant="pill">{pill.label}</Text>
       <DatePill {...pill} />
     </Row>
-    <FieldError error={error} />
+    <FieldError message={error?.message} />
   </View>
 );
 

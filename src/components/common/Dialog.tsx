@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { useConfirmDiscard } from '../../hooks/useConfirm';
 import { useTheme } from '../../hooks/useTheme';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
 import Button, { type Action } from './Button';
+import DialogSheet from './DialogSheet';
+import FormScrollView from './FormScrollView';
 import Row from './Row';
 import Text from './Text';
 
@@ -19,7 +20,10 @@ interface Props {
   onDismiss(): void;
   /** Whether it holds typed text, which is not dropped without a question. */
   dirty?: boolean;
-  /** Drawn above the navigator, so these cannot use navigation hooks. */
+  /**
+   * Rendered in a portal above the navigator, so they cannot use navigation hooks. They
+   * update one commit late, so a text input's state must live among them, as in `FormField`.
+   */
   children?: ReactNode;
 }
 
@@ -45,72 +49,51 @@ const Dialog = ({
   };
 
   return (
-    <Portal>
-      <PaperDialog
-        visible
-        onDismiss={dismiss}
-        style={[styles.sheet, { borderColor: colors.tileBorder }]}
-      >
-        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <View>
-              {!!carName && (
-                <Text variant="pill" color="accent">
-                  {carName}
-                </Text>
-              )}
-              <Text variant="heading" role="heading">
-                {title}
+    <DialogSheet onDismiss={dismiss}>
+      <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+        <FormScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <View>
+            {!!carName && (
+              <Text variant="pill" color="accent">
+                {carName}
               </Text>
-            </View>
-            {!!message && <Text color="muted">{message}</Text>}
-            {children}
-          </ScrollView>
-          <Row
-            wrap
-            style={[styles.actions, { borderColor: colors.tileBorder }]}
-          >
+            )}
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+          </View>
+          {!!message && <Text color="muted">{message}</Text>}
+          {children}
+        </FormScrollView>
+        <Row wrap style={[styles.actions, { borderColor: colors.tileBorder }]}>
+          <Button
+            size="small"
+            variant="outline"
+            label={cancelLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
+            onPress={dismiss}
+            style={styles.action}
+          />
+          {confirm && (
             <Button
               size="small"
-              variant="outline"
-              label={
-                cancelLabel ?? t(confirm ? 'common.cancel' : 'common.close')
-              }
-              onPress={dismiss}
+              variant={confirm.danger ? 'danger' : 'primary'}
               style={styles.action}
+              {...confirm}
             />
-            {confirm && (
-              <Button
-                size="small"
-                variant={confirm.danger ? 'danger' : 'primary'}
-                style={styles.action}
-                {...confirm}
-              />
-            )}
-          </Row>
-        </View>
-      </PaperDialog>
-    </Portal>
+          )}
+        </Row>
+      </View>
+    </DialogSheet>
   );
 };
 
 export default Dialog;
 
 const styles = StyleSheet.create({
-  sheet: {
-    alignSelf: 'center',
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '92%',
-    marginHorizontal: 0,
-    marginVertical: 0,
-    borderWidth: 1,
-    borderRadius: radius.card,
-  },
   dialog: { flexShrink: 1 },
   content: {
     gap: space.md,

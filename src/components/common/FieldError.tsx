@@ -1,11 +1,21 @@
+import type { StyleProp, TextStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Text from './Text';
 
-/** The error of a form control that is not a text field. */
-const FieldError = ({ error }: { error?: { message?: string } }) =>
-  error?.message ? (
-    <Text variant="label" color="danger" role="alert">
-      {error.message}
-    </Text>
-  ) : null;
+interface Props {
+  message?: string;
+  style?: StyleProp<TextStyle>;
+}
+
+const FieldError = ({ message, style }: Props) => {
+  useAnnouncement(message);
+  return (
+    !!message && (
+      <Text variant="label" color="danger" role="alert" style={style}>
+        {message}
+      </Text>
+    )
+  );
+};
 
 export default FieldError;

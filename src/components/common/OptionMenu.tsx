@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Menu } from 'react-native-paper';
-import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../hooks/useTheme';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
 import type { IconName } from '../../types/icon';
 import type { Choice } from './choice';
 import Icon from './Icon';
+import MenuPopover from './MenuPopover';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -30,7 +29,6 @@ const OptionMenu = <T,>({
   children,
   icon,
 }: Props<T>) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const [open, setOpen] = useState(false);
   const [width, setWidth] = useState(LEAST_WIDTH);
@@ -58,44 +56,33 @@ const OptionMenu = <T,>({
   );
 
   const menu = (
-    <Menu
-      visible
-      onDismiss={() => setOpen(false)}
-      anchor={<View style={styles.anchor} />}
-      anchorPosition="bottom"
-      overlayAccessibilityLabel={t('common.close')}
-      contentStyle={[styles.menu, { width, borderColor }]}
-    >
-      <View role="menu" aria-label={label}>
-        {options.map((option, index) => {
-          const ink = option === current ? 'accent' : 'text';
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="menuitem"
-              onPress={() => {
-                setOpen(false);
-                onChange(option.value);
-              }}
-              style={[
-                styles.line,
-                styles.item,
-                index > 0 && styles.ruled,
-                { borderColor },
-              ]}
-            >
-              {option.icon && <Icon name={option.icon} size={14} color={ink} />}
-              <Text variant="strong" color={ink} style={styles.label}>
-                {option.label}
-              </Text>
-              {option === current && (
-                <Icon name="check" size={14} color={ink} />
-              )}
-            </Touchable>
-          );
-        })}
-      </View>
-    </Menu>
+    <MenuPopover label={label} width={width} onDismiss={() => setOpen(false)}>
+      {options.map((option, index) => {
+        const ink = option === current ? 'accent' : 'text';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="menuitem"
+            onPress={() => {
+              setOpen(false);
+              onChange(option.value);
+            }}
+            style={[
+              styles.line,
+              styles.item,
+              index > 0 && styles.ruled,
+              { borderColor },
+            ]}
+          >
+            {option.icon && <Icon name={option.icon} size={14} color={ink} />}
+            <Text variant="strong" color={ink} style={styles.label}>
+              {option.label}
+            </Text>
+            {option === current && <Icon name="check" size={14} color={ink} />}
+          </Touchable>
+        );
+      })}
+    </MenuPopover>
   );
 
   // Mounted only while open: Paper's Menu stays hidden for good if `visible`
@@ -103,7 +90,7 @@ const OptionMenu = <T,>({
   return (
     <View>
       {button}
-      {open && <View style={styles.bottomEdge}>{menu}</View>}
+      {open && menu}
     </View>
   );
 };
@@ -112,15 +99,6 @@ export default OptionMenu;
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  bottomEdge: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  // Paper waits until the anchor has a size.
-  anchor: { height: 1 },
-  menu: {
-    marginTop: space.xs,
-    paddingVertical: 0,
-    borderWidth: 1,
-    borderRadius: radius.tile,
-  },
   item: {
     gap: space.md,
     paddingVertical: space.md,

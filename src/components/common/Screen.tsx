@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 import { space } from '../../theme';
+import FormScrollView from './FormScrollView';
 import Stack from './Stack';
 import { usePage } from './usePage';
 
@@ -32,7 +33,7 @@ const Screen = ({
   const { column, foot, scrolling } = usePage(onRefresh);
   return (
     <View style={[styles.page, headerless && { paddingTop: top }]}>
-      <ScrollView
+      <FormScrollView
         {...scrolling}
         contentContainerStyle={[
           column,
@@ -42,7 +43,7 @@ const Screen = ({
         ]}
       >
         <View style={[styles.content, fill && styles.grown]}>{children}</View>
-      </ScrollView>
+      </FormScrollView>
       {!!footer && (
         <View style={[styles.footer, { borderColor: colors.border }]}>
           <Stack style={[column, foot]}>{footer}</Stack>

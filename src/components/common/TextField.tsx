@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
+import FieldError from './FieldError';
 import Input, { type InputProps } from './Input';
 import Stack from './Stack';
 import Text from './Text';
@@ -23,14 +24,10 @@ const TextField = ({ label, error, hint, unit, ...rest }: TextFieldProps) => (
       trailing={!!unit && <Text color="muted">{unit}</Text>}
       {...rest}
     />
-    {!!(error || hint) && (
-      <Text
-        variant="label"
-        color={error ? 'danger' : 'muted'}
-        role={error ? 'alert' : undefined}
-        style={styles.inset}
-      >
-        {error || hint}
+    <FieldError message={error} style={styles.inset} />
+    {!error && !!hint && (
+      <Text variant="label" color="muted" style={styles.inset}>
+        {hint}
       </Text>
     )}
   </Stack>

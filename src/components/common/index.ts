@@ -12,6 +12,7 @@ export { default as Dialog } from './Dialog';
 export { default as Dot } from './Dot';
 export { default as Dropdown } from './Dropdown';
 export { default as ErrorCard } from './ErrorCard';
+export { default as FieldError } from './FieldError';
 export { default as FilterPills } from './FilterPills';
 export { default as FormField } from './FormField';
 export { default as Icon } from './Icon';

@@ -1,6 +1,6 @@
 import { WEEK } from '../../commands/wording';
 import { useWording } from '../../hooks/useWording';
-import { Pill, Row, Stack, Text } from '../common';
+import { FieldError, Pill, Row, Stack, Text } from '../common';
 
 interface Props {
   label: string;
@@ -31,11 +31,7 @@ const DaysField = ({ label, value, error, onChange }: Props) => {
           />
         ))}
       </Row>
-      {!!error && (
-        <Text variant="label" color="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
     </Stack>
   );
 };

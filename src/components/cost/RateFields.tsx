@@ -42,7 +42,7 @@ const RateFields = ({ control, index, isFlat, onRemove }: Props) => {
           />
         </Row>
       )}
-      <FieldError error={fieldState.error} />
+      <FieldError message={fieldState.error?.message} />
       <FormField
         control={control}
         name={`rates.${index}.pricePerKwh`}

@@ -13,10 +13,7 @@ const ThemeProvider = ({ appearance, children }: Props) => {
   const theme = themes[appearance === 'system' ? system : appearance];
   return (
     <ThemeContext value={theme}>
-      <StatusBar
-        barStyle={theme.dark ? 'light-content' : 'dark-content'}
-        backgroundColor={theme.colors.page}
-      />
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <View style={[styles.page, { backgroundColor: theme.colors.page }]}>
         {children}
       </View>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { space, TAB_BAR_HEIGHT } from '../../theme';
 import Banner, { type BannerTone } from '../common/Banner';
 import { useColumn } from '../common/usePage';
@@ -8,6 +9,7 @@ import { useColumn } from '../common/usePage';
 const ToastHost = () => {
   const { bottom } = useSafeAreaInsets();
   const column = useColumn();
+  const tabBarHeight = useKeyboardVisible() ? 0 : bottom + TAB_BAR_HEIGHT;
 
   const render = (
     tone: BannerTone,
@@ -22,7 +24,9 @@ const ToastHost = () => {
   return (
     <Toast
       position="bottom"
-      bottomOffset={bottom + TAB_BAR_HEIGHT + space.md}
+      bottomOffset={tabBarHeight + space.md}
+      // The library avoids the keyboard only on iOS. `Shell` does so on both platforms.
+      avoidKeyboard={false}
       config={{
         success: toast => render('success', toast),
         info: toast => render('info', toast),

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Caption, Row, Stack, Text } from '../common';
+import { Caption, FieldError, Row, Stack } from '../common';
 
 interface Props {
   title: string;
@@ -14,11 +14,7 @@ const Question = ({ title, notes, error, children }: Props) => (
       <Caption title={title} notes={notes} />
     </Row>
     {children}
-    {!!error && (
-      <Text variant="label" color="danger" role="alert">
-        {error}
-      </Text>
-    )}
+    <FieldError message={error} />
   </Stack>
 );
 

@@ -77,7 +77,7 @@ const MarkDialog = ({
     >
       <View>
         <CategoryControl value={category.value} onChange={category.onChange} />
-        <FieldError error={errors.category ?? errors.root} />
+        <FieldError message={(errors.category ?? errors.root)?.message} />
       </View>
       <FormField
         control={control}
