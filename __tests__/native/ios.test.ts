@@ -35,6 +35,7 @@ test.each([
   'NSLocationWhenInUseUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSBluetoothAlwaysUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ])('%s is a real sentence', key => {
   expect(info[key]).toMatch(/^[A-Z].{40,}\.$/);
 });
