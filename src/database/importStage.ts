@@ -10,6 +10,8 @@ import { defineTable, plain, type Sql, type Write } from './table';
 
 const BLOCKS_PER_WRITE = 64;
 const BLOCKS_PER_QUERY = 64;
+/** Less than a block, so that unpacking one and packing another are separate tasks. */
+const ROWS_PER_BATCH = 80;
 
 export interface StagedRow {
   /** Identifies the car, drive or charge that the row belongs to. */
@@ -87,7 +89,7 @@ export async function createImportStage(sql: Sql) {
     bufferedRowCount = 0;
   }
 
-  /** Passes every staged row to `onRows` in time order, in batches of at most `BLOCK_SIZE`. */
+  /** Passes every staged row to `onRows` in time order, in batches of at most `ROWS_PER_BATCH`. */
   async function readSorted(
     onRows: (rows: StagedRow[], progress: number) => Promise<void>,
   ) {
@@ -99,7 +101,10 @@ export async function createImportStage(sql: Sql) {
       const limitIndex = pending.findIndex(row => row.sample.t >= limitT);
       const rows = pending.splice(0, limitIndex < 0 ? Infinity : limitIndex);
       do {
-        await onRows(rows.splice(0, BLOCK_SIZE), readCount / (blockCount || 1));
+        await onRows(
+          rows.splice(0, ROWS_PER_BATCH),
+          readCount / (blockCount || 1),
+        );
       } while (rows.length > 0);
     }
 
