@@ -5,6 +5,7 @@ import App from '../src/App';
 import { createServices } from '../src/services';
 import type { NativeViews } from '../src/types/nativeViews';
 import { loadDemoYear } from './demo/demoYear';
+import { loadHeavyHistory } from './demo/heavyHistory';
 import { createBrowserPhone } from './preview/phone/browserPhone';
 import DatePicker from './preview/phone/DatePicker';
 import { openServiceLink } from './preview/phone/serviceLink';
@@ -29,7 +30,12 @@ async function launch() {
   showSurroundings(phone, link, services);
   // For tests, and for the browser's console.
   Object.assign(window, {
-    preview: { phone, services, loadDemoYear: () => loadDemoYear(services) },
+    preview: {
+      phone,
+      services,
+      loadDemoYear: () => loadDemoYear(services),
+      loadHeavyHistory,
+    },
   });
 }
 
