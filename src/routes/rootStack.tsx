@@ -1,19 +1,23 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import SecondaryHeader from '../components/frame/SecondaryHeader';
+import RefreshVehicles from '../components/vehicles/RefreshVehicles';
 import { useSignedIn } from '../hooks/useAccount';
-import * as auth from '../screens/auth';
-import * as controls from '../screens/main/controls';
-import * as dashboard from '../screens/main/dashboard';
-import * as data from '../screens/main/data';
-import * as exporting from '../screens/main/export';
-import * as fleet from '../screens/main/fleet';
-import * as keys from '../screens/main/keys';
-import * as places from '../screens/main/places';
-import * as recording from '../screens/main/recording';
-import * as recordings from '../screens/main/recordings';
-import * as reports from '../screens/main/reports';
-import * as settings from '../screens/main/settings';
-import * as vehicles from '../screens/main/vehicles';
+import WelcomeScreen from '../screens/auth/WelcomeScreen';
+import CommandLogScreen from '../screens/main/controls/CommandLogScreen';
+import GarageScreen from '../screens/main/controls/GarageScreen';
+import RawDataScreen from '../screens/main/dashboard/RawDataScreen';
+import RecallsScreen from '../screens/main/dashboard/RecallsScreen';
+import YourDataScreen from '../screens/main/data/YourDataScreen';
+import ExportScreen from '../screens/main/export/ExportScreen';
+import FleetSetupScreen from '../screens/main/fleet/FleetSetupScreen';
+import CarKeyScreen from '../screens/main/keys/CarKeyScreen';
+import PlaceEditorScreen from '../screens/main/places/PlaceEditorScreen';
+import PlacesScreen from '../screens/main/places/PlacesScreen';
+import RecordingDetailScreen from '../screens/main/recording/RecordingDetailScreen';
+import ReplayScreen from '../screens/main/recording/ReplayScreen';
+import RecordingListScreen from '../screens/main/recordings/RecordingListScreen';
+import AboutScreen from '../screens/main/settings/AboutScreen';
+import VehiclesScreen from '../screens/main/vehicles/VehiclesScreen';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './tabs';
 
@@ -24,7 +28,7 @@ export const RootStack = createNativeStackNavigator({
   screenLayout,
   screenOptions: ({ route: { name } }) => ({
     header: props => <SecondaryHeader {...props} />,
-    animation: name in exporting.pages ? 'slide_from_bottom' : 'default',
+    animation: name === 'Export' ? 'slide_from_bottom' : 'default',
     // The iOS 26 default, true, competes with sliders, charts and the scrubber.
     fullScreenGestureEnabled: false,
   }),
@@ -32,28 +36,34 @@ export const RootStack = createNativeStackNavigator({
     SignedOut: {
       if: useSignedOut,
       screenOptions: { headerShown: false },
-      screens: auth.pages,
+      screens: { Welcome: WelcomeScreen },
     },
     SignedIn: {
       if: useSignedIn,
       screens: {
-        ...vehicles.pages,
+        Vehicles: {
+          screen: VehiclesScreen,
+          options: { headerRight: () => <RefreshVehicles /> },
+        },
         Tabs: { screen: Tabs, options: { headerShown: false } },
-        ...dashboard.pages,
-        ...controls.pages,
-        ...keys.pages,
-        ...reports.pages,
+        RawData: RawDataScreen,
+        Recalls: RecallsScreen,
+        Garage: GarageScreen,
+        CommandLog: CommandLogScreen,
+        CarKey: CarKeyScreen,
       },
     },
     Always: {
       screens: {
-        ...recordings.pages,
-        ...recording.pages,
-        ...exporting.pages,
-        ...places.pages,
-        ...data.pages,
-        ...fleet.pages,
-        ...settings.pages,
+        RecordingList: RecordingListScreen,
+        RecordingDetail: RecordingDetailScreen,
+        Replay: ReplayScreen,
+        Export: ExportScreen,
+        Places: PlacesScreen,
+        PlaceEditor: PlaceEditorScreen,
+        YourData: YourDataScreen,
+        FleetSetup: FleetSetupScreen,
+        About: AboutScreen,
       },
     },
   },

@@ -6,11 +6,11 @@ import ConnectionBanner from '../components/account/ConnectionBanner';
 import PrimaryHeader from '../components/frame/PrimaryHeader';
 import TabIcon, { TAB_PILL } from '../components/frame/TabIcon';
 import TabLabel from '../components/frame/TabLabel';
-import * as controls from '../screens/main/controls';
-import * as dashboard from '../screens/main/dashboard';
-import * as recordings from '../screens/main/recordings';
-import * as reports from '../screens/main/reports';
-import * as settings from '../screens/main/settings';
+import ControlsScreen from '../screens/main/controls/ControlsScreen';
+import DashboardScreen from '../screens/main/dashboard/DashboardScreen';
+import RecordingsScreen from '../screens/main/recordings/RecordingsScreen';
+import ReportsScreen from '../screens/main/reports/ReportsScreen';
+import SettingsScreen from '../screens/main/settings/SettingsScreen';
 import { space, TAB_BAR_HEIGHT } from '../theme';
 import type { IconName } from '../types/icon';
 import { screenLayout } from './screenLayout';
@@ -53,10 +53,10 @@ export const Tabs = createBottomTabNavigator({
     tabBarHideOnKeyboard: true,
   }),
   screens: {
-    ...dashboard.tab,
-    ...controls.tab,
-    ...recordings.tab,
-    ...reports.tab,
-    ...settings.tab,
+    Dashboard: DashboardScreen,
+    Controls: ControlsScreen,
+    Recordings: RecordingsScreen,
+    Reports: ReportsScreen,
+    Settings: SettingsScreen,
   },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  Footnote,
   LoadedView,
   Screen,
   SectionCard,
@@ -7,7 +8,6 @@ import {
 } from '../../../components/common';
 import CurrencyRow from '../../../components/cost/CurrencyRow';
 import AddPlaceSection from '../../../components/places/AddPlaceSection';
-import Footnote from '../../../components/reports/Footnote';
 import PlaceRow from '../../../components/places/PlaceRow';
 import RouteMarkRow from '../../../components/places/RouteMarkRow';
 import { usePlaces, usePlacesOverview } from '../../../hooks/usePlaces';

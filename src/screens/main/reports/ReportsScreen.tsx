@@ -2,16 +2,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getPeriod } from '../../../analysis/reports/period';
+import BatterySection from '../../../components/battery/BatterySection';
 import { FilterPills } from '../../../components/common';
 import { useColumn } from '../../../components/common/usePage';
+import CostSection from '../../../components/cost/CostSection';
 import {
   withActiveCar,
   type CarProps,
 } from '../../../components/frame/withActiveCar';
+import LogbookSection from '../../../components/logbook/LogbookSection';
+import TotalsSection from '../../../components/reports/TotalsSection';
 import { useCramped } from '../../../hooks/useCramped';
 import { useToday } from '../../../hooks/useToday';
 import { space } from '../../../theme';
-import { SECTIONS, type SectionName } from './sections';
+
+/** In the order of the filter pills. Each key is also a key of `reports.sections`. */
+const SECTIONS = {
+  totals: TotalsSection,
+  battery: BatterySection,
+  logbook: LogbookSection,
+  cost: CostSection,
+};
+
+type SectionName = keyof typeof SECTIONS;
 
 const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
 

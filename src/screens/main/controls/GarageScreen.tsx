@@ -6,14 +6,17 @@ import CarStatus from '../../../components/controls/CarStatus';
 import { markOf } from '../../../components/controls/control';
 import GaragePlace from '../../../components/controls/GaragePlace';
 import Openers from '../../../components/controls/Openers';
-import type { CarProps } from '../../../components/frame/withActiveCar';
+import {
+  withActiveCar,
+  type CarProps,
+} from '../../../components/frame/withActiveCar';
 import KeyNeededCard from '../../../components/keys/KeyNeededCard';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLiveReading } from '../../../hooks/useLiveReading';
 import { useRangeWatch, useRoutes } from '../../../hooks/useRoutes';
 import { useCarSettings } from '../../../hooks/useSettings';
 
-const Garage = ({ vehicle }: CarProps) => {
+const GarageScreen = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
   const live = useLiveReading(vehicle.vin);
   const { garage } = useCarSettings(vehicle.vin);
@@ -49,4 +52,4 @@ const Garage = ({ vehicle }: CarProps) => {
   );
 };
 
-export default Garage;
+export default withActiveCar(GarageScreen);

@@ -6,10 +6,13 @@ import {
   Text,
 } from '../../../components/common';
 import LogRow from '../../../components/controls/LogRow';
-import type { CarProps } from '../../../components/frame/withActiveCar';
+import {
+  withActiveCar,
+  type CarProps,
+} from '../../../components/frame/withActiveCar';
 import { LOG_ENTRIES_SHOWN, useCommandLog } from '../../../hooks/useCommandLog';
 
-const CommandLog = ({ vehicle }: CarProps) => {
+const CommandLogScreen = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
   const log = useCommandLog(vehicle.vin);
 
@@ -42,4 +45,4 @@ const CommandLog = ({ vehicle }: CarProps) => {
   );
 };
 
-export default CommandLog;
+export default withActiveCar(CommandLogScreen);

@@ -10,7 +10,7 @@ import { useActiveVehicle } from '../../../hooks/useCars';
 import { useFormat } from '../../../hooks/useFormat';
 import { useKeys } from '../../../hooks/useKeys';
 
-const CarKey = () => {
+const CarKeyScreen = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const vehicle = useActiveVehicle();
@@ -48,4 +48,4 @@ const CarKey = () => {
   );
 };
 
-export default CarKey;
+export default CarKeyScreen;

@@ -8,13 +8,16 @@ import {
 import { Pill, Screen, SettingsRow, Stack } from '../../../components/common';
 import CarStatus from '../../../components/controls/CarStatus';
 import ControlGroup from '../../../components/controls/ControlGroup';
-import type { CarProps } from '../../../components/frame/withActiveCar';
+import {
+  withActiveCar,
+  type CarProps,
+} from '../../../components/frame/withActiveCar';
 import KeyNeededCard from '../../../components/keys/KeyNeededCard';
 import { useCommandFilter } from '../../../hooks/useCommandFilter';
 import { useLiveReading } from '../../../hooks/useLiveReading';
 import { useRangeWatch, useRoutes } from '../../../hooks/useRoutes';
 
-const Controls = ({ vehicle }: CarProps) => {
+const ControlsScreen = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const live = useLiveReading(vehicle.vin);
@@ -66,4 +69,4 @@ const Controls = ({ vehicle }: CarProps) => {
   );
 };
 
-export default Controls;
+export default withActiveCar(ControlsScreen);

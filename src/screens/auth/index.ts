@@ -1,3 +1,0 @@
-import WelcomeScreen from './WelcomeScreen';
-
-export const pages = { Welcome: WelcomeScreen };

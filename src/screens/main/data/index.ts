@@ -1,3 +1,0 @@
-import YourDataScreen from './YourDataScreen';
-
-export const pages = { YourData: YourDataScreen };

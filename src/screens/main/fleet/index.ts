@@ -1,3 +1,0 @@
-import FleetSetupScreen from './FleetSetupScreen';
-
-export const pages = { FleetSetup: FleetSetupScreen };

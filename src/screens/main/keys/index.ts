@@ -1,3 +1,0 @@
-import CarKey from './CarKey';
-
-export const pages = { CarKey };

@@ -1,4 +1,0 @@
-import PlaceEditorScreen from './PlaceEditorScreen';
-import PlacesScreen from './PlacesScreen';
-
-export const pages = { Places: PlacesScreen, PlaceEditor: PlaceEditorScreen };

@@ -1,4 +1,0 @@
-import ReportsScreen from './ReportsScreen';
-
-export const tab = { Reports: ReportsScreen };
-export const pages = {};

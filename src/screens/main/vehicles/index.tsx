@@ -1,9 +1,0 @@
-import RefreshVehicles from '../../../components/vehicles/RefreshVehicles';
-import VehiclesScreen from './VehiclesScreen';
-
-export const pages = {
-  Vehicles: {
-    screen: VehiclesScreen,
-    options: { headerRight: () => <RefreshVehicles /> },
-  },
-};
