@@ -1,2 +1,2 @@
 export { openBluetooth } from './bluetoothSocket';
-export { createCarKeys, type CarKeys } from './carKeys';
+export { createCarKeys } from './carKeys';

@@ -76,8 +76,6 @@ export function createSummarizer(kind: RecordingKind) {
   };
 }
 
-export type Summarizer = ReturnType<typeof createSummarizer>;
-
 export function summarize(kind: RecordingKind, samples: Sample[]): Summary {
   const summarizer = createSummarizer(kind);
   samples.forEach(summarizer.add);

@@ -11,7 +11,7 @@ import { addToTotals, emptyTotals, type Totals } from './totals';
 const LEAST_CHARGE_KWH = 5;
 
 /** The car's kWh per rated km, from its count of the last charge. */
-export const kwhPerRatedKm = (
+const computeKwhPerRatedKm = (
   energyAddedKwh: Maybe<number>,
   rangeAddedKm: Maybe<number>,
 ): number | undefined =>
@@ -88,7 +88,7 @@ export function addToTally(tally: Tally, rawSample: Sample): Sample {
   }
   if (!tally.stopped || tally.kwhPerRatedKm === undefined) {
     tally.kwhPerRatedKm =
-      kwhPerRatedKm(sample.energyAddedKwh, sample.rangeAddedKm) ??
+      computeKwhPerRatedKm(sample.energyAddedKwh, sample.rangeAddedKm) ??
       tally.kwhPerRatedKm;
   }
 

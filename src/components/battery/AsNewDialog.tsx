@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { useCarSettings, useSettings } from '../../hooks/useSettings';
 import { createDecimalSchema, formatDecimalInput } from '../../utils/decimal';
-import SingleFieldDialog from '../common/SingleFieldDialog';
+import { SingleFieldDialog } from '../common';
 
 /** Rejects a range in km, or a value in Wh, typed by mistake. */
 const CAPACITY_LIMITS_KWH = { min: 30, max: 150 };

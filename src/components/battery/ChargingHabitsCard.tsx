@@ -5,8 +5,7 @@ import {
 } from '../../analysis/battery/batteryFigures';
 import type { BatteryReport } from '../../analysis/battery/batteryReport';
 import { useFormat } from '../../hooks/useFormat';
-import { SectionCard, StatTile, TileGrid } from '../common';
-import Footnote from '../reports/Footnote';
+import { FigureGrid, Footnote, SectionCard } from '../common';
 
 interface Props {
   vin: string;
@@ -20,11 +19,9 @@ const ChargingHabitsCard = ({ vin, report, carCounter }: Props) => {
   const format = useFormat(vin);
   return (
     <SectionCard title={t('battery.charging.title')}>
-      <TileGrid>
-        {buildChargingFigures(t, format, report, carCounter).map(figure => (
-          <StatTile key={figure.label} {...figure} />
-        ))}
-      </TileGrid>
+      <FigureGrid
+        figures={buildChargingFigures(t, format, report, carCounter)}
+      />
       <Footnote>{describeCharging(t, report)}</Footnote>
     </SectionCard>
   );

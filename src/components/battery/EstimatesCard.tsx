@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { EstimateFigure } from '../../analysis/battery/batteryFigures';
-import { SectionCard, StatTile } from '../common';
-import Footnote from '../reports/Footnote';
+import { Footnote, SectionCard, StatTile } from '../common';
 
 const EstimatesCard = ({ figures }: { figures: EstimateFigure[] }) => {
   const { t } = useTranslation();

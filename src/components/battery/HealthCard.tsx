@@ -4,8 +4,7 @@ import { buildHealthFigure } from '../../analysis/battery/batteryFigures';
 import type { BatteryReport } from '../../analysis/battery/batteryReport';
 import { useFormat } from '../../hooks/useFormat';
 import { useCarSettings } from '../../hooks/useSettings';
-import { SectionCard, SettingsRow } from '../common';
-import Footnote from '../reports/Footnote';
+import { Footnote, SectionCard, SettingsRow } from '../common';
 import AsNewDialog from './AsNewDialog';
 import HealthGauge from './HealthGauge';
 

@@ -10,8 +10,7 @@ import {
 } from '../../analysis/battery/trendChart';
 import { useFormat } from '../../hooks/useFormat';
 import LineChart from '../charts/LineChart';
-import { SectionCard } from '../common';
-import Footnote from '../reports/Footnote';
+import { Footnote, SectionCard } from '../common';
 import HeaderMenu from '../reports/HeaderMenu';
 
 interface Props {

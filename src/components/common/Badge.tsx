@@ -11,7 +11,7 @@ const LOOKS = {
   neutral: { fill: 'page', edge: 'tileBorder', ink: 'muted' },
 } as const;
 
-export type BadgeTone = keyof typeof LOOKS;
+type BadgeTone = keyof typeof LOOKS;
 
 interface Props {
   label: string;

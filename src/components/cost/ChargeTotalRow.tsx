@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMoneyFormat, usePersistCurrency } from '../../hooks/useCost';
 import { useServices } from '../../hooks/useServices';
 import { createDecimalSchema, formatDecimalInput } from '../../utils/decimal';
-import { SettingsRow } from '../common';
-import SingleFieldDialog from '../common/SingleFieldDialog';
+import { SettingsRow, SingleFieldDialog } from '../common';
 
 interface Props {
   recordingId: string;

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { CostReport } from '../../analysis/cost/costReport';
-import { Button, SectionCard } from '../common';
-import Footnote from '../reports/Footnote';
+import { Button, Footnote, SectionCard } from '../common';
 import CostTiles from './CostTiles';
 
 interface Props {

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useMoneyFormat } from '../../hooks/useCost';
 import { useSettings } from '../../hooks/useSettings';
-import { SettingsRow } from '../common';
-import SingleFieldDialog from '../common/SingleFieldDialog';
+import { SettingsRow, SingleFieldDialog } from '../common';
 
 const CURRENCY_CODE = /^[A-Z]{3}$/;
 

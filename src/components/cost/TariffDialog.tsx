@@ -5,8 +5,7 @@ import { createTariffSchema } from '../../analysis/cost/tariffForm';
 import { useServices } from '../../hooks/useServices';
 import type { Tariff } from '../../types/places';
 import { formatDecimalInput } from '../../utils/decimal';
-import { Button, Dialog, Pill, Text } from '../common';
-import DayField from '../common/DayField';
+import { Button, DayField, Dialog, Pill, Text } from '../common';
 import RateFields from './RateFields';
 
 /** The start hours offered for new rates: day, night, then evening peak. */

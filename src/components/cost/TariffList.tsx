@@ -7,8 +7,7 @@ import { useLoaded } from '../../hooks/useLoaded';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import type { Tariff } from '../../types/places';
-import { Pill, SettingsRow } from '../common';
-import Footnote from '../reports/Footnote';
+import { Footnote, Pill, SettingsRow } from '../common';
 import TariffDialog from './TariffDialog';
 
 interface Props {

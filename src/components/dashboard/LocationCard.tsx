@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import type { Reading } from '../../types/reading';
-import { SectionCard, StatTile, type Figure } from '../common';
+import { FigureGrid, SectionCard, StatTile, type Figure } from '../common';
 import PositionMap from '../route/PositionMap';
-import FigureGrid from './FigureGrid';
 
 /** About a metre. */
 const DEGREE_DIGITS = 5;

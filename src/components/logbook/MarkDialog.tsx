@@ -9,8 +9,7 @@ import {
 import type { DayRange } from '../../analysis/reports/period';
 import { useFormat } from '../../hooks/useFormat';
 import type { Mark } from '../../types/logbook';
-import { Button, Dialog, FormField, SwitchRow } from '../common';
-import DayField from '../common/DayField';
+import { Button, DayField, Dialog, FormField, SwitchRow } from '../common';
 import FieldError from '../common/FieldError';
 import CategoryControl from './CategoryControl';
 import RecentPurposes from './RecentPurposes';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CollapsibleCard } from '../common';
-import Footnote from '../reports/Footnote';
+import { CollapsibleCard, Footnote } from '../common';
 
 const MethodCard = ({ paragraphs }: { paragraphs: string[] }) => {
   const { t } = useTranslation();

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DayRange, Period } from '../../analysis/reports/period';
 import { space } from '../../theme';
-import { Button, Card, Row } from '../common';
-import DayField from '../common/DayField';
+import { Button, Card, DayField, Row } from '../common';
 import PeriodSelector from '../reports/PeriodSelector';
 
 interface Props {

@@ -6,8 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import type { Position } from '../../types/common';
 import { MINUTE } from '../../utils/clock';
-import { SectionCard, SettingsRow } from '../common';
-import Footnote from '../reports/Footnote';
+import { Footnote, SectionCard, SettingsRow } from '../common';
 
 const AddPlaceSection = ({ unnamedStops }: { unnamedStops: UnnamedStop[] }) => {
   const { t } = useTranslation();

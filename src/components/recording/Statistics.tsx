@@ -4,8 +4,8 @@ import type { OpenRecording } from '../../analysis/openRecording';
 import { useFormat } from '../../hooks/useFormat';
 import type { RecordingKind } from '../../types/recording';
 import RangeTile from '../charts/RangeTile';
-import { SectionCard } from '../common';
-import FigureGrid from './FigureGrid';
+import { FigureGrid, SectionCard } from '../common';
+import { useFigures } from './useFigures';
 
 const ENERGY: Record<RecordingKind, FigureKey[]> = {
   drive: [
@@ -20,14 +20,14 @@ const ENERGY: Record<RecordingKind, FigureKey[]> = {
 };
 const ROAD: FigureKey[] = ['climb', 'descent', 'outsideTemp', 'odometer'];
 
-const Statistics = (open: OpenRecording) => {
-  const { stats, recording } = open;
+const Statistics = ({ recording, stats }: OpenRecording) => {
   const { t } = useTranslation();
   const format = useFormat(recording.vin);
+  const getFigure = useFigures(stats, recording.vin);
   return (
     <>
       <SectionCard title={t('detail.sections.energy')}>
-        <FigureGrid {...open} keys={ENERGY[recording.kind]} />
+        <FigureGrid figures={ENERGY[recording.kind].map(getFigure)} />
         <RangeTile
           label={t('detail.series.power')}
           min={stats.minPowerKw}
@@ -45,7 +45,7 @@ const Statistics = (open: OpenRecording) => {
             max={stats.maxSpeed}
             measure={kmh => format.measure('speed', kmh)}
           />
-          <FigureGrid {...open} keys={ROAD} />
+          <FigureGrid figures={ROAD.map(getFigure)} />
         </SectionCard>
       )}
     </>

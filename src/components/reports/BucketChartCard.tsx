@@ -17,8 +17,14 @@ import type { TotalsReport } from '../../analysis/reports/totalsReport';
 import { useFormat } from '../../hooks/useFormat';
 import { space } from '../../theme';
 import BarChart from '../charts/BarChart';
-import { Badge, MeasureText, Row, SectionCard, SettingsRow } from '../common';
-import Footnote from './Footnote';
+import {
+  Badge,
+  Footnote,
+  MeasureText,
+  Row,
+  SectionCard,
+  SettingsRow,
+} from '../common';
 import HeaderMenu from './HeaderMenu';
 import { useOpenRecordings } from './useOpenRecordings';
 

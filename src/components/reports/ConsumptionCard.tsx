@@ -8,8 +8,7 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import type { RecordingStats } from '../../types/summary';
 import BarChart from '../charts/BarChart';
-import { SectionCard } from '../common';
-import Footnote from './Footnote';
+import { Footnote, SectionCard } from '../common';
 
 interface Props {
   vin: string;

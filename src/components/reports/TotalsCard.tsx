@@ -6,8 +6,7 @@ import {
 import type { TotalsReport } from '../../analysis/reports/totalsReport';
 import { useFormat } from '../../hooks/useFormat';
 import type { RecordingKind } from '../../types/recording';
-import { Button, SectionCard, StatTile, TileGrid } from '../common';
-import Footnote from './Footnote';
+import { Button, FigureGrid, Footnote, SectionCard } from '../common';
 import { useOpenRecordings } from './useOpenRecordings';
 
 interface Props {
@@ -32,11 +31,7 @@ const TotalsCard = ({ vin, kind, report }: Props) => {
         />
       }
     >
-      <TileGrid>
-        {buildTotalsFigures(t, format, kind, report).map(figure => (
-          <StatTile key={figure.label} {...figure} />
-        ))}
-      </TileGrid>
+      <FigureGrid figures={buildTotalsFigures(t, format, kind, report)} />
       <Footnote>{describeTotals(t, format, kind, report.totals)}</Footnote>
     </SectionCard>
   );

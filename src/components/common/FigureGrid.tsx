@@ -1,7 +1,9 @@
-import { StatTile, TileGrid, type Figure } from '../common';
+import type { ComponentProps } from 'react';
+import StatTile from './StatTile';
+import TileGrid from './TileGrid';
 
 interface Props {
-  figures: Figure[];
+  figures: ComponentProps<typeof StatTile>[];
   columns?: number;
 }
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { Text } from '../common';
+import Text from './Text';
 
-/** Explains how the figures above it were computed. */
+/** Explanatory text under the tiles of a card. */
 const Footnote = ({ children }: { children: string }) => (
   <Text variant="label" color="muted" style={styles.footnote}>
     {children}
