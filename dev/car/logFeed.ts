@@ -12,14 +12,36 @@ const holdsData = (row: Gauges) =>
     ([column, cell]) => cell !== null && !['t_ms', 'state'].includes(column),
   );
 
-/** Plays a log in file order, each row when the clock reaches its time. */
-export function logFeed(rows: Gauges[], clock: Clock): Feed {
+/**
+ * Returns the clock time at which each row is due. A row with data is served for
+ * at least `minDurationMs`, which delays every later row but changes no `t_ms`.
+ */
+export function scheduleRows(rows: Gauges[], minDurationMs = 0): number[] {
+  let latestRowTime = rows[0]?.t_ms ?? 0;
+  let dueTime = latestRowTime;
+  let minStepMs = 0;
+  return rows.map(row => {
+    dueTime += Math.max(row.t_ms - latestRowTime, minStepMs);
+    latestRowTime = Math.max(latestRowTime, row.t_ms);
+    minStepMs = holdsData(row) ? minDurationMs : 0;
+    return dueTime;
+  });
+}
+
+/** Plays a log in file order, each row when the clock reaches its entry in `dueTimes`. */
+export function createLogFeed(
+  rows: Gauges[],
+  clock: Clock,
+  dueTimes = scheduleRows(rows),
+): Feed {
   const reads = createEmitter();
   let current = 0;
   let served = -1;
 
-  const isDue = (index: number) =>
-    (rows[index]?.t_ms ?? Infinity) <= clock.now();
+  /** Negative until the row is due. */
+  const getAgeMs = (index: number) =>
+    clock.now() - (dueTimes[index] ?? Infinity);
+  const isDue = (index: number) => getAgeMs(index) >= 0;
 
   /** A row that is empty or steps back in time waits until the data before it has been read. */
   function nextWouldHide() {
@@ -35,7 +57,7 @@ export function logFeed(rows: Gauges[], clock: Clock): Feed {
       current++;
     }
     const row = rows[current];
-    if (row && clock.now() - row.t_ms > STALE_AFTER) {
+    if (row && getAgeMs(current) > STALE_AFTER) {
       served = current;
       return undefined;
     }
@@ -69,7 +91,7 @@ export function logFeed(rows: Gauges[], clock: Clock): Feed {
             report(row);
           }
         }
-        cancelTimer = row && clock.after(row.t_ms - clock.now(), reportDue);
+        cancelTimer = row && clock.after(-getAgeMs(next), reportDue);
       };
       const stopListening = reads.listen(reportDue);
       reportDue();

@@ -1,7 +1,8 @@
 import type { LiveSource, RecordingKind } from '../../src/types/recording';
-import { DAY, MINUTE } from '../../src/utils/clock';
+import { DAY, MINUTE, SECOND } from '../../src/utils/clock';
 import { POLL_SECONDS } from '../../src/utils/polling';
 import { parseLog, type LogRow } from '../car/log';
+import { scheduleRows } from '../car/logFeed';
 import { CARS } from '../car/profiles';
 import { createWorld } from '../world';
 
@@ -32,7 +33,10 @@ export async function playLog(
   const world = await createWorld({ start: rows[0].t_ms, zone: 'UTC' });
   const { clock, services } = world;
   const { recorder, settings, database } = services;
-  world.control.playLog(vin, rows);
+  // Charges are always polled. Each row must last until the next poll reads it.
+  const isPolled = source === 'poll' || kind === 'charge';
+  const dueTimes = scheduleRows(rows, isPolled ? POLL_SECONDS.min * SECOND : 0);
+  world.control.playLog(vin, rows, dueTimes);
   await world.signIn();
   await settings
     .getState()
@@ -40,7 +44,7 @@ export async function playLog(
   await recorder.getState().start(vin, kind);
 
   // The minute after the last row gives the slowest poll time to fetch it.
-  const end = rows.reduce((last, row) => Math.max(last, row.t_ms), 0) + MINUTE;
+  const end = (dueTimes.at(-1) ?? 0) + MINUTE;
   while (recorder.getState().live[vin] && clock.now() < end) {
     await clock.advance(Math.min(MINUTE, end - clock.now()));
   }

@@ -1,7 +1,7 @@
 import type { FleetRegion } from '../../src/types/ports';
 import type { ChargeCurrent } from '../../src/types/sample';
 import type { LogRow } from '../car/log';
-import { logFeed } from '../car/logFeed';
+import { createLogFeed } from '../car/logFeed';
 import type { DriveOptions } from '../car/simulatedCar';
 import type { CarState } from '../car/state';
 import type { Backend } from './backend';
@@ -58,8 +58,8 @@ function carControl(backend: Backend) {
     serveData(vin: string, text: string | null) {
       served(vin).fixedData = text;
     },
-    playLog(vin: string, rows: LogRow[]) {
-      served(vin).feed = logFeed(rows, backend.clock);
+    playLog(vin: string, rows: LogRow[], dueTimes?: number[]) {
+      served(vin).feed = createLogFeed(rows, backend.clock, dueTimes);
     },
   };
 }
