@@ -13,7 +13,7 @@ import {
   writeTeslaMate,
 } from '../../../dev/loggers/teslaMate';
 import { rebuildSummary, summarize } from '../../../src/analysis/summary';
-import { SECOND } from '../../../src/utils/clock';
+import { MINUTE, SECOND } from '../../../src/utils/clock';
 import { samplesOf } from '../../support/database';
 import { everyTable } from '../../support/everyTable';
 import { importFiles, ZONE } from '../../support/importFiles';
@@ -205,6 +205,56 @@ describe('Tessie', () => {
     );
   });
 
+  test('the zone question shows an offset in the header with its sign', async () => {
+    const { questions } = await importFiles(writeTessie(day, ZONE, 'GMT+2'));
+    expect(questions.zone.abbreviation).toBe('GMT+2');
+  });
+
+  test('rows that repeat the last reading of an offline car do not extend its drive', async () => {
+    const lastIndex = day.findIndex(sample => sample.gear === 'D') + 10;
+    const repeatedSamples = Array.from({ length: 60 }, (_, index) => ({
+      ...day[lastIndex],
+      t: day[lastIndex].t + (index + 1) * MINUTE,
+    }));
+    const { recordings } = await importFiles({
+      'online.csv': writeTessie(day.slice(0, lastIndex + 1), ZONE, 'CEST'),
+      'offline.csv': writeTessie(repeatedSamples, ZONE, 'CEST').replaceAll(
+        'online',
+        'offline',
+      ),
+    });
+    expect(recordings).toMatchObject([{ endedAt: day[lastIndex].t }]);
+  });
+
+  describe('a raw export whose charging file ends early', () => {
+    const importTruncated = (samples, chargingRowCount) =>
+      importFiles({
+        ...writeTessieRaw(samples),
+        'charging_states.csv': writeTessieRaw(
+          samples.slice(0, chargingRowCount),
+        )['charging_states.csv'],
+      });
+
+    test('adds no energy after its last charging row', async () => {
+      const samples = Array.from({ length: 300 }, (_, index) => ({
+        t: day[0].t + index * MINUTE,
+        odometerKm: 1000,
+        chargingState: 'Charging',
+        chargerPowerKw: 11,
+      }));
+      const { recordings } = await importTruncated(samples, 61);
+      expect(recordings).toMatchObject([{ stats: { energyAddedKwh: 11 } }]);
+    });
+
+    test('gives a later drive no battery level', async () => {
+      const { recordings } = await importTruncated(day, 1);
+      expect(recordings.at(-1).stats).toMatchObject({
+        socStart: null,
+        socEnd: null,
+      });
+    });
+  });
+
   test('the raw export has no drive energy', async () => {
     const { recordings } = await importFiles(FILES.tessieRaw);
     expect(recordings[0].stats.energyUsedKwh).toBeNull();
@@ -228,6 +278,13 @@ describe('TeslaMate', () => {
         mapRows(rows, name),
       ]),
     );
+
+  test('a zipped backup equals the plain one', async () => {
+    const zip = zipFiles({ 'teslamate.bck': FILES.teslaMate });
+    expect(await importOutlines({ 'teslamate.zip': zip })).toEqual(
+      expected.map(getOutline),
+    );
+  });
 
   test('table order does not matter', async () => {
     const reversed = Object.fromEntries(

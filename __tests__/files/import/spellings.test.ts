@@ -3,6 +3,7 @@ import { simulateDay } from '../../../dev/loggers/simulatedDay';
 import { parseNumber } from '../../../src/files/import/text/cells';
 import { createTimestampParser } from '../../../src/files/import/text/timestamps';
 import { MINUTE } from '../../../src/utils/clock';
+import { samplesOf } from '../../support/database';
 import { importFiles, ZONE } from '../../support/importFiles';
 import { S } from '../../support/world';
 
@@ -13,6 +14,8 @@ function reverseRows(text) {
   const [header, ...rows] = text.trimEnd().split('\n');
   return [header, ...rows.reverse()].join('\n');
 }
+
+const removeSeconds = text => text.replace(/( \d\d:\d\d):\d\d/g, '$1');
 
 async function importResult(text, answers) {
   const { preview, recordings } = await importFiles(text, answers);
@@ -100,10 +103,30 @@ describe.each([
   });
 });
 
-test('timestamps without seconds keep every row and are flagged', async () => {
-  const { preview, recordings } = await importFiles(
-    clean.replace(/( \d\d:\d\d):\d\d/g, '$1'),
+test('a newest-first file that ends in the repeated hour is one drive', async () => {
+  const startedAt = Date.parse('2026-10-25T00:40:00Z');
+  const samples = Array.from({ length: 41 }, (_, index) => ({
+    t: startedAt + index * MINUTE,
+    gear: 'D',
+    odometerKm: 1000 + index,
+  }));
+  const text = reverseRows(writeTeslaFi(samples, S, ZONE));
+  expect((await importFiles(text)).recordings).toMatchObject([
+    { startedAt, stats: { durationS: 40 * 60 } },
+  ]);
+});
+
+test('a newest-first file without seconds keeps the order within each minute', async () => {
+  const { database, recordings } = await importFiles(
+    reverseRows(removeSeconds(clean)),
   );
+  const samples = await samplesOf(database, recordings[0].id);
+  const odometersKm = samples.map(sample => sample.odometerKm);
+  expect(odometersKm).toEqual([...odometersKm].sort((a, b) => a - b));
+});
+
+test('timestamps without seconds keep every row and are flagged', async () => {
+  const { preview, recordings } = await importFiles(removeSeconds(clean));
   expect(preview).toMatchObject({ hasEstimatedTimes: true, skipped: [] });
   expect(recordings.map(({ stats }) => stats.distanceKm)).toEqual(
     expected.stats.map(stats => stats.distanceKm),

@@ -12,6 +12,8 @@ const MAX_HINT_ROW_COUNT = 5000;
 const OFFSET_STEP_MS = 15 * MINUTE;
 const MAX_OFFSET_MS = 14 * HOUR;
 const MAX_FIX_AGE_MS = 2 * MINUTE;
+/** The row order is known once the steps in one direction outnumber the others by this many. */
+const MIN_STEP_MAJORITY = 10;
 
 /** What must be known of a CSV document before its first row can be parsed. */
 export interface CsvDialect {
@@ -23,6 +25,7 @@ export interface CsvDialect {
   /** The first date, if no date in the document reveals `dateOrder`. */
   ambiguousDate?: string;
   decimalMark?: DecimalMark;
+  isNewestFirst?: boolean;
   /** False if no row has a number, as when the car slept throughout. */
   hasReadings?: boolean;
   /** The first VIN in the rows, or else the one in the file name. */
@@ -59,6 +62,15 @@ export function createDialectDetector(
   let hasUnambiguousDate = false;
   let firstVin: string | undefined;
   let rowCount = 0;
+  let previousMs: number | undefined;
+  /** Steps forward in time minus steps backward. */
+  let stepBalance = 0;
+
+  function inspectRowOrder(ms: number) {
+    stepBalance += Math.sign(ms - (previousMs ?? ms));
+    previousMs = ms;
+    dialect.isNewestFirst = stepBalance < 0;
+  }
 
   function inspectTimestamp(cells: string[]) {
     const text = readCell(cells, timeIndex) ?? '';
@@ -68,6 +80,7 @@ export function createDialectDetector(
     if (!timestamp) {
       return;
     }
+    inspectRowOrder(timestamp.ms);
     dialect.hasLocalTimes ||=
       timestamp.isLocal && dialect.zoneAbbreviation !== 'UTC';
     if (order !== 'ambiguous') {
@@ -106,6 +119,7 @@ export function createDialectDetector(
     isDone: () =>
       hasUnambiguousDate &&
       !!dialect.decimalMark &&
+      Math.abs(stepBalance) >= MIN_STEP_MAJORITY &&
       (vinIndex < 0 || !!firstVin) &&
       (fixTimeIndex < 0 ||
         !!dialect.offsetHint ||

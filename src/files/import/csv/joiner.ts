@@ -6,12 +6,16 @@ import { toPosition } from '../../../utils/geo';
 import type { RowJoiner } from '../types';
 import { CSV_STREAMS } from './tables';
 
-/** After this long with no row in any file, earlier values are stale. */
-const MAX_SILENCE_MS = 30 * MINUTE;
+const MAX_ROW_AGE_MS = 30 * MINUTE;
+
+/** Returns undefined if `row` is more than `MAX_ROW_AGE_MS` old at time `t`. */
+const dropIfStale = (row: Sample | undefined, t: number) =>
+  row && t - row.t <= MAX_ROW_AGE_MS ? row : undefined;
 
 /**
  * Joins the files of Tessie's raw export by time: each row's values hold until
- * the next row of its file. Rows of the single-file formats pass unchanged.
+ * the next row of its file, or until they are stale, since one file can end
+ * before the others. Rows of the single-file formats pass unchanged.
  */
 export function createCsvJoiner(): RowJoiner {
   let climate: Sample | undefined;
@@ -33,10 +37,14 @@ export function createCsvJoiner(): RowJoiner {
     return { ...lastPosition, ...climate, ...driving, ...sample };
   }
 
-  function joinDrivingRow(sample: Sample): Sample {
+  function joinDrivingRow(sample: Sample): Sample | undefined {
     driving = sample;
     lastPosition = toPosition(sample.lat, sample.lon) ?? lastPosition;
-    if (charging && isCharging(charging) && !isParked(sample)) {
+    if (charging && isCharging(charging)) {
+      if (isParked(sample)) {
+        // Only a charging row proves that the charger still delivers power.
+        return undefined;
+      }
       const { t, soc, usableSoc, ratedRangeKm } = charging;
       charging = { t, soc, usableSoc, ratedRangeKm };
     }
@@ -44,8 +52,11 @@ export function createCsvJoiner(): RowJoiner {
   }
 
   return ({ stream, sample }) => {
-    if (sample.t - previousT > MAX_SILENCE_MS) {
-      climate = charging = driving = undefined;
+    climate = dropIfStale(climate, sample.t);
+    charging = dropIfStale(charging, sample.t);
+    // The odometer of a parked car stays valid for as long as any file has rows.
+    if (sample.t - previousT > MAX_ROW_AGE_MS) {
+      driving = undefined;
     }
     previousT = sample.t;
     switch (stream) {

@@ -12,17 +12,12 @@ const ESTIMATED_STEP_MS = 20 * SECOND;
  * Returns a function that converts one file's timestamps, in row order, to
  * epoch milliseconds. Row order resolves the hour that a clock change repeats.
  */
-export function createTimeResolver(zone: string) {
-  let firstT: number | undefined;
-  let previousT: number | undefined;
+export function createTimeResolver(zone: string, isNewestFirst: boolean) {
+  let previousT = isNewestFirst ? Infinity : -Infinity;
 
   function resolveLocalTime(localMs: number): number {
     const { first, last } = momentsOf(localMs, zone);
-    if (firstT === undefined || previousT === undefined) {
-      return first;
-    }
-    const isDescending = previousT < firstT;
-    if (isDescending) {
+    if (isNewestFirst) {
       return last <= previousT + ORDER_TOLERANCE_MS ? last : first;
     }
     return first >= previousT - ORDER_TOLERANCE_MS ? first : last;
@@ -30,16 +25,15 @@ export function createTimeResolver(zone: string) {
 
   return ({ ms, isLocal }: Timestamp): number => {
     previousT = isLocal ? resolveLocalTime(ms) : ms;
-    firstT ??= previousT;
     return previousT;
   };
 }
 
 /**
- * A spreadsheet drops the seconds when it saves a CSV. Returns a function that
- * gives consecutive rows with the same `minuteT` increasing times in that minute.
+ * A spreadsheet drops the seconds when it saves a CSV. Returns a function that gives
+ * consecutive rows with the same `minuteT` distinct times in that minute, in row order.
  */
-export function createSecondsEstimator() {
+export function createSecondsEstimator(isNewestFirst: boolean) {
   let currentMinuteT: number | undefined;
   let offsetMs = 0;
 
@@ -47,6 +41,6 @@ export function createSecondsEstimator() {
     const stepMs = Math.min(ESTIMATED_STEP_MS, (MINUTE - offsetMs) / 2);
     offsetMs = minuteT === currentMinuteT ? offsetMs + Math.floor(stepMs) : 0;
     currentMinuteT = minuteT;
-    return minuteT + offsetMs;
+    return minuteT + (isNewestFirst ? MINUTE - 1 - offsetMs : offsetMs);
   };
 }

@@ -12,7 +12,7 @@ import type { CsvDialect } from './dialect';
 import { createCsvJoiner } from './joiner';
 import { createSecondsEstimator, createTimeResolver } from './localTime';
 import { createCsvParser, type CsvLayout, type RowParser } from './parser';
-import { createSampleParser, hasReading } from './samples';
+import { createSampleParser, hasReading, isUnreachable } from './samples';
 import { CSV_STREAMS } from './tables';
 
 /**
@@ -62,15 +62,18 @@ export function createCsvReader(
     const dialect = dialects.get(document.index);
     const timeIndex = header.findIndex(table.timeColumn);
     const nameIndex = header.findIndex('display_name');
+    const stateIndex = header.findIndex('state');
     const documentLog = rowLog.openDocument(document.name);
     const parseSample = createSampleParser(layout, dialect?.decimalMark);
     const parseTimestamp = createTimestampParser(
       dialect?.dateOrder ?? answers.dateOrder,
     );
+    const isNewestFirst = dialect?.isNewestFirst ?? false;
     const resolveTime = createTimeResolver(
       dialect?.zoneAbbreviation === 'UTC' ? 'UTC' : answers.zone,
+      isNewestFirst,
     );
-    const estimateTime = createSecondsEstimator();
+    const estimateTime = createSecondsEstimator(isNewestFirst);
     const resolveVin = createVinResolver(
       document.name,
       header,
@@ -89,7 +92,7 @@ export function createCsvReader(
         );
       }
       const sample = parseSample(cells, resolveTime(timestamp));
-      if (!hasReading(sample)) {
+      if (!hasReading(sample) || isUnreachable(readCell(cells, stateIndex))) {
         return;
       }
       if (!timestamp.hasSeconds) {

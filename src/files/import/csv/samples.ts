@@ -54,6 +54,10 @@ export const hasReading = (sample: Sample): boolean =>
     sample.outsideTempC ??
     sample.insideTempC) !== undefined;
 
+/** Any values in a row with such a `state` repeat an earlier reading. */
+export const isUnreachable = (state = ''): boolean =>
+  /^(asleep|offline)$/i.test(state);
+
 /** Returns a function that parses a row into a sample at time `t`. */
 export function createSampleParser(
   { table, header }: CsvLayout,

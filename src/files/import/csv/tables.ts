@@ -94,9 +94,11 @@ const CSV_TABLES: CsvTable[] = [
 /** The raw export's battery, lock and tyre pressure files. */
 const UNUSED_TESSIE_TABLE: CsvTable = { ...TESSIE_RAW, signature: [] };
 
-/** Returns the zone abbreviation in a title such as `Timestamp (PST)`. */
-export const getZoneAbbreviation = (header: Header, table: CsvTable) =>
-  header.getUnit(header.findIndex(table.timeColumn))?.toUpperCase();
+/** Returns the zone abbreviation in a title such as `Timestamp (PST)` or `Timestamp (GMT-7)`. */
+export function getZoneAbbreviation(header: Header, table: CsvTable) {
+  const title = header.getTitle(header.findIndex(table.timeColumn));
+  return /[([](.+)[)\]]/.exec(title)?.[1]?.trim().toUpperCase();
+}
 
 export function detectTable(header: Header): CsvTable | undefined {
   const table = CSV_TABLES.find(

@@ -13,10 +13,10 @@ export const isZipFile = async (file: InputFile): Promise<boolean> =>
   strFromU8(await file.read(0, ZIP_SIGNATURE.length), true) === ZIP_SIGNATURE;
 
 /** macOS adds a binary metadata entry for each file, under `__MACOSX/`. */
-const isCsvEntry = (entryName: string) =>
-  /\.csv$/i.test(entryName) && !entryName.startsWith('__MACOSX/');
+const isLogEntry = (entryName: string) =>
+  /\.(csv|bck|sql)$/i.test(entryName) && !entryName.startsWith('__MACOSX/');
 
-/** Returns a function that inflates the next chunk of an archive into chunks of its CSV entries. */
+/** Returns a function that inflates the next chunk of an archive into chunks of its CSV and dump entries. */
 export function createZipExtractor(fileName: string) {
   const extracted: EntryChunk[] = [];
   const unzip = new Unzip(entry => {
@@ -24,7 +24,7 @@ export function createZipExtractor(fileName: string) {
       if (error) {
         throw error;
       }
-      if (isCsvEntry(entry.name) && bytes.length > 0) {
+      if (isLogEntry(entry.name) && bytes.length > 0) {
         extracted.push({ entryName: entry.name, bytes });
       }
     };
