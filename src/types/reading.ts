@@ -94,7 +94,6 @@ interface Security {
   sentry: boolean;
   valet: boolean;
   keylessStart: boolean;
-  userPresent: boolean;
   speedLimitOn: boolean;
   speedLimitKmh: number;
   speedLimitMinKmh: number;
@@ -140,11 +139,7 @@ interface Software {
 interface Media {
   playing: boolean;
   title: string;
-  artist: string;
-  source: string;
   volume: number;
-  maxVolume: number;
-  remoteControl: boolean;
 }
 
 interface Openers {
@@ -157,14 +152,12 @@ interface Equipment {
   seatCooling: boolean;
   rearSeatHeaters: boolean;
   remoteTrunks: boolean;
-  poweredLiftgate: boolean;
   motorizedChargePort: boolean;
   navigation: boolean;
   sentry: boolean;
   keylessStart: boolean;
   overheatFanOnly: boolean;
   overheatLevel: boolean;
-  rightHandDrive: boolean;
 }
 
 /** A car's data, metric. Every group is there; any field in it may be missing. */

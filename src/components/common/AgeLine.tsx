@@ -10,21 +10,17 @@ import Text from './Text';
 interface Props {
   /** When the data was read. */
   at: number;
-  /** A word for the state, set before the age. */
-  label?: string;
   live?: boolean;
 }
 
-const AgeLine = ({ at, label, live }: Props) => {
+const AgeLine = ({ at, live }: Props) => {
   const { t } = useTranslation();
   const age = useFormat().age(useNow(10 * SECOND) - at);
   return (
     <Row style={styles.line}>
       <Dot hue={live ? 'green' : 'grey'} hollow={!live} />
       <Text variant="label" color="muted">
-        {label
-          ? t('common.stateUpdated', { label, age })
-          : t('common.updated', { age })}
+        {t('common.updated', { age })}
       </Text>
     </Row>
   );

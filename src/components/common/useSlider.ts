@@ -13,9 +13,8 @@ import { DIRECTIONS, snap, type RangeProps } from './range';
 export const THUMB = 24;
 
 export interface SliderProps extends RangeProps {
-  /** The track may be drawn wider than the allowed range. The thumb snaps back into it. */
+  /** The value at which the track starts, if below `min`. A released thumb is clamped to `min`. */
   trackMin?: number;
-  trackMax?: number;
   /** A muted word after the label. */
   note?: string;
 }
@@ -29,58 +28,57 @@ export function useSlider({
   max,
   step = 1,
   trackMin = min,
-  trackMax = max,
   onChange,
   disabled,
 }: SliderProps) {
   const [draft, setDraft] = useState<{ value: number; dragging?: boolean }>();
   const shown = draft?.value ?? value;
   const dragging = draft?.dragging;
-  const span = trackMax - trackMin || 1;
-  const resting = clamp(((shown ?? trackMin) - trackMin) / span, 0, 1);
-  const share = useSharedValue(resting);
-  const travel = useSharedValue(1);
+  const span = max - trackMin || 1;
+  const valueFraction = clamp(((shown ?? trackMin) - trackMin) / span, 0, 1);
+  const share = useSharedValue(valueFraction);
+  const trackWidth = useSharedValue(1);
 
   useEffect(() => {
     if (!dragging) {
-      share.set(withTiming(resting, { duration: 150 }));
+      share.set(withTiming(valueFraction, { duration: 150 }));
     }
-  }, [dragging, resting, share]);
+  }, [dragging, valueFraction, share]);
 
-  const commit = async (next: number) => {
-    const held = { value: next };
-    setDraft(held);
+  const commitValue = async (next: number) => {
+    const pendingDraft = { value: next };
+    setDraft(pendingDraft);
     try {
       await onChange(next);
     } finally {
-      setDraft(latest => (latest === held ? undefined : latest));
+      setDraft(latest => (latest === pendingDraft ? undefined : latest));
     }
   };
 
-  const shareAt = (x: number) => {
+  const getFractionAt = (x: number) => {
     'worklet';
-    return clamp((x - THUMB / 2) / travel.get(), 0, 1);
+    return clamp((x - THUMB / 2) / trackWidth.get(), 0, 1);
   };
-  const valueAt = (x: number) => {
+  const getValueAt = (x: number) => {
     'worklet';
-    return snap(trackMin + shareAt(x) * span, min, max, step);
+    return snap(trackMin + getFractionAt(x) * span, min, max, step);
   };
-  const follow = (x: number) => {
- 'worklet';
- share.set(shareAt(x));
- scheduleOnRN(setDraft, { value: valueAt(x), dragging: true });
-};
-  const release = ({ x, canceled }: { x: number; canceled: boolean }) => {
+  const handleDrag = (x: number) => {
+    'worklet';
+    share.set(getFractionAt(x));
+    scheduleOnRN(setDraft, { value: getValueAt(x), dragging: true });
+  };
+  const handleRelease = ({ x, canceled }: { x: number; canceled: boolean }) => {
     'worklet';
     if (canceled) {
       scheduleOnRN(setDraft, undefined);
     } else {
-      scheduleOnRN(commit, valueAt(x));
+      scheduleOnRN(commitValue, getValueAt(x));
     }
   };
-  const gesture = useSidewaysTouch(follow, release, !disabled);
+  const gesture = useSidewaysTouch(handleDrag, handleRelease, !disabled);
 
-  const nudged = (name: string) => {
+  const getSteppedValue = (name: string) => {
     const direction = DIRECTIONS[name];
     return direction && !disabled
       ? snap((shown ?? min) + direction * step, min, max, step)
@@ -88,24 +86,24 @@ export function useSlider({
   };
   const handlers = {
     onLayout({ nativeEvent }: LayoutChangeEvent) {
-      travel.set(Math.max(1, nativeEvent.layout.width - THUMB));
+      trackWidth.set(Math.max(1, nativeEvent.layout.width - THUMB));
     },
     onAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-      const next = nudged(nativeEvent.actionName);
+      const next = getSteppedValue(nativeEvent.actionName);
       if (next !== null) {
-        void commit(next);
+        void commitValue(next);
       }
     },
     onKeyDown(event: KeyEvent) {
-      const next = nudged(event.nativeEvent.key);
+      const next = getSteppedValue(event.nativeEvent.key);
       if (next !== null) {
         event.preventDefault();
         setDraft({ value: next });
       }
     },
     onKeyUp({ nativeEvent }: KeyEvent) {
-      if (draft && nudged(nativeEvent.key) !== null) {
-        void commit(draft.value);
+      if (draft && getSteppedValue(nativeEvent.key) !== null) {
+        void commitValue(draft.value);
       }
     },
   };

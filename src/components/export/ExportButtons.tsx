@@ -11,9 +11,8 @@ interface Props<CsvRow> {
   /** Joined into the file name, such as `[carName, 'logbook', '2026']`. */
   nameParts: string[];
   vin: string;
-  buildCsv(job: Job): CsvTable<CsvRow> | Promise<CsvTable<CsvRow>>;
+  buildCsv(): CsvTable<CsvRow> | Promise<CsvTable<CsvRow>>;
   buildPdf(job: Job): PdfDocument | Promise<PdfDocument>;
-  disabled?: boolean;
 }
 
 /** The fraction of the progress bar that `buildCsv` or `buildPdf` fills. */
@@ -25,7 +24,6 @@ const ExportButtons = <CsvRow,>({
   vin,
   buildCsv,
   buildPdf,
-  disabled,
 }: Props<CsvRow>) => {
   const { t } = useTranslation();
   const format = useFormat(vin);
@@ -33,7 +31,7 @@ const ExportButtons = <CsvRow,>({
 
   const shareCsv = () =>
     exportAndShare(async (exporter, job) => {
-      const table = await buildCsv(partOf(job, 0, BUILD_PROGRESS));
+      const table = await buildCsv();
       const writeJob = partOf(job, BUILD_PROGRESS, 1);
       return exporter.exportCsv(nameParts, table, writeJob);
     });
@@ -59,14 +57,12 @@ const ExportButtons = <CsvRow,>({
       <Pill
         icon="file-csv"
         label={t('exports.exportCsv')}
-        disabled={disabled}
         onPress={shareCsv}
         style={styles.button}
       />
       <Pill
         icon="file-pdf"
         label={t('exports.exportPdf')}
-        disabled={disabled}
         onPress={sharePdf}
         style={styles.button}
       />

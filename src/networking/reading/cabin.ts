@@ -46,7 +46,7 @@ export const climate = (state: Fields): Reading['climate'] =>
     }),
   });
 
-export function media(state: Fields): Reading['media'] {
+export function parseMedia(state: Fields): Reading['media'] {
   const info = state.group('media_info');
   return present({
     playing: info.choice('media_playback_status', {
@@ -55,11 +55,7 @@ export function media(state: Fields): Reading['media'] {
       stopped: false,
     }),
     title: info.text('now_playing_title'),
-    artist: info.text('now_playing_artist'),
-    source: info.text('now_playing_source'),
     volume: info.number('audio_volume'),
-    maxVolume: info.number('audio_volume_max'),
-    remoteControl: state.group('media_state').flag('remote_control_enabled'),
   });
 }
 

@@ -1,10 +1,17 @@
 import type { Reading } from '../../types/reading';
 import { CarError } from '../../utils/carError';
 import { parseFields } from '../fields';
-import { climate, display, media } from './cabin';
+import { climate, display, parseMedia } from './cabin';
 import { battery, charging, schedules } from './charge';
 import { drive, route } from './drive';
-import { body, equipment, openers, security, software, tyres } from './vehicle';
+import {
+  body,
+  openers,
+  parseEquipment,
+  parseSecurity,
+  software,
+  tyres,
+} from './vehicle';
 
 /** Makes a `vehicle_data` reply metric. Throws only if it holds no data at all. */
 export function parseReading(raw: string, receivedAt: number): Reading {
@@ -27,14 +34,14 @@ export function parseReading(raw: string, receivedAt: number): Reading {
     schedules: schedules(charge, data),
     climate: climate(cabin),
     body: body(state, config),
-    security: security(state),
+    security: parseSecurity(state),
     drive: drive(motion, state),
     route: route(motion),
     tyres: tyres(state),
     software: software(state),
-    media: media(state),
+    media: parseMedia(state),
     openers: openers(state),
-    equipment: equipment(config, state, cabin),
+    equipment: parseEquipment(config, state, cabin),
     display: display(data.group('gui_settings')),
   };
 }

@@ -26,13 +26,12 @@ export function body(state: Fields, config: Fields): Reading['body'] {
   });
 }
 
-export function security(state: Fields): Reading['security'] {
+export function parseSecurity(state: Fields): Reading['security'] {
   const limit = state.group('speed_limit_mode');
   return present({
     sentry: state.flag('sentry_mode'),
     valet: state.flag('valet_mode'),
     keylessStart: state.flag('remote_start'),
-    userPresent: state.flag('is_user_present'),
     speedLimitOn: limit.flag('active'),
     speedLimitKmh: limit.km('current_limit_mph'),
     speedLimitMinKmh: limit.km('min_limit_mph'),
@@ -77,7 +76,7 @@ export const openers = (state: Fields): Reading['openers'] =>
     nearby: state.flag('homelink_nearby'),
   });
 
-export const equipment = (
+export const parseEquipment = (
   config: Fields,
   state: Fields,
   cabin: Fields,
@@ -87,12 +86,10 @@ export const equipment = (
     seatCooling: config.flag('has_seat_cooling'),
     rearSeatHeaters: config.flag('rear_seat_heaters'),
     remoteTrunks: config.flag('can_actuate_trunks'),
-    poweredLiftgate: config.flag('plg'),
     motorizedChargePort: config.flag('motorized_charge_port'),
     navigation: config.flag('can_accept_navigation_requests'),
     sentry: state.flag('sentry_mode_available'),
     keylessStart: state.flag('remote_start_supported'),
     overheatFanOnly: cabin.flag('supports_fan_only_cabin_overheat_protection'),
     overheatLevel: config.flag('cop_user_set_temp_supported'),
-    rightHandDrive: config.flag('rhd'),
   });
