@@ -1,6 +1,9 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { createFakeClock } from '../../dev/device/fakeClock';
-import { createJoiner, toPieces } from '../../src/networking/bluetooth/framing';
+import {
+  createJoiner,
+  fragmentMessage,
+} from '../../src/networking/bluetooth/framing';
 import { nameStemOf } from '../../src/networking/bluetooth/scanner';
 import { readSleepState } from '../../src/networking/bluetooth/sleepState';
 import {
@@ -130,7 +133,10 @@ test('the advertised name', () => {
 });
 
 test('a message is cut up for the link', () => {
-  const pieces = toPieces(hexToBytes(bluetooth.send.messageHex), bluetooth.mtu);
+  const pieces = fragmentMessage(
+    hexToBytes(bluetooth.send.messageHex),
+    bluetooth.mtu,
+  );
   expect(pieces.map(piece => bytesToHex(piece))).toEqual(bluetooth.send.chunks);
 });
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import type { z } from 'zod';
 
 /** npm runs a script in the project's root, wherever it was called from. */
 export const callersPath = (typed: string): string =>
@@ -14,6 +15,19 @@ export function readInput(file: string): Buffer {
   } catch (error) {
     throw new Error(`Cannot read ${file}. ${messageOf(error)}`);
   }
+}
+
+/** Throws the first issue's message, followed by `usage`, if `values` does not match `schema`. */
+export function validateArguments<Arguments>(
+  schema: z.ZodType<Arguments>,
+  values: unknown,
+  usage: string,
+): Arguments {
+  const result = schema.safeParse(values);
+  if (!result.success) {
+    throw new Error(`${result.error.issues[0]?.message}\n${usage}`);
+  }
+  return result.data;
 }
 
 /** Prints the result as JSON, or else the refusal on standard error, with status 1. */

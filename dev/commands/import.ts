@@ -7,7 +7,7 @@ import { isVin } from '../../src/utils/vin';
 import { isTimeZone } from '../../src/utils/zoneSearch';
 import { CARS } from '../car/profiles';
 import { createWorld } from '../world';
-import { runCommand } from './command';
+import { runCommand, validateArguments } from './command';
 import { openDiskFile } from './diskFile';
 import { figuresOf } from './figures';
 
@@ -41,15 +41,11 @@ function parseArguments(): Arguments {
     allowPositionals: true,
     options: { zone: text, 'date-order': text, vin: text },
   });
-  const { data, error } = ARGUMENTS.safeParse({
-    ...values,
-    dateOrder: values['date-order'],
-    paths: positionals,
-  });
-  if (error) {
-    throw new Error(`${error.issues[0]?.message}\n${USAGE}`);
-  }
-  return data;
+  return validateArguments(
+    ARGUMENTS,
+    { ...values, dateOrder: values['date-order'], paths: positionals },
+    USAGE,
+  );
 }
 
 function checkAnswers(questions: ImportQuestions, answers: Arguments) {

@@ -1,6 +1,11 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { callersPath, readInput, runCommand } from './command';
+import {
+  callersPath,
+  readInput,
+  runCommand,
+  validateArguments,
+} from './command';
 import { writeExportFiles } from './exportFiles';
 import { figuresOf } from './figures';
 import { playLog } from './playLog';
@@ -28,22 +33,20 @@ runCommand(async () => {
     allowPositionals: true,
     options: { kind: text, source: text, from: text, export: text },
   });
-  const { data, error } = ARGUMENTS.safeParse({
-    ...values,
-    files: positionals,
-  });
-  if (error) {
-    throw new Error(`${error.issues[0]?.message}\n${USAGE}`);
-  }
-  const { world, recording } = await playLog(
-    readInput(data.files[0]).toString(),
-    data,
+  const options = validateArguments(
+    ARGUMENTS,
+    { ...values, files: positionals },
+    USAGE,
   );
-  if (data.export) {
+  const { world, recording } = await playLog(
+    readInput(options.files[0]).toString(),
+    options,
+  );
+  if (options.export) {
     await writeExportFiles(
       world.services,
       recording.id,
-      callersPath(data.export),
+      callersPath(options.export),
     );
   }
   return figuresOf(recording);

@@ -2,7 +2,7 @@ import type { RecordingKind } from '../types/recording';
 import type { Sample } from '../types/sample';
 import { HOUR, MINUTE } from '../utils/clock';
 import { isKnown } from '../utils/numbers';
-import { isCharging, isGap, isParked } from './steps';
+import { isCharging, isGap, isParked, MIN_MOVEMENT_KM } from './steps';
 
 /** How long a recording may stay in each phase before it is over. */
 const PATIENCE = {
@@ -17,9 +17,6 @@ const PATIENCE = {
 const LONGEST_SILENCE = { drive: 30 * MINUTE, charge: 12 * HOUR };
 
 const CHARGE_ENDINGS = ['Complete', 'Stopped', 'Disconnected'];
-
-/** A little over one step of the stream's odometer. */
-const ODOMETER_SLACK_KM = 0.2;
 
 export type Phase = keyof typeof PATIENCE;
 
@@ -62,23 +59,29 @@ function phaseAt(sample: Sample, { kind, phase }: Course): Phase {
     : 'chargeInterrupted';
 }
 
-/** Silence is not parking, unless the odometer proves that the car stood through it. */
-function timeInPhase({ phase, forMs, last }: Course, sample: Sample): number {
+/** A gap counts as parked time only if `odometerKm` is unchanged across it. */
+function computePhaseDuration(
+  { phase, forMs, last }: Course,
+  sample: Sample,
+): number {
   if (!last) {
     return forMs;
   }
-  const throughout = forMs + sample.t - last.t;
+  const continuedMs = forMs + sample.t - last.t;
   const movedKm = (sample.odometerKm ?? NaN) - (last.odometerKm ?? NaN);
   if (phase === 'parked' && isKnown(movedKm)) {
-    return movedKm < ODOMETER_SLACK_KM ? throughout : 0;
+    return movedKm < MIN_MOVEMENT_KM ? continuedMs : 0;
   }
-  return isGap(last, sample) && phase !== 'awaitingCharge' ? forMs : throughout;
+  return isGap(last, sample) && phase !== 'awaitingCharge'
+    ? forMs
+    : continuedMs;
 }
 
 /** Takes the next sample, which must be newer than the last. */
 export function follow(course: Course, sample: Sample): Course {
   const phase = phaseAt(sample, course);
-  const forMs = phase === course.phase ? timeInPhase(course, sample) : 0;
+  const forMs =
+    phase === course.phase ? computePhaseDuration(course, sample) : 0;
   return { kind: course.kind, phase, forMs, last: sample };
 }
 

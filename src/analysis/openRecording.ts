@@ -26,3 +26,10 @@ export async function openRecording(
   }
   return recording && { recording, ...(await summarize(recording)) };
 }
+
+/** The time at which the statistics start, which excludes any wait before the drive or charge. */
+export const getStartTime = ({
+  recording,
+  stats,
+}: Pick<OpenRecording, 'recording' | 'stats'>): number =>
+  stats.fromT ?? recording.startedAt;

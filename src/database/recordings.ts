@@ -6,8 +6,7 @@ import type {
 import type { Sample } from '../types/sample';
 import type { SqlValue } from '../types/sql';
 import type { Overview } from '../types/summary';
-import { DAY } from '../utils/clock';
-import { dayOf } from '../utils/zone';
+import { dayOf, getTimeBounds } from '../utils/zone';
 import { overviewsTable } from './overviews';
 import { putSamples } from './samples';
 import { defineTable, json, plain, type Sql } from './table';
@@ -41,28 +40,27 @@ export interface RecordingFilter {
   limit?: number;
 }
 
-function conditions({ vin, kind, days, after }: RecordingFilter) {
-  const found: [string, ...SqlValue[]][] = [['1']];
+function buildWhereClause({ vin, kind, days, after }: RecordingFilter) {
+  const conditions: [string, ...SqlValue[]][] = [['1']];
   if (vin) {
-    found.push(['vin = ?', vin]);
+    conditions.push(['vin = ?', vin]);
   }
   if (kind) {
-    found.push(['kind = ?', kind]);
+    conditions.push(['kind = ?', kind]);
   }
   if (days) {
-    // The span of those days in any zone lets the index on time do the work.
-    const earliest = Date.parse(days.from) - DAY;
-    const latest = Date.parse(days.to) + 2 * DAY;
-    found.push(['startedAt BETWEEN ? AND ?', earliest, latest]);
-    found.push(['day BETWEEN ? AND ?', days.from, days.to]);
+    // The bounds on `startedAt` let SQLite use the index on that column.
+    const { minT, maxT } = getTimeBounds(days);
+    conditions.push(['startedAt BETWEEN ? AND ?', minT, maxT]);
+    conditions.push(['day BETWEEN ? AND ?', days.from, days.to]);
   }
   if (after) {
-    found.push(['startedAt <= ?', after.startedAt]);
-    found.push(['(startedAt < ? OR id < ?)', after.startedAt, after.id]);
+    conditions.push(['startedAt <= ?', after.startedAt]);
+    conditions.push(['(startedAt < ? OR id < ?)', after.startedAt, after.id]);
   }
   return {
-    where: found.map(([text]) => text).join(' AND '),
-    params: found.flatMap(([, ...values]) => values),
+    where: conditions.map(([text]) => text).join(' AND '),
+    params: conditions.flatMap(([, ...values]) => values),
   };
 }
 
@@ -70,7 +68,7 @@ function conditions({ vin, kind, days, after }: RecordingFilter) {
 const STATS_PAGE_SIZE = 200;
 
 async function selectStatsPage(sql: Sql, filter: RecordingFilter) {
-  const { where, params } = conditions(filter);
+  const { where, params } = buildWhereClause(filter);
   const rows = await sql.query(
     `SELECT id, kind, startedAt, zone, day, stats FROM recordings
       WHERE ${where} AND stats IS NOT NULL
@@ -90,7 +88,7 @@ export const recordings = (sql: Sql) => ({
   },
   /** Newest first. */
   list(filter: RecordingFilter = {}): Promise<Recording[]> {
-    const { where, params } = conditions(filter);
+    const { where, params } = buildWhereClause(filter);
     return recordingsTable.select(
       sql,
       `WHERE ${where} ORDER BY startedAt DESC, id DESC LIMIT ?`,

@@ -5,9 +5,8 @@ import Geolocation, {
   type GeoWatchOptions,
 } from 'react-native-geolocation-service';
 import type { PhoneLocation } from '../types/device';
+import { KMH_PER_METRE_PER_SECOND } from '../utils/units';
 import { askAndroidFor, LOCATION_PERMISSIONS } from './androidPermissions';
-
-const KMH_PER_METRE_A_SECOND = 3.6;
 
 /**
  * Updates are the recorder's heartbeat, so a still phone must get them too. A
@@ -41,7 +40,8 @@ export const location: PhoneLocation = {
           lon: longitude,
           accuracyM: accuracy,
           // A fix with no speed says -1 on iOS and 0 on Android.
-          speedKmh: speed && speed > 0 ? speed * KMH_PER_METRE_A_SECOND : null,
+          speedKmh:
+            speed && speed > 0 ? speed * KMH_PER_METRE_PER_SECOND : null,
         }),
       error => {
         if (!isTransientError(error)) {

@@ -1,12 +1,11 @@
 import type { Job } from '../types/common';
+import { splitArray } from '../utils/chunks';
 
 /** A third of a storage block, which a phone encodes and writes without a visible stall. */
 const BATCH_SIZE = 80;
 
 export const splitIntoBatches = <Item>(items: Item[]): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
+  splitArray(items, BATCH_SIZE);
 
 /** Passes `items` to `processBatch` in slices, with a `job` step after each. */
 export async function forEachBatch<Item>(

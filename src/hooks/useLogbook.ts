@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import type { LogbookEntry } from '../analysis/logbook/entries';
 import type { DayRange } from '../analysis/reports/period';
 import {
@@ -10,6 +9,7 @@ import {
 } from '../store/logbook';
 import type { Category, GapMark } from '../types/logbook';
 import type { Recording } from '../types/recording';
+import { useReloadOnFocus } from './useReloadOnFocus';
 import { useServices } from './useServices';
 import { useCarSettings } from './useSettings';
 import { useStored } from './useStored';
@@ -25,7 +25,6 @@ const TABLES = [
 /** The entries of `days`, oldest first. Keep `days` stable. */
 export function useLogbook(vin: string, days: DayRange) {
   const services = useServices();
-  const navigation = useNavigation();
   const { distanceUnit } = useCarSettings(vin);
   const loaded = useStored(
     TABLES,
@@ -35,10 +34,7 @@ export function useLogbook(vin: string, days: DayRange) {
     ),
   );
   // Every poll writes an odometer reading, so readings are reloaded only on focus.
-  useEffect(
-    () => navigation.addListener('focus', loaded.reload),
-    [navigation, loaded.reload],
-  );
+  useReloadOnFocus(loaded.reload);
   return loaded;
 }
 

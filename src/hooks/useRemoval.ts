@@ -1,45 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useConnections, useSignedIn } from './useAccount';
-import { useAction } from './useAction';
-import { useConfirm } from './useConfirm';
+import { useDestructiveAction } from './useDestructiveAction';
 import { useFleet } from './useFleet';
 import { useServices } from './useServices';
-import { useToast } from './useToast';
-
-interface Words {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  /** Said once it is done. */
-  done?: string;
-}
-
-/** Asks first, and is busy only while it removes. */
-function useRemoval(
-  remove: () => Promise<void>,
-  words: () => Words | Promise<Words>,
-) {
-  const confirm = useConfirm();
-  const toast = useToast();
-  const removal = useAction(async (done?: string) => {
-    await remove();
-    if (done) {
-      toast.success(done);
-    }
-  });
-  const { run } = useAction(async () => {
-    const { done, ...question } = await words();
-    if (await confirm({ ...question, danger: true })) {
-      await removal.run(done);
-    }
-  });
-  return { run, busy: removal.busy };
-}
 
 export function useSignOut() {
   const { t } = useTranslation();
   const { signOut, signOutEmptiesApp } = useServices();
-  return useRemoval(signOut, async () => {
+  return useDestructiveAction(signOut, async () => {
     const scope = (await signOutEmptiesApp()) ? 'everything' : 'secrets';
     return {
       title: t('settings.signOut.title'),
@@ -52,24 +20,24 @@ export function useSignOut() {
 export function useDeleteAll() {
   const { t } = useTranslation();
   const scope = useSignedIn() ? 'recordings' : 'everything';
-  return useRemoval(useServices().deleteAllRecordings, () => ({
+  return useDestructiveAction(useServices().deleteAllRecordings, () => ({
     title: t(`settings.deleteAll.${scope}.title`),
     message: t(`settings.deleteAll.${scope}.message`),
     confirmLabel: t('settings.deleteAll.confirm'),
-    done: t(`settings.deleteAll.${scope}.done`),
+    successMessage: t(`settings.deleteAll.${scope}.done`),
   }));
 }
 
 export function useDeleteCar(vin: string, car: string) {
   const { t } = useTranslation();
   const { deleteCar } = useServices();
-  return useRemoval(
+  return useDestructiveAction(
     () => deleteCar(vin),
     () => ({
       title: t('settings.deleteCar.title', { car }),
       message: t('settings.deleteCar.message'),
       confirmLabel: t('common.delete'),
-      done: t('settings.deleteCar.done', { car }),
+      successMessage: t('settings.deleteCar.done', { car }),
     }),
   );
 }
@@ -77,7 +45,7 @@ export function useDeleteCar(vin: string, car: string) {
 export function useDisconnectFleet() {
   const { t } = useTranslation();
   const alone = useConnections().join() === 'fleet';
-  return useRemoval(useFleet().disconnect, () => ({
+  return useDestructiveAction(useFleet().disconnect, () => ({
     title: t('fleet.disconnect.title'),
     message: t(`fleet.disconnect.${alone ? 'alone' : 'beside'}`),
     confirmLabel: t('fleet.disconnect.label'),

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import type { Period } from '../analysis/reports/period';
 import type { Database } from '../database';
 import { loadBatteryReport, loadTotalsReport } from '../store/reports';
 import { wallClock } from '../utils/zone';
+import { useReloadOnFocus } from './useReloadOnFocus';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 
@@ -14,12 +14,8 @@ const OBSERVED_TABLES = ['recordings'] as const;
  * new daily battery readings, without a reload for every snapshot.
  */
 function useReport<Report>(load: (database: Database) => Promise<Report>) {
-  const navigation = useNavigation();
   const loaded = useStored(OBSERVED_TABLES, load);
-  useEffect(
-    () => navigation.addListener('focus', loaded.reload),
-    [navigation, loaded.reload],
-  );
+  useReloadOnFocus(loaded.reload);
   return loaded;
 }
 

@@ -1,11 +1,11 @@
-import type { OpenRecording } from '../analysis/openRecording';
+import { getStartTime, type OpenRecording } from '../analysis/openRecording';
 import type { Database } from '../database';
 import { writeCsv } from '../files/csv';
 import { buildFileName } from '../files/export/fileName';
 import { writeGpx } from '../files/export/gpx';
 import { buildReport } from '../files/export/report';
 import { writeSamplesCsv } from '../files/export/samplesCsv';
-import { getStartTime, type ExportSource } from '../files/export/source';
+import { type ExportSource } from '../files/export/source';
 import { buildStatisticsTable } from '../files/export/statisticsCsv';
 import { renderDocument } from '../files/pdf';
 import { writeFile } from '../files/writeFile';

@@ -6,5 +6,5 @@ export const createTextSchema = (t: TFunction, maxLength: number) =>
   z
     .string()
     .trim()
-    .max(maxLength, t('places.editor.tooLong', { max: maxLength }))
+    .max(maxLength, t('common.tooLong', { max: maxLength }))
     .transform(text => text || null);

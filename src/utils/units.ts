@@ -1,6 +1,7 @@
 import type { Units } from '../types/settings';
 
 export const KM_PER_MILE = 1.609344;
+export const KMH_PER_METRE_PER_SECOND = 3.6;
 const METRES_PER_FOOT = 0.3048;
 const PSI_PER_BAR = 14.503773773;
 

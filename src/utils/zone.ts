@@ -78,6 +78,12 @@ export const dayOf = (t: number, zone: string): string =>
 /** A `YYYY-MM-DD` day, for calendar arithmetic and formatting. */
 export const calendarDay = (day: string): Dayjs => dayjs.utc(day);
 
+/** Epoch milliseconds that enclose the `YYYY-MM-DD` days `from` to `to` in every time zone. */
+export const getTimeBounds = ({ from, to }: { from: string; to: string }) => ({
+  minT: Date.parse(from) - DAY,
+  maxT: Date.parse(to) + 2 * DAY,
+});
+
 const padTwoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** ISO 8601 with milliseconds and the zone's offset, such as `2026-10-25T02:30:00.250+02:00`. */

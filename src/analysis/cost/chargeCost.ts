@@ -3,7 +3,7 @@ import type { Place, Rate, Tariff } from '../../types/places';
 import type { RecordingStatsRow } from '../../types/recording';
 import { DAY, MINUTE } from '../../utils/clock';
 import { isKnown, sum } from '../../utils/numbers';
-import { offsetAt } from '../../utils/zone';
+import { dayOf, offsetAt } from '../../utils/zone';
 import { findPlace } from '../places/findPlace';
 import { QUARTER_MS } from '../summary/charge';
 
@@ -33,13 +33,16 @@ export type ChargeCost = { place: Place | null } & (
   | { source: 'unpriced'; amount: null; reason: UnpricedReason }
 );
 
+/** Returns the tariff in force on the `YYYY-MM-DD` `day`. `tariffs` is sorted by `fromDay`. */
+export const findTariff = (
+  tariffs: Tariff[],
+  day: string,
+): Tariff | undefined => tariffs.filter(({ fromDay }) => fromDay <= day).pop();
+
 /** Returns the rate in force at time `t`, and the time at which it may next change. */
 function findRate(tariffs: Tariff[], t: number, zone: string) {
-  const localT = t + offsetAt(t, zone);
-  const msOfDay = localT % DAY;
-  const rates =
-    tariffs.filter(({ fromDay }) => Date.parse(fromDay) <= localT).pop()
-      ?.rates ?? [];
+  const msOfDay = (t + offsetAt(t, zone)) % DAY;
+  const rates = findTariff(tariffs, dayOf(t, zone))?.rates ?? [];
   const startedCount = rates.filter(
     ({ fromMinute }) => fromMinute * MINUTE <= msOfDay,
   ).length;

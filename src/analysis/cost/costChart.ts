@@ -1,12 +1,16 @@
 import type { TFunction } from 'i18next';
 import type { Format } from '../../utils/format';
 import type { MoneyFormat } from '../../utils/money';
-import { calendarDay } from '../../utils/zone';
 import { numberAxis } from '../geometry/axes';
 import type { Bars } from '../geometry/bars';
-import { containsDay } from '../logbook/entries';
-import { BUCKET_UNITS, splitPeriod, type Period } from '../reports/period';
-import { summarizeCosts, type CostedCharge } from './costReport';
+import {
+  BUCKET_UNITS,
+  formatBucketLabel,
+  formatBucketTick,
+  splitPeriod,
+  type Period,
+} from '../reports/period';
+import { summarizeCostsInDays, type CostedCharge } from './costReport';
 
 export interface CostChartData {
   period: Period;
@@ -29,19 +33,14 @@ export function buildCostChart(
       text: money.formatAmount,
     },
     bars: splitPeriod(period).map(bucket => {
-      const firstDay = calendarDay(bucket.from);
-      const label = firstDay.format(
-        t(`reports.buckets.labelFormats.${bucketUnit}`),
-      );
-      const { amount, unpricedCount } = summarizeCosts(
-        charges.filter(({ recording }) => containsDay(bucket, recording.day)),
-      );
+      const label = formatBucketLabel(t, period, bucket);
+      const { amount, unpricedCount } = summarizeCostsInDays(charges, bucket);
       const hasUnpriced = unpricedCount > 0;
       return {
         label: hasUnpriced
           ? `${label} · ${t('cost.byPlace.unpriced', { count: unpricedCount })}`
           : label,
-        tick: firstDay.format(t(`reports.buckets.tickFormats.${period.unit}`)),
+        tick: formatBucketTick(t, period, bucket),
         value: hasUnpriced ? amount : (amount ?? 0),
       };
     }),

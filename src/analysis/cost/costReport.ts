@@ -1,5 +1,6 @@
 import type { RecordingStatsRow } from '../../types/recording';
 import { isKnown, sum } from '../../utils/numbers';
+import { containsDay, type DayRange } from '../reports/period';
 import { LEAST_KM } from '../summary/stats';
 import type { ChargeCost } from './chargeCost';
 
@@ -35,6 +36,11 @@ export function summarizeCosts(charges: CostedCharge[]) {
     addedKwh: sumAddedKwh(charges),
   };
 }
+
+export const summarizeCostsInDays = (charges: CostedCharge[], days: DayRange) =>
+  summarizeCosts(
+    charges.filter(({ recording }) => containsDay(days, recording.day)),
+  );
 
 /** Total net energy over the distance of the drives that have a net figure. */
 function calculateNetKwhPerKm(drives: RecordingStatsRow[]): number | null {

@@ -118,6 +118,13 @@ export function scaleBar(projection: Projection, format: Format, least = 40) {
   };
 }
 
+/** SVG path data, with the origin at the bar's bottom left. */
+export const buildScaleBarPath = (width: number): string =>
+  `M0 -5V0H${width}V-5`;
+
+/** SVG path data, above an origin at the baseline of its label. */
+export const NORTH_ARROW_PATH = 'M0 -25L5 -12L0 -15L-5 -12Z';
+
 /** SVG path data for grid lines `step` pixels apart, through the centre of the box. */
 export function buildGridPath({ width, height }: Size, step: number): string {
   const listOffsets = (length: number) => {

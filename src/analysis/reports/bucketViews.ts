@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { Format } from '../../utils/format';
 import { isKnown } from '../../utils/numbers';
-import { calendarDay } from '../../utils/zone';
 import { numberAxis, quantityAxis } from '../geometry/axes';
 import type { Bars } from '../geometry/bars';
-import { BUCKET_UNITS, type PeriodUnit } from './period';
+import { BUCKET_UNITS, formatBucketLabel, formatBucketTick } from './period';
 import { hasRecordings } from './totals';
 import { formatMetric, METRICS, type MetricKey } from './totalsFigures';
-import type { Bucket, TotalsReport } from './totalsReport';
+import type { TotalsReport } from './totalsReport';
 
 export const CHART_METRIC_KEYS = [
   'distanceKm',
@@ -20,12 +19,6 @@ export const CHART_METRIC_KEYS = [
 
 export type ChartMetricKey = (typeof CHART_METRIC_KEYS)[number];
 
-/** Such as "Mon 19 Oct" or "October". */
-const formatBucket = (t: TFunction, unit: PeriodUnit, bucket: Bucket) =>
-  calendarDay(bucket.from).format(
-    t(`reports.buckets.labelFormats.${BUCKET_UNITS[unit]}`),
-  );
-
 /** One bar for each bucket of the report. */
 export function buildBucketChart(
   t: TFunction,
@@ -34,7 +27,6 @@ export function buildBucketChart(
   { period, buckets }: TotalsReport,
 ): Bars {
   const { quantity, hue } = METRICS[key];
-  const tickFormat = t(`reports.buckets.tickFormats.${period.unit}`);
   const convertValue = (value: number) =>
     quantity === 'count' ? value : format.convert(quantity, value);
   return {
@@ -47,8 +39,8 @@ export function buildBucketChart(
     bars: buckets.map(bucket => {
       const value = bucket.totals[key];
       return {
-        label: formatBucket(t, period.unit, bucket),
-        tick: calendarDay(bucket.from).format(tickFormat),
+        label: formatBucketLabel(t, period, bucket),
+        tick: formatBucketTick(t, period, bucket),
         value: isKnown(value) && !bucket.isFuture ? convertValue(value) : null,
       };
     }),
@@ -67,7 +59,7 @@ export const buildBucketRows = (
     .map(bucket => ({
       bucket,
       cells: [
-        formatBucket(t, period.unit, bucket),
+        formatBucketLabel(t, period, bucket),
         ...keys.map(key => formatMetric(t, format, key, bucket.totals).value),
       ],
     }));

@@ -3,8 +3,12 @@ import type { CsvColumn, PdfBlock } from '../../types/exports';
 import { createColumnBuilder } from '../../utils/csvColumns';
 import type { Format } from '../../utils/format';
 import type { MoneyFormat } from '../../utils/money';
-import { summarizeCosts, type CostedCharge } from '../cost/costReport';
-import { containsDay, type DayRange } from './period';
+import {
+  summarizeCosts,
+  summarizeCostsInDays,
+  type CostedCharge,
+} from '../cost/costReport';
+import { type DayRange } from './period';
 
 export interface PeriodCosts {
   charges: CostedCharge[];
@@ -18,10 +22,7 @@ export function buildCostColumns(
   { charges, money }: PeriodCosts,
 ): CsvColumn<DayRange>[] {
   const column = createColumnBuilder<DayRange>(format);
-  const summarizeDays = (days: DayRange) =>
-    summarizeCosts(
-      charges.filter(({ recording }) => containsDay(days, recording.day)),
-    );
+  const summarizeDays = (days: DayRange) => summarizeCostsInDays(charges, days);
   return [
     column.number(t('cost.title'), days => summarizeDays(days).amount, {
       unit: money.currency,

@@ -77,3 +77,21 @@ export function formatPeriod(t: TFunction, { unit, from, to }: Period): string {
   }
   return calendarDay(from).format(t(`reports.dateFormats.${unit}`));
 }
+
+/** The label of a bucket of `splitPeriod`, such as "Mon 19 Oct" or "October". */
+export const formatBucketLabel = (
+  t: TFunction,
+  { unit }: Period,
+  bucket: DayRange,
+): string =>
+  calendarDay(bucket.from).format(
+    t(`reports.buckets.labelFormats.${BUCKET_UNITS[unit]}`),
+  );
+
+/** The abbreviated label under a bucket's bar. */
+export const formatBucketTick = (
+  t: TFunction,
+  { unit }: Period,
+  bucket: DayRange,
+): string =>
+  calendarDay(bucket.from).format(t(`reports.buckets.tickFormats.${unit}`));

@@ -1,7 +1,7 @@
 import type { Maybe } from '../../types/common';
 import type { RecordingKind } from '../../types/recording';
 import type { Sample } from '../../types/sample';
-import { isCharging, isGap, isParked } from '../steps';
+import { isCharging, isGap, isParked, MIN_MOVEMENT_KM } from '../steps';
 import { addToCharge, type Charge } from './charge';
 import { agrees, type Gauges } from './gauges';
 import { normalizeParkedSample } from './parkedSample';
@@ -55,9 +55,6 @@ function sharpenStop(stopped: Totals, poll: Sample) {
   }
   frame.coarse = false;
 }
-
-/** A little over one step of the stream's odometer. */
-const MIN_MOVEMENT_KM = 0.2;
 
 /** Whether the odometer proves that the car moved since the last sample, as in a gap. */
 const hasMoved = ({ odometerKm }: Totals, sample: Sample): boolean =>

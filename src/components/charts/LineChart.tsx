@@ -9,6 +9,7 @@ import {
   pointsAt,
   type Chart,
 } from '../../analysis/geometry/chart';
+import { formatXCaption } from '../../analysis/geometry/chartLabels';
 import { useSidewaysTouch } from '../../hooks/useSidewaysTouch';
 import { useSize } from '../../hooks/useSize';
 import { isKnown } from '../../utils/numbers';
@@ -91,7 +92,7 @@ const LineChart = ({ chart }: { chart: Chart }) => {
       </GestureDetector>
       {!!chart.x.unit && (
         <Text variant="label" color="muted" center>
-          {chart.xTitle ? `${chart.xTitle} (${chart.x.unit})` : chart.x.unit}
+          {formatXCaption(chart)}
         </Text>
       )}
       <ChartLegend chart={chart} plot={plot} />

@@ -30,7 +30,7 @@ const SingleFieldDialog = <Value,>({
   });
   const submitForm = handleSubmit(({ text }) =>
     onSave(text).then(onClose, () =>
-      setError('text', { message: t('places.notSaved') }),
+      setError('text', { message: t('common.notSaved') }),
     ),
   );
 

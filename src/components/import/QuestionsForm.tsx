@@ -8,6 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { Button, FilterPills, FormField, Stack } from '../common';
 import {
   createAnswersSchema,
+  DATE_ORDERS,
   matchesOffsetHint,
   OTHER_CAR,
 } from './answersForm';
@@ -15,8 +16,6 @@ import CarPicker from './CarPicker';
 import FormatHeading from './FormatHeading';
 import Question from './Question';
 import ZonePicker from './ZonePicker';
-
-const DATE_ORDERS = ['dmy', 'mdy'] as const;
 
 interface Props {
   inspection: Inspection;

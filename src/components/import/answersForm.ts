@@ -6,6 +6,7 @@ import { offsetAt } from '../../utils/zone';
 
 /** The `car` value for a VIN that the owner types. */
 export const OTHER_CAR = 'other';
+export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 
 export const matchesOffsetHint = (zone: string, hint: OffsetHint): boolean =>
   offsetAt(hint.t, zone) === hint.offsetMs;
@@ -15,7 +16,7 @@ export const createAnswersSchema = (t: TFunction, questions: ImportQuestions) =>
   z
     .object({
       zone: z.string().optional(),
-      dateOrder: z.enum(['dmy', 'mdy']).optional(),
+      dateOrder: z.enum(DATE_ORDERS).optional(),
       car: z.string().optional(),
       typedVin: z
         .string()

@@ -1,24 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useDestructiveAction } from '../../hooks/useDestructiveAction';
 import { useKeys } from '../../hooks/useKeys';
 import { SectionCard, SettingsRow, StatusRow } from '../common';
 
 const RemoveKeyCard = ({ vin }: { vin: string }) => {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const forgetCar = useKeys(state => state.forgetCar);
-  const remove = useAction(async () => {
-    const agreed = await confirm({
+  const remove = useDestructiveAction(
+    () => forgetCar(vin),
+    () => ({
       title: t('keys.remove.title'),
       message: t('keys.remove.message'),
       confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    if (agreed) {
-      await forgetCar(vin);
-    }
-  });
+    }),
+  );
   return (
     <SectionCard title={t('keys.remove.section')}>
       <StatusRow

@@ -59,7 +59,7 @@ const MarkDialog = ({
 
   const closeAfter = (write: Promise<void>) =>
     write.then(onClose, () =>
-      setError('root', { message: t('places.notSaved') }),
+      setError('root', { message: t('common.notSaved') }),
     );
 
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { findTariff } from '../../analysis/cost/chargeCost';
 import { formatPriceRange } from '../../analysis/cost/labels';
 import { useMoneyFormat } from '../../hooks/useCost';
 import { useFormat } from '../../hooks/useFormat';
@@ -16,9 +17,7 @@ const PlaceRow = ({ place, today }: Props) => {
   const navigation = useNavigation();
   const format = useFormat();
   const money = useMoneyFormat();
-  const currentTariff = place.tariffs
-    .filter(({ fromDay }) => fromDay <= today)
-    .pop();
+  const currentTariff = findTariff(place.tariffs, today);
   const details = [
     t('places.list.radius', { radius: format.text('length', place.radiusM) }),
     currentTariff && formatPriceRange(t, money, currentTariff.rates),

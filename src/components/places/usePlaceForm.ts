@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
 import { usePersistCurrency } from '../../hooks/useCost';
+import { useDestructiveAction } from '../../hooks/useDestructiveAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -23,7 +23,6 @@ export function usePlaceForm(place: Place) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { database, device } = useServices();
-  const confirm = useConfirm();
   const toast = useToast();
   const persistCurrency = usePersistCurrency();
   const [isFinished, setIsFinished] = useState(false);
@@ -74,19 +73,18 @@ export function usePlaceForm(place: Place) {
     }),
   );
 
-  const deletePlace = useAction(async () => {
-    const isConfirmed = await confirm({
+  const deletePlace = useDestructiveAction(
+    async () => {
+      await database.places.remove(place.id);
+      setIsFinished(true);
+    },
+    () => ({
       title: t('places.editor.deleteTitle', { name: place.name }),
       message: t('places.editor.deleteMessage'),
       confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    if (isConfirmed) {
-      await database.places.remove(place.id);
-      toast.success(t('places.editor.deleted', { name: place.name }));
-      setIsFinished(true);
-    }
-  });
+      successMessage: t('places.editor.deleted', { name: place.name }),
+    }),
+  );
 
   return { control, savePlace, deletePlace };
 }

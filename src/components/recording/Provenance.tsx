@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatSampleCount } from '../../analysis/recordingLabels';
 import { useFormat } from '../../hooks/useFormat';
 import { useSampleCount } from '../../hooks/useSampleCount';
 import type { Recording } from '../../types/recording';
@@ -8,8 +9,7 @@ import { Text } from '../common';
 const Provenance = ({ recording }: { recording: Recording }) => {
   const { t } = useTranslation();
   const format = useFormat(recording.vin);
-  const count = useSampleCount(recording);
-  const samples = t('detail.samples', { count, shown: format.number(count) });
+  const samples = formatSampleCount(t, format, useSampleCount(recording));
   return (
     <Text variant="label" color="muted" center>
       {`${t(`detail.sources.${recording.source}`)} · ${samples}`}

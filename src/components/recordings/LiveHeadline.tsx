@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatSampleCount } from '../../analysis/recordingLabels';
 import { useFormat } from '../../hooks/useFormat';
 import type { LiveRecording } from '../../recorder/runner';
 import { mainFigure } from '../../utils/mainFigure';
@@ -20,7 +21,7 @@ interface Props {
 /** The distance or energy so far, and where the samples come from. */
 const LiveHeadline = ({ live, onOpen }: Props) => {
   const { t } = useTranslation();
-  const { id, vin, kind, status, sampleCount: count } = live.recording;
+  const { id, vin, kind, status, sampleCount } = live.recording;
   const format = useFormat(vin);
   const kindLabel = t(`common.kinds.${kind}`);
 
@@ -45,7 +46,7 @@ const LiveHeadline = ({ live, onOpen }: Props) => {
     status !== 'paused' &&
       !live.trouble &&
       t(`recordings.live.feed.${live.feed}`),
-    t('recordings.live.samples', { count, shown: format.number(count) }),
+    formatSampleCount(t, format, sampleCount),
   ];
   return (
     <Tile>

@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RecordingFilter } from '../../database/recordings';
-import { useNow } from '../../hooks/useNow';
 import { useRecordingPages } from '../../hooks/useRecordingPages';
-import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
 import type { Recording } from '../../types/recording';
-import { MINUTE } from '../../utils/clock';
 import { dayOf } from '../../utils/zone';
 import { ListScreen, LoadedView, Spinner, StateCard } from '../common';
 import DayHeading from './DayHeading';
@@ -25,8 +23,7 @@ interface Props {
 
 const RecordingList = ({ initialFilter, onOpen, children }: Props) => {
   const { t } = useTranslation();
-  const { region } = useServices().device;
-  const today = dayOf(useNow(MINUTE), region.timeZone());
+  const today = useToday();
   const [filter, setFilter] = useState(initialFilter);
   const pages = useRecordingPages(filter);
   const rows = pages.data?.filter(hasEnded) ?? [];

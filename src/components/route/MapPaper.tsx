@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import type { Size } from '../../analysis/geometry/plane';
-import { buildGridPath } from '../../analysis/geometry/route';
+import {
+  buildGridPath,
+  buildScaleBarPath,
+  NORTH_ARROW_PATH,
+} from '../../analysis/geometry/route';
 import { useTheme } from '../../hooks/useTheme';
 import { fonts, space, typeScale } from '../../theme';
 
@@ -31,7 +35,7 @@ const MapPaper = ({ width, height, scale, children }: Props) => {
         {children}
         <G transform={`translate(${space.md} ${height - space.md})`}>
           <Path
-            d={`M0 -5V0H${scale.pixels}V-5`}
+            d={buildScaleBarPath(scale.pixels)}
             fill="none"
             stroke={colors.muted}
             strokeWidth={1.5}
@@ -39,7 +43,7 @@ const MapPaper = ({ width, height, scale, children }: Props) => {
           <SvgText y={-9}>{scale.label}</SvgText>
         </G>
         <G transform={`translate(${width - space.xl} ${height - space.md})`}>
-          <Path d="M0 -25L5 -12L0 -15L-5 -12Z" />
+          <Path d={NORTH_ARROW_PATH} />
           <SvgText textAnchor="middle">{t('detail.map.north')}</SvgText>
         </G>
       </G>

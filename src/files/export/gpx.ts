@@ -1,3 +1,4 @@
+import { getStartTime } from '../../analysis/openRecording';
 import { GAP_MS } from '../../analysis/steps';
 import { i18n } from '../../locales';
 import type { Job, Position } from '../../types/common';
@@ -5,16 +6,14 @@ import type { OutputFile } from '../../types/files';
 import type { Sample } from '../../types/sample';
 import { toPosition } from '../../utils/geo';
 import { isKnown, round } from '../../utils/numbers';
+import { KMH_PER_METRE_PER_SECOND } from '../../utils/units';
 import { markup } from '../markup';
 import {
   formatTitle,
-  getStartTime,
   streamSampleRows,
   type ExportSource,
   type SampleRow,
 } from './source';
-
-const KMH_PER_METRE_PER_SECOND = 3.6;
 
 const SEGMENT_START = '<trkseg>\n';
 const SEGMENT_END = '</trkseg>\n';

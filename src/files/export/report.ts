@@ -1,12 +1,14 @@
 import { FIGURE_KEYS, figureOf } from '../../analysis/figures';
 import { hasPoints } from '../../analysis/geometry/chart';
 import { isPlaced } from '../../analysis/geometry/route';
+import { getStartTime } from '../../analysis/openRecording';
 import { formatRecordingPlaces } from '../../analysis/places/labels';
 import { chartsOf } from '../../analysis/recordingCharts';
+import { formatSampleCount } from '../../analysis/recordingLabels';
 import { i18n } from '../../locales';
 import type { PdfBlock, PdfChart, PdfDocument } from '../../types/exports';
 import { dayOf } from '../../utils/zone';
-import { formatTitle, getStartTime, type ExportSource } from './source';
+import { formatTitle, type ExportSource } from './source';
 
 /** Such as "10:00 – 10:45". An end on a later day includes its date. */
 function formatTimeRange(source: ExportSource): string {
@@ -33,10 +35,7 @@ function formatSubtitle(source: ExportSource): string {
     formatTimeRange(source),
     formatRecordingPlaces(i18n.t, { kind, stats }, places),
     i18n.t(`detail.sources.${recording.source}`),
-    i18n.t('detail.samples', {
-      count: sampleCount,
-      shown: format.number(sampleCount),
-    }),
+    formatSampleCount(i18n.t, format, sampleCount),
   ];
   return parts.filter(part => part !== null).join(' · ');
 }

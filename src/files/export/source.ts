@@ -1,4 +1,5 @@
-import type { OpenRecording } from '../../analysis/openRecording';
+import { getStartTime, type OpenRecording } from '../../analysis/openRecording';
+import { formatKind } from '../../analysis/recordingLabels';
 import { isGap } from '../../analysis/steps';
 import type { Database } from '../../database';
 import { i18n } from '../../locales';
@@ -24,17 +25,11 @@ export interface SampleRow {
   isAfterGap: boolean;
 }
 
-/** When the drive or charge began, as the detail screen shows it. */
-export const getStartTime = ({ recording, stats }: OpenRecording): number =>
-  stats.fromT ?? recording.startedAt;
-
 /** Such as "Drive on 1 Jun 2026" or "DC charge on 1 Jun 2026". */
 export function formatTitle(source: ExportSource): string {
-  const { recording, stats, format } = source;
+  const { recording, format } = source;
   return i18n.t('exports.title', {
-    kind: stats.current
-      ? i18n.t('detail.chargeOn', { current: stats.current })
-      : i18n.t(`common.kinds.${recording.kind}`),
+    kind: formatKind(i18n.t, source),
     date: format.date(getStartTime(source), recording.zone),
   });
 }

@@ -1,10 +1,11 @@
 import { FIGURE_KEYS, figureOf } from '../../analysis/figures';
+import { getStartTime } from '../../analysis/openRecording';
 import { findPlace } from '../../analysis/places/findPlace';
 import { i18n } from '../../locales';
 import type { CsvTable } from '../../types/exports';
 import type { Recording } from '../../types/recording';
 import { createColumnBuilder } from '../../utils/csvColumns';
-import { getStartTime, type ExportSource } from './source';
+import { type ExportSource } from './source';
 
 /** One row with a column per figure, so that the rows of several recordings can be pasted into one sheet. */
 export function buildStatisticsTable(

@@ -4,9 +4,12 @@ import {
   hasPoints,
   plotChart,
   type Chart,
-  type Legend,
   type Plot,
 } from '../../analysis/geometry/chart';
+import {
+  formatXCaption,
+  listLegendEntries,
+} from '../../analysis/geometry/chartLabels';
 import type { Size } from '../../analysis/geometry/plane';
 import { i18n } from '../../locales';
 import { light as colors, type Hue } from '../../theme';
@@ -70,18 +73,8 @@ function renderSeries(series: Plot['series'][number]): Markup {
   return markup`${areas}${lines}${circles}`;
 }
 
-function listLegendEntries({ series, gaps }: Plot): Legend[] {
-  const entries: Legend[] = series.flatMap(each =>
-    each.belowZero ? [each, each.belowZero] : [each],
-  );
-  if (gaps.length > 0) {
-    entries.push({ label: i18n.t('detail.chart.gap'), hue: 'grey' });
-  }
-  return entries.length > 1 ? entries : [];
-}
-
 function renderLineChart(chart: Chart, cardWidth: number): Markup {
-  const { title, x, xTitle, y } = chart;
+  const { title, y } = chart;
   if (!hasPoints(chart)) {
     const message = i18n.t('detail.chart.empty');
     return renderCard({ title }, markup`<p class="empty muted">${message}</p>`);
@@ -95,9 +88,13 @@ function renderLineChart(chart: Chart, cardWidth: number): Markup {
     ...gaps,
     ...plot.series.map(renderSeries),
   ]);
-  const xCaption = xTitle && x.unit ? `${xTitle} (${x.unit})` : x.unit;
+  const xCaption = formatXCaption(chart);
   return renderCard(
-    { title, unit: y.unit, legend: listLegendEntries(plot) },
+    {
+      title,
+      unit: y.unit,
+      legend: listLegendEntries(i18n.t, plot.series, gaps.length > 0),
+    },
     markup`${svg}${renderAxisCaption(xCaption)}`,
   );
 }

@@ -2,7 +2,9 @@ import { layoutPinLabels, PIN_LABEL } from '../../analysis/geometry/pinLabels';
 import type { Point } from '../../analysis/geometry/plane';
 import {
   buildGridPath,
+  buildScaleBarPath,
   fitProjection,
+  NORTH_ARROW_PATH,
   project,
   routeLines,
   routePath,
@@ -36,11 +38,11 @@ const renderPin = ({ x, y, color, label, labelCentre }: Pin) => markup`
 
 const renderScale = ({ pixels, label }: ReturnType<typeof scaleBar>) => markup`
   <g transform="translate(${space.md} ${SIZE.height - space.md})">
-    <path d="M0 -5V0H${pixels}V-5" fill="none" stroke="${colors.muted}" stroke-width="1.5"/>
+    <path d="${buildScaleBarPath(pixels)}" fill="none" stroke="${colors.muted}" stroke-width="1.5"/>
     <text y="-9">${label}</text>
   </g>
   <g transform="translate(${SIZE.width - space.xl} ${SIZE.height - space.md})">
-    <path d="M0 -25L5 -12L0 -15L-5 -12Z"/>
+    <path d="${NORTH_ARROW_PATH}"/>
     <text text-anchor="middle">${i18n.t('detail.map.north')}</text>
   </g>`;
 

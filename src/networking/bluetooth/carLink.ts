@@ -8,7 +8,7 @@ import { createEmitter } from '../../utils/emitter';
 import { createQueue } from '../../utils/queue';
 import type { Carrier } from '../signing/carrier';
 import { firstEvent } from './firstEvent';
-import { createJoiner, toPieces } from './framing';
+import { createJoiner, fragmentMessage } from './framing';
 import type { Scanner } from './scanner';
 
 const CHANNEL = {
@@ -70,7 +70,7 @@ export function createCarLink(
   }
 
   async function write(to: BluetoothLink, message: Uint8Array) {
-    for (const piece of toPieces(message, to.mtu)) {
+    for (const piece of fragmentMessage(message, to.mtu)) {
       await to.write(piece);
     }
   }

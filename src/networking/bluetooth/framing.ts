@@ -1,6 +1,7 @@
 import { bytesToNumberBE, numberToBytesBE } from '@noble/curves/utils.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Clock } from '../../types/common';
+import { splitBytes } from '../../utils/chunks';
 import { SECOND } from '../../utils/clock';
 
 const LENGTH_BYTES = 2;
@@ -8,16 +9,16 @@ const WRITE_OVERHEAD = 3;
 const LONGEST_MESSAGE = 1024;
 const LONGEST_PAUSE_MS = SECOND;
 
-/** A message behind its length, cut into the writes that a link takes. */
-export function toPieces(message: Uint8Array, mtu: number): Uint8Array[] {
+/** Prefixes `message` with its length, and splits it into writes that fit `mtu`. */
+export function fragmentMessage(
+  message: Uint8Array,
+  mtu: number,
+): Uint8Array[] {
   const framed = concatBytes(
     numberToBytesBE(message.length, LENGTH_BYTES),
     message,
   );
-  const size = mtu - WRITE_OVERHEAD;
-  return Array.from({ length: Math.ceil(framed.length / size) }, (_, index) =>
-    framed.slice(index * size, (index + 1) * size),
-  );
+  return splitBytes(framed, mtu - WRITE_OVERHEAD);
 }
 
 /** Joins received pieces into messages. Drops one that stalls or is too long. */

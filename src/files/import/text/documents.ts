@@ -1,5 +1,6 @@
 import type { Job } from '../../../types/common';
 import type { InputFile } from '../../../types/files';
+import { splitBytes } from '../../../utils/chunks';
 import { partOf } from '../../../utils/job';
 import { sum } from '../../../utils/numbers';
 import { createLineSplitter } from './lines';
@@ -23,12 +24,6 @@ export interface LineParser {
   end(): void;
   /** Once this returns true, the parser receives no further calls. */
   isDone?(): boolean;
-}
-
-function splitBytes(bytes: Uint8Array, size: number): Uint8Array[] {
-  return Array.from({ length: Math.ceil(bytes.length / size) }, (_, index) =>
-    bytes.subarray(index * size, (index + 1) * size),
-  );
 }
 
 function createDocumentSink(name: string, parser: LineParser) {
