@@ -5,14 +5,14 @@ import {
   plotChart,
   pointsAt,
 } from '../../src/analysis/geometry/chart';
+import { scaleBar } from '../../src/analysis/geometry/mapSymbols';
 import { layoutPinLabels } from '../../src/analysis/geometry/pinLabels';
 import {
   fitProjection,
   fitRegion,
   project,
-  routeLines,
-  scaleBar,
 } from '../../src/analysis/geometry/route';
+import { routeLines } from '../../src/analysis/geometry/routeLines';
 import { i18n } from '../../src/locales';
 import { createFormat } from '../../src/utils/format';
 import { METRIC } from '../../src/utils/units';

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { createStore } from 'zustand';
-import { useGapSkip } from '../../src/hooks/useMoment';
+import { useGapSkip } from '../../src/hooks/useGapSkip';
 import { usePlayback } from '../../src/hooks/usePlayback';
 
 const DURATION_MS = 600_000;

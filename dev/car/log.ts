@@ -4,7 +4,8 @@ import { NUMBER_GAUGES, TEXT_GAUGES, type Gauges } from './gauges';
 export type LogRow = Gauges;
 
 /** Unix time in seconds has 10 digits, and in microseconds 16. */
-const hasOtherUnit = (t: number) => (t >= 1e9 && t < 1e10) || t >= 1e14;
+const isSecondsOrMicroseconds = (t: number) =>
+  (t >= 1e9 && t < 1e10) || t >= 1e14;
 
 function parseRow(cells: Record<string, string | undefined>, index: number) {
   const fault = (text: string) => new Error(`Row ${index + 1}: ${text}.`);
@@ -25,7 +26,7 @@ function parseRow(cells: Record<string, string | undefined>, index: number) {
   if (/e/i.test(String(cells.t_ms))) {
     throw fault(`t_ms holds "${cells.t_ms}": a spreadsheet has rounded it`);
   }
-  if (t < 0 || hasOtherUnit(t)) {
+  if (t < 0 || isSecondsOrMicroseconds(t)) {
     throw fault(`t_ms holds ${t}, which is not a time in milliseconds`);
   }
   const row: LogRow = { t_ms: t };

@@ -23,7 +23,7 @@ const BUSINESS_PURPOSES = [
   'Staff training',
 ];
 
-const touchesPlace = ({ start, end }: LogbookEntry, key: PlaceName) =>
+const hasEndpointAt = ({ start, end }: LogbookEntry, key: PlaceName) =>
   [start, end].some(
     ({ position }) =>
       position && metresBetween(position, PLACES[key].position) < 500,
@@ -31,7 +31,7 @@ const touchesPlace = ({ start, end }: LogbookEntry, key: PlaceName) =>
 
 function createMark(entry: LogbookEntry): Mark {
   const markedAt = entry.end.t + 2 * HOUR;
-  if (touchesPlace(entry, 'client')) {
+  if (hasEndpointAt(entry, 'client')) {
     const purposeIndex =
       (Date.parse(entry.day) / DAY) % BUSINESS_PURPOSES.length;
     return {
@@ -40,7 +40,7 @@ function createMark(entry: LogbookEntry): Mark {
       markedAt,
     };
   }
-  const category = touchesPlace(entry, 'office') ? 'commute' : 'private';
+  const category = hasEndpointAt(entry, 'office') ? 'commute' : 'private';
   return { category, purpose: null, markedAt };
 }
 

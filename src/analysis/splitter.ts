@@ -15,7 +15,7 @@ export interface RecordingSink {
   end(): void;
 }
 
-interface OpenRecording {
+interface ActiveRecording {
   sink: RecordingSink;
   course: Course;
   /** The samples of a stop after its first. They are kept only if the stop is not final. */
@@ -42,7 +42,7 @@ function endsInGap(course: Course, previous: Sample, sample: Sample): boolean {
 export function createSplitter(
   openSink: (kind: RecordingKind) => RecordingSink,
 ): RecordingSink {
-  let open: OpenRecording | undefined;
+  let open: ActiveRecording | undefined;
   let previous: Sample | undefined;
 
   function endRecording() {
@@ -64,7 +64,7 @@ export function createSplitter(
     open = { sink, course: follow(beginCourse(kind), sample), stopSamples: [] };
   }
 
-  function continueRecording(recording: OpenRecording, sample: Sample) {
+  function continueRecording(recording: ActiveRecording, sample: Sample) {
     const { sink, stopSamples, course: previousCourse } = recording;
     const course = follow(previousCourse, sample);
     recording.course = course;

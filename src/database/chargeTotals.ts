@@ -7,7 +7,7 @@ export const chargeTotalsTable = defineTable<{
   amount: number;
 }>('chargeTotals', { recordingId: plain, amount: plain });
 
-export const chargeTotals = (sql: Sql) => ({
+export const createChargeTotalQueries = (sql: Sql) => ({
   getByRecordingId: (vin: string, recordings: RecordingStarts) =>
     selectByRecordingId(sql, chargeTotalsTable, vin, recordings),
   async getAmount(recordingId: string): Promise<number | null> {

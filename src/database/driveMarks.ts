@@ -15,7 +15,7 @@ export const driveMarksTable = defineTable<DriveMark>('driveMarks', {
   ...MARK_COLUMNS,
 });
 
-export const driveMarks = (sql: Sql) => ({
+export const createDriveMarkQueries = (sql: Sql) => ({
   getByRecordingId: (vin: string, recordings: RecordingStarts) =>
     selectByRecordingId(sql, driveMarksTable, vin, recordings),
   /** Distinct purposes, most recently saved first. */

@@ -12,7 +12,7 @@ export const gapMarksTable = defineTable<GapMark>('gapMarks', {
 
 const OVERLAPS_RANGE = 'vin = ? AND toKm > ? AND fromKm < ?';
 
-export function gapMarks(sql: Sql) {
+export function createGapMarkQueries(sql: Sql) {
   const listOverlapping = (vin: string, { fromKm, toKm }: OdometerRange) =>
     gapMarksTable.select(sql, `WHERE ${OVERLAPS_RANGE}`, [vin, fromKm, toKm]);
 

@@ -1,22 +1,22 @@
 import type { SqlDriver } from '../types/sql';
 import { createEmitter } from '../utils/emitter';
 import { batteryReadings } from './batteryReadings';
-import { chargeTotals } from './chargeTotals';
+import { createChargeTotalQueries } from './chargeTotals';
 import { commandLog } from './commandLog';
-import { driveMarks } from './driveMarks';
+import { createDriveMarkQueries } from './driveMarks';
 import { erase } from './erase';
-import { gapMarks } from './gapMarks';
+import { createGapMarkQueries } from './gapMarks';
 import { migrate } from './migrations';
-import { odometer } from './odometer';
+import { createOdometerQueries } from './odometer';
 import { overviews } from './overviews';
-import { places } from './places';
+import { createPlaceQueries } from './places';
 import { recordings } from './recordings';
-import { routeMarks } from './routeMarks';
+import { createRouteMarkQueries } from './routeMarks';
 import { samples } from './samples';
 import { settings } from './settings';
 import { snapshots } from './snapshots';
 import type { Sql } from './table';
-import { tariffs } from './tariffs';
+import { createTariffQueries } from './tariffs';
 import { transfer } from './transfer';
 import { vehicles } from './vehicles';
 
@@ -30,12 +30,12 @@ const tableModules = (sql: Sql) => ({
   samples: samples(sql),
   commandLog: commandLog(sql),
   settings: settings(sql),
-  places: places(sql),
-  tariffs: tariffs(sql),
-  chargeTotals: chargeTotals(sql),
-  driveMarks: driveMarks(sql),
-  gapMarks: gapMarks(sql),
-  routeMarks: routeMarks(sql),
+  places: createPlaceQueries(sql),
+  tariffs: createTariffQueries(sql),
+  chargeTotals: createChargeTotalQueries(sql),
+  driveMarks: createDriveMarkQueries(sql),
+  gapMarks: createGapMarkQueries(sql),
+  routeMarks: createRouteMarkQueries(sql),
 });
 
 export type TableName = keyof ReturnType<typeof tableModules>;
@@ -62,7 +62,7 @@ export async function openDatabase(driver: SqlDriver) {
     /** True on the first launch after installing. */
     isNew: versionFound === 0,
     erase: erase(sql),
-    odometer: odometer(sql),
+    odometer: createOdometerQueries(sql),
     transfer: transfer(sql),
     /** For modules of this folder whose work spans tables. */
     sql,

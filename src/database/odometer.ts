@@ -11,7 +11,7 @@ const DIRECTIONS = {
 };
 
 /** Queries for the logbook that span the tables holding odometer values. */
-export const odometer = (sql: Sql) => ({
+export const createOdometerQueries = (sql: Sql) => ({
   /** Returns the nearest ended recording in `direction` from time `t` that satisfies `predicate`. */
   async findRecording(
     vin: string,

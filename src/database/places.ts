@@ -1,7 +1,7 @@
 import type { Place } from '../types/places';
 import { routeMarksTable } from './routeMarks';
 import { defineTable, plain, type Sql } from './table';
-import { tariffs, tariffsTable } from './tariffs';
+import { createTariffQueries, tariffsTable } from './tariffs';
 
 export const placesTable = defineTable<Omit<Place, 'tariffs'>>('places', {
   id: plain,
@@ -13,14 +13,14 @@ export const placesTable = defineTable<Omit<Place, 'tariffs'>>('places', {
   lossPercent: plain,
 });
 
-export const places = (sql: Sql) => ({
+export const createPlaceQueries = (sql: Sql) => ({
   /** Sorted by name. */
   async list(): Promise<Place[]> {
     const rows = await placesTable.select(
       sql,
       'ORDER BY name COLLATE NOCASE, id',
     );
-    const tariffRows = await tariffs(sql).list();
+    const tariffRows = await createTariffQueries(sql).list();
     return rows.map(row => ({
       ...row,
       tariffs: tariffRows

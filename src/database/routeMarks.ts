@@ -8,7 +8,7 @@ export const routeMarksTable = defineTable<RouteMark>('routeMarks', {
   ...MARK_COLUMNS,
 });
 
-export const routeMarks = (sql: Sql) => ({
+export const createRouteMarkQueries = (sql: Sql) => ({
   list: () => routeMarksTable.select(sql),
   save: (mark: RouteMark) => sql.write([routeMarksTable.put(mark)]),
   remove: ({ firstPlaceId, secondPlaceId }: PlacePair) =>

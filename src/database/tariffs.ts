@@ -7,10 +7,10 @@ export const tariffsTable = defineTable<Tariff & { placeId: string }>(
   { placeId: plain, fromDay: plain, rates: json },
 );
 
-export const tariffs = (sql: Sql) => ({
+export const createTariffQueries = (sql: Sql) => ({
   list: () => tariffsTable.select(sql, 'ORDER BY fromDay'),
   /** The latest `fromDay` that covers every recording. Null if there is none. */
-  async getCoveringDay(): Promise<string | null> {
+  async getFirstRecordingDay(): Promise<string | null> {
     const [row] = await sql.query(
       'SELECT day FROM recordings ORDER BY startedAt LIMIT 1',
     );

@@ -5,17 +5,17 @@ import { failedWith } from '../utils/carError';
 import { useLoaded } from './useLoaded';
 import { useServices } from './useServices';
 
-/** Asks the car at once, and again when its state changes. Nothing is stored. */
+/** Requests `kind` on mount, and again when `vehicle` changes. The reply is not persisted. */
 export function useExtraReply(vehicle: Vehicle, kind: ExtraData) {
   const { api, cars, clock } = useServices();
   const [busy, setBusy] = useState(false);
 
-  const read = useCallback(async () => {
+  const fetchReply = useCallback(async () => {
     setBusy(true);
     try {
       return { raw: await api.readExtra(vehicle, kind), takenAt: clock.now() };
     } catch (error) {
-      // It fell asleep since the last look. Once that is known, Wake is offered.
+      // `vehicle.state` is stale. Refreshing it makes the Wake button appear.
       if (vehicle.state === 'online' && failedWith(error, 'carUnavailable')) {
         await cars.getState().checkState(vehicle.vin);
       }
@@ -25,5 +25,5 @@ export function useExtraReply(vehicle: Vehicle, kind: ExtraData) {
     }
   }, [api, cars, clock, vehicle, kind]);
 
-  return { ...useLoaded(read), busy };
+  return { ...useLoaded(fetchReply), busy };
 }

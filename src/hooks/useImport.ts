@@ -29,7 +29,7 @@ export function useImport() {
   const isMounted = useRef(false);
 
   /** Drops the file copies and the staged rows. */
-  const cleanUp = useCallback(() => {
+  const releaseResources = useCallback(() => {
     void Promise.allSettled(
       openFiles.current.splice(0).map(file => file.release()),
     );
@@ -40,14 +40,14 @@ export function useImport() {
     isMounted.current = true;
     return () => {
       isMounted.current = false;
-      cleanUp();
+      releaseResources();
     };
-  }, [cleanUp]);
+  }, [releaseResources]);
 
   function enterState(nextState: ImportState) {
     setState(nextState);
     if (!isInProgress(nextState)) {
-      cleanUp();
+      releaseResources();
     }
   }
 

@@ -23,21 +23,3 @@ export function useLocationPrimer(): () => Promise<boolean> {
     return agreed;
   };
 }
-
-/** Offers the system settings, since the phone stops asking after a refusal. */
-export function useLocationSettingsPrompt(): () => Promise<void> {
-  const { t } = useTranslation();
-  const { location } = useServices().device;
-  const confirm = useConfirm();
-
-  return async () => {
-    const confirmed = await confirm({
-      title: t('recordings.location.refused'),
-      message: t('recordings.location.refusedHelp'),
-      confirmLabel: t('recordings.location.openSettings'),
-    });
-    if (confirmed) {
-      await location.openSettings();
-    }
-  };
-}

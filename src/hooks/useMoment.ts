@@ -1,21 +1,18 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
   useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import type { RoutePoint } from '../analysis/geometry/route';
 import type { OpenRecording } from '../analysis/openRecording';
 import { createReplayReader, type Moment } from '../analysis/replay/reader';
 import { poseAt, trackOf, type Waypoint } from '../analysis/replay/track';
 import { createQueue } from '../utils/queue';
-import type { Playback, Playhead } from './usePlayback';
+import type { Playhead } from './usePlayback';
 import { useServices } from './useServices';
-
-/** How long playback stays in a gap before it skips to the next sample. */
-const GAP_SKIP_DELAY_MS = 1500;
 
 /** Each value subscribes on its own, so that an update renders only what changed. */
 export type MomentStore = StoreApi<Moment>;
@@ -80,24 +77,4 @@ export function useMoment(
     loadMoment(readoutPosition.get());
   };
   return { loaded: { data: store, error, reload }, pose };
-}
-
-/** Skips the rest of a gap while playing: a gap can last hours and has no values. */
-export function useGapSkip(
-  store: MomentStore,
-  { playing, skipForwardTo }: Playback,
-  startT: number,
-) {
-  const gapEndT = useStore(store, ({ gap }) => gap?.toT);
-  useEffect(() => {
-    if (!playing || gapEndT === undefined) {
-      return undefined;
-    }
-    // An interval, because a skip has no effect during a scrub.
-    const timer = setInterval(
-      () => skipForwardTo(gapEndT - startT),
-      GAP_SKIP_DELAY_MS,
-    );
-    return () => clearInterval(timer);
-  }, [playing, gapEndT, startT, skipForwardTo]);
 }

@@ -1,13 +1,18 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { countValues, filterTree, rowsOf, type RawFilter } from '../analysis/rawData/rows';
+import {
+  countValues,
+  filterTree,
+  rowsOf,
+  type RawFilter,
+} from '../analysis/rawData/rows';
 import { buildTree } from '../analysis/rawData/tree';
 
 export const NO_FILTER: RawFilter = { query: '', changedOnly: false };
 
-/** A reply with no more values than this is easier to read opened up. */
-const FEW_VALUES = 60;
+/** A reply with at most this many values is initially expanded. */
+const MAX_EXPANDED_VALUE_COUNT = 60;
 
-/** A reply's rows. A long one starts shut, unless a filter is on. */
+/** The rows of the reply `text`. A long reply is initially collapsed, unless a filter is active. */
 export function useRawTree(text: string | undefined, previous?: string) {
   const [typed, setTyped] = useState(NO_FILTER);
   const [flipped, setFlipped] = useState<string[]>([]);
@@ -19,10 +24,11 @@ export function useRawTree(text: string | undefined, previous?: string) {
     [text, previous],
   );
   const shown = useMemo(() => filterTree(tree, filter), [tree, filter]);
-  const startOpen = filtering || countValues(shown) <= FEW_VALUES;
+  const isExpandedByDefault =
+    filtering || countValues(shown) <= MAX_EXPANDED_VALUE_COUNT;
   const rows = useMemo(
-    () => rowsOf(shown, path => startOpen !== flipped.includes(path)),
-    [shown, startOpen, flipped],
+    () => rowsOf(shown, path => isExpandedByDefault !== flipped.includes(path)),
+    [shown, isExpandedByDefault, flipped],
   );
 
   const toggle = useCallback(

@@ -21,21 +21,23 @@ export function useSaveGarage(vin: string) {
     if (garage && !(await confirm(question('moveGarage')))) {
       return;
     }
-    let fresh = await refreshCar(vin);
+    let snapshot = await refreshCar(vin);
     // A sleeping car may have been driven since it was last read.
-    if (!fresh) {
+    if (!snapshot) {
       if (!(await confirm(question('wake')))) {
         return;
       }
       await wake(vin);
-      fresh = await refreshCar(vin);
+      snapshot = await refreshCar(vin);
     }
-    const position = fresh?.reading.drive.position;
+    const position = snapshot?.reading.drive.position;
     if (position) {
       await changeCar(vin, { garage: position });
       toast.success(t('controls.garage.saved'));
     } else {
-      toast.error(t(`controls.garage.${fresh ? 'noPosition' : 'didNotWake'}`));
+      toast.error(
+        t(`controls.garage.${snapshot ? 'noPosition' : 'didNotWake'}`),
+      );
     }
   });
 

@@ -19,7 +19,7 @@ function updateIn(frame: Fields): StreamEvent | undefined {
     Object.fromEntries(CELLS.map((name, index) => [name, cells[index]])),
   );
   const t = row.number('time');
-  // In a truncated row, a cut odometer or a missing gear would pass for a reading.
+  // In a truncated row, a partial `odometer` or a missing `shift_state` would parse as valid.
   if (!t || cells.length < CELLS.length) {
     return undefined;
   }

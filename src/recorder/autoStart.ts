@@ -7,7 +7,7 @@ import {
   type Lookout,
   type LookoutEvent,
 } from './lookout';
-import { isPhoneFault } from './machine/polling';
+import { isClientSideError } from './machine/polling';
 import type { EndReason } from './machine/types';
 import type { RecorderPorts } from './ports';
 import type { LiveRecording } from './runner';
@@ -27,7 +27,7 @@ export function createAutoStart(
       const reading = await linkTo(vin).read(true);
       driving = kindStartedBy(sampleOf(reading, 'drive')) === 'drive';
     } catch (error) {
-      offline = isPhoneFault(error);
+      offline = isClientSideError(error);
     }
     if (driving && lookouts.get(vin)?.tag === 'checking') {
       start(vin, 'drive');

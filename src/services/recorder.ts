@@ -26,7 +26,7 @@ export async function withRecorder(services: CommandServices) {
       }
       throw new CarError('carUnavailable');
     }
-    // The service has just answered, so a timeout now is the car's, not the phone's.
+    // `readState` has just succeeded, so a timeout means that the car is unreachable, not the service.
     return api.readData(carOf(vin)).catch(error => {
       throw failedWith(error, 'timeout')
         ? new CarError('carUnavailable')

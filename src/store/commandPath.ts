@@ -88,7 +88,7 @@ function redactPin(outcome: Outcome, { values: { pin } }: Order): Outcome {
     : outcome;
 }
 
-/** Skips a car that was erased while its command waited, so the app stays empty. */
+/** Writes nothing if `entry.vin` was deleted while its command was pending. */
 async function saveEntry(
   { cars, database }: KeyServices,
   entry: CommandLogEntry,

@@ -52,7 +52,7 @@ export async function createRecorderStore(
     );
   }
 
-  // The marks stay until the banner is dismissed: Android also launches the app
+  // `autoStart` stays set until the banner is dismissed: Android also launches the app
   // without a screen, to deliver a notification event.
   const disarmed = markedCars().length > 0;
   const recordings = await recover();

@@ -50,7 +50,7 @@ export interface PhoneFix extends Position {
 export interface PhoneLocation {
   /** Asks for while-in-use permission, unless it was answered before. */
   requestPermission(): Promise<boolean>;
-  /** Opens the app's page in the system settings, where a refusal can be reversed. */
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
   openSettings(): Promise<void>;
   /**
    * Updates come every few seconds, and keep the app running in the background.
@@ -68,7 +68,7 @@ export interface Notice {
 
 /** Android's foreground service with its notice. Needs location permission first. */
 export interface BackgroundService {
-  /** Asks to show notices. A refusal hides them, but does not stop the service. */
+  /** Requests the notification permission. A denial hides notifications, but does not stop the service. */
   requestPermission(): Promise<void>;
   /** Starts the service, or updates its notice. */
   show(notice: Notice & { stopLabel: string }): Promise<void>;

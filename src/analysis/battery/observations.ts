@@ -50,7 +50,7 @@ function getEndReading(charge: RecordingStats): RangeReading | null {
   };
 }
 
-/** Keeps the fullest reading of each UTC day, so that no day is counted twice. */
+/** Keeps the reading with the highest `usableSoc` of each UTC day, so that no day is counted twice. */
 function selectRangeReadings(
   dailyReadings: BatteryReading[],
   charges: RecordingStats[],

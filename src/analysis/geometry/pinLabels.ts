@@ -1,6 +1,6 @@
 import type { Point, Size } from './plane';
 
-export const PIN_LABEL: Size = { width: 44, height: 20 };
+export const PIN_LABEL_SIZE: Size = { width: 44, height: 20 };
 
 /** Above, below, right and left of a pin, in order of preference. */
 const OFFSETS: Point[] = [
@@ -18,8 +18,8 @@ const SUFFICIENT_CLEARANCE = 6;
 
 /** The label's distance to the nearest obstacle or edge. Negative for an overlap. */
 function measureClearance({ x, y }: Point, obstacles: Point[], size: Size) {
-  const halfWidth = PIN_LABEL.width / 2;
-  const halfHeight = PIN_LABEL.height / 2;
+  const halfWidth = PIN_LABEL_SIZE.width / 2;
+  const halfHeight = PIN_LABEL_SIZE.height / 2;
   return Math.min(
     SUFFICIENT_CLEARANCE,
     Math.min(x, size.width - x) - halfWidth,

@@ -1,12 +1,7 @@
-import type { Hue } from '../../theme';
 import type { Position } from '../../types/common';
 import type { MapContent, MapRegion } from '../../types/nativeViews';
 import type { Sample } from '../../types/sample';
-import type { Units } from '../../types/settings';
-import type { Format } from '../../utils/format';
 import { metresBetween, radians } from '../../utils/geo';
-import { fromMetric, unitOf } from '../../utils/units';
-import { roundStep } from './axes';
 import { pathThrough, type Point, type Size } from './plane';
 
 export type RoutePoint = Sample & Position;
@@ -20,7 +15,10 @@ export function turnBetween(from: number, to: number): number {
   return ((((to - from) % 360) + 540) % 360) - 180;
 }
 
-const METRES_PER_DEGREE = metresBetween({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
+export const METRES_PER_DEGREE = metresBetween(
+  { lat: 0, lon: 0 },
+  { lat: 1, lon: 0 },
+);
 
 /** A car that only stood still is not blown up to the noise of its position. */
 const LEAST_SPAN_M = 200;
@@ -104,74 +102,3 @@ export function project(projection: Projection, { lat, lon }: Position): Point {
 
 export const routePath = (projection: Projection, positions: Position[]) =>
   pathThrough(positions.map(position => project(projection, position)));
-
-/** A round distance in the owner's units, drawn at least `least` pixels long. */
-export function scaleBar(projection: Projection, format: Format, least = 40) {
-  const metres = (least * METRES_PER_DEGREE) / projection.pixelsPerLat;
-  const far = format.convert('distance', metres / 1000);
-  const quantity = far > 0.5 ? 'distance' : 'length';
-  const rough = far > 0.5 ? far : format.convert('length', metres);
-  const length = roundStep(rough);
-  return {
-    pixels: (least * length) / rough,
-    label: `${format.number(length)} ${format.unit(quantity)}`,
-  };
-}
-
-/** SVG path data, with the origin at the bar's bottom left. */
-export const buildScaleBarPath = (width: number): string =>
-  `M0 -5V0H${width}V-5`;
-
-/** SVG path data, above an origin at the baseline of its label. */
-export const NORTH_ARROW_PATH = 'M0 -25L5 -12L0 -15L-5 -12Z';
-
-/** SVG path data for grid lines `step` pixels apart, through the centre of the box. */
-export function buildGridPath({ width, height }: Size, step: number): string {
-  const listOffsets = (length: number) => {
-    const first = (length / 2) % step;
-    const count = Math.ceil((length - first) / step);
-    return Array.from({ length: count }, (_, index) => first + index * step);
-  };
-  return [
-    ...listOffsets(width).map(x => `M${x} 0V${height}`),
-    ...listOffsets(height).map(y => `M0 ${y}H${width}`),
-  ].join('');
-}
-
-const SPEED_CLASSES = [
-  { hue: 'sky', km: 0, mi: 0 },
-  { hue: 'green', km: 30, mi: 20 },
-  { hue: 'yellow', km: 60, mi: 40 },
-  { hue: 'orange', km: 90, mi: 60 },
-  { hue: 'red', km: 120, mi: 80 },
-] as const;
-
-/** Each colour, and the speed in the owner's unit from which it is used. */
-export const speedLegend = ({ distanceUnit }: Units) =>
-  SPEED_CLASSES.map(each => ({ hue: each.hue, from: each[distanceUnit] }));
-
-export interface RouteLine {
-  points: Position[];
-  hue: Hue;
-  /** Spans a gap: the way that the car took is not known. */
-  dashed: boolean;
-}
-
-/** The route, cut wherever its colour changes. */
-export function routeLines(route: RoutePoint[], units: Units): RouteLine[] {
-  const fastestFirst = speedLegend(units).reverse();
-  const lines: RouteLine[] = [];
-  route.slice(1).forEach(({ lat, lon, afterGap = false, speedKmh }, n) => {
-    const { speedKmh: before = speedKmh ?? NaN, ...start } = route[n]!;
-    const kmh = (before + (speedKmh ?? before)) / 2;
-    const speed = afterGap ? NaN : fromMetric(kmh, unitOf('speed', units));
-    const hue = fastestFirst.find(({ from }) => speed >= from)?.hue ?? 'grey';
-    let line = lines[lines.length - 1];
-    if (line?.hue !== hue || line.dashed !== afterGap) {
-      const points = [{ lat: start.lat, lon: start.lon }];
-      lines.push((line = { points, hue, dashed: afterGap }));
-    }
-    line.points.push({ lat, lon });
-  });
-  return lines;
-}

@@ -26,7 +26,7 @@ const HUES: Record<ConsumptionFactor, Hue> = {
   speed: 'purple',
 };
 
-const NO_USE: EnergyUse = { distanceKm: 0, energyKwh: 0 };
+const ZERO_ENERGY_USE: EnergyUse = { distanceKm: 0, energyKwh: 0 };
 
 /** Bin `index` spans `index * binWidth` up to `(index + 1) * binWidth`, in the owner's unit. */
 interface Histogram {
@@ -36,11 +36,15 @@ interface Histogram {
   minDistanceKm: number;
 }
 
-function addToBin(bins: Histogram['bins'], index: number, use: EnergyUse) {
-  const { distanceKm, energyKwh } = bins.get(index) ?? NO_USE;
+function addToBin(
+  bins: Histogram['bins'],
+  index: number,
+  energyUse: EnergyUse,
+) {
+  const { distanceKm, energyKwh } = bins.get(index) ?? ZERO_ENERGY_USE;
   bins.set(index, {
-    distanceKm: distanceKm + use.distanceKm,
-    energyKwh: energyKwh + use.energyKwh,
+    distanceKm: distanceKm + energyUse.distanceKm,
+    energyKwh: energyKwh + energyUse.energyKwh,
   });
 }
 
@@ -64,7 +68,9 @@ function binBySpeed(drives: RecordingStats[], format: Format): Histogram {
       addToBin(bins, index, { distanceKm, energyKwh }),
     );
   }
-  const totalKm = sum([...bins.values()].map(use => use.distanceKm));
+  const totalKm = sum(
+    [...bins.values()].map(energyUse => energyUse.distanceKm),
+  );
   return {
     binWidth: format.convert('speed', SPEED_BAND_KMH),
     bins,
@@ -78,7 +84,7 @@ function binBySpeed(drives: RecordingStats[], format: Format): Histogram {
 /** Returns every index from the lowest to the highest bin with enough distance. */
 function listBinIndexes({ bins, minDistanceKm }: Histogram): number[] {
   const indexes = [...bins]
-    .filter(([, use]) => use.distanceKm >= minDistanceKm)
+    .filter(([, energyUse]) => energyUse.distanceKm >= minDistanceKm)
     .map(([index]) => index);
   if (indexes.length === 0) {
     return [];
@@ -111,14 +117,14 @@ export function buildConsumptionChart(
     }),
     endTick: formatEdge((binIndexes[0] ?? 0) + binIndexes.length),
     bars: binIndexes.map(index => {
-      const use = histogram.bins.get(index) ?? NO_USE;
-      const whPerKm = computeConsumption(use, histogram.minDistanceKm);
+      const energyUse = histogram.bins.get(index) ?? ZERO_ENERGY_USE;
+      const whPerKm = computeConsumption(energyUse, histogram.minDistanceKm);
       return {
         label: t('reports.consumption.bin', {
           from: formatEdge(index),
           to: formatEdge(index + 1),
           unit: format.unit(factor),
-          distance: format.text('distance', use.distanceKm, 0),
+          distance: format.text('distance', energyUse.distanceKm, 0),
         }),
         tick: formatEdge(index),
         value: isKnown(whPerKm) ? format.convert('consumption', whPerKm) : null,

@@ -162,7 +162,7 @@ export const describeTotals = (
     ? describeDriving(t, format, totals)
     : describeCharging(t, totals);
 
-/** Names the days that the changes are computed against. */
+/** Describes the days that the changes are computed against. */
 export function describeBaseline(
   t: TFunction,
   format: Format,

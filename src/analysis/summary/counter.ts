@@ -10,7 +10,7 @@ export interface Counter {
   bankedKwh: number;
   baseKwh: number;
   peakKwh: number;
-  /** The state before a fall to near zero, until a later reading confirms the reset. */
+  /** The state before a decrease to near 0, until a later reading confirms the reset. */
   beforeReset?: Counter;
 }
 
@@ -38,7 +38,7 @@ export function nextCounter(
   if (kwh <= current.peakKwh) {
     return counter;
   }
-  // Back at the old peak faster than the charger allows: the fall was a bad reading.
+  // A return to the previous `peakKwh` by more than `maxStepKwh` means that the low value was an outlier.
   const wasFalseReset =
     beforeReset !== undefined &&
     chargerPowerKw !== undefined &&

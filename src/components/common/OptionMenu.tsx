@@ -85,7 +85,7 @@ const OptionMenu = <T,>({
     </MenuPopover>
   );
 
-  // Mounted only while open: Paper's Menu stays hidden for good if `visible`
+  // Mounted only while open: Paper's Menu stays hidden permanently if `visible`
   // becomes true during its hide animation, which also runs on mount.
   return (
     <View>

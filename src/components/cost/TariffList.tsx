@@ -20,8 +20,8 @@ const TariffList = ({ tariffs, onChange }: Props) => {
   const format = useFormat();
   const money = useMoneyFormat();
   const today = useToday();
-  const coveringDay = useLoaded(
-    useServices().database.tariffs.getCoveringDay,
+  const firstRecordingDay = useLoaded(
+    useServices().database.tariffs.getFirstRecordingDay,
   ).data;
   // An index past the last tariff adds a new one.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -58,7 +58,7 @@ const TariffList = ({ tariffs, onChange }: Props) => {
       {editedIndex !== null && (
         <TariffDialog
           tariff={tariffs[editedIndex]}
-          defaultDay={(isEmpty && coveringDay) || today}
+          defaultDay={(isEmpty && firstRecordingDay) || today}
           usedDays={otherTariffs.map(({ fromDay }) => fromDay)}
           onSave={tariff => applyTariffs([...otherTariffs, tariff])}
           onRemove={() => applyTariffs(otherTariffs)}

@@ -25,7 +25,7 @@ const KeyStep = ({ domain }: { domain: string }) => {
     copyText(await publicKey());
     toast.success(t('common.copied'));
   });
-  const submit = useAction(async () => {
+  const registerDomain = useAction(async () => {
     if (await register()) {
       toast.success(t('fleet.key.done'));
     }
@@ -63,8 +63,8 @@ const KeyStep = ({ domain }: { domain: string }) => {
             size="small"
             icon="arrows-rotate"
             label={t('fleet.key.registerAgain')}
-            onPress={submit.run}
-            busy={submit.busy}
+            onPress={registerDomain.run}
+            busy={registerDomain.busy}
           />
         )}
       </Row>
@@ -79,8 +79,8 @@ const KeyStep = ({ domain }: { domain: string }) => {
       {!registered && (
         <Button
           label={t('fleet.key.register')}
-          onPress={submit.run}
-          busy={submit.busy}
+          onPress={registerDomain.run}
+          busy={registerDomain.busy}
         />
       )}
     </>

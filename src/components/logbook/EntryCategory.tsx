@@ -1,6 +1,6 @@
 import type { LogbookEntry } from '../../analysis/logbook/entries';
 import { useAction } from '../../hooks/useAction';
-import { useMarkActions } from '../../hooks/useLogbook';
+import { useMarkActions } from '../../hooks/useMarkActions';
 import CategoryControl from './CategoryControl';
 
 export interface EntryProps {

@@ -12,7 +12,7 @@ import type { MarkValues } from '../../analysis/logbook/markForm';
 import { getPlacePair } from '../../analysis/places/findPlace';
 import { formatPlacePair } from '../../analysis/places/labels';
 import { useFormat } from '../../hooks/useFormat';
-import { useMarkActions } from '../../hooks/useLogbook';
+import { useMarkActions } from '../../hooks/useMarkActions';
 import { usePlaces } from '../../hooks/usePlaces';
 import { useServices } from '../../hooks/useServices';
 import MarkDialog from './MarkDialog';
@@ -33,7 +33,7 @@ const EntryDialog = ({ vin, entry, onOpenRecording, onClose }: Props) => {
   const { saveMark, removeMark } = useMarkActions(vin, entry);
   const pair = kind === 'drive' ? getPlacePair(start.place, end.place) : null;
   const possibleDays = getPossibleDays(entry);
-  const isDatable =
+  const isDayEditable =
     kind === 'unrecorded' && possibleDays.from !== possibleDays.to;
   const range = formatOdometerRange(
     t,
@@ -64,7 +64,7 @@ const EntryDialog = ({ vin, entry, onOpenRecording, onClose }: Props) => {
       title={formatEntryTitle(t, entry)}
       message={`${formatEntrySubtitle(t, format, entry)}\n${t('logbook.totals.odometer', { range })}`}
       mark={mark}
-      dating={isDatable ? { day: entry.day, possibleDays } : undefined}
+      dayField={isDayEditable ? { day: entry.day, possibleDays } : undefined}
       pairLabel={pair ? formatPlacePair(t, pair, places) : undefined}
       removal={
         mark?.source === 'own'

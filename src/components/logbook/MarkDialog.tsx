@@ -19,7 +19,7 @@ interface Props {
   message: string;
   mark: Mark | null;
   /** Shows a date field, limited to `possibleDays`. */
-  dating?: { day: string; possibleDays: DayRange };
+  dayField?: { day: string; possibleDays: DayRange };
   /** Shows a switch that makes the mark the default for this pair of places. */
   pairLabel?: string;
   removal?: { label: string; onRemove(): Promise<void> };
@@ -33,7 +33,7 @@ const MarkDialog = ({
   title,
   message,
   mark,
-  dating,
+  dayField,
   pairLabel,
   removal,
   onOpenRecording,
@@ -49,7 +49,7 @@ const MarkDialog = ({
       day: null,
       isDefault: false,
     },
-    resolver: zodResolver(createMarkSchema(t, format, dating?.possibleDays)),
+    resolver: zodResolver(createMarkSchema(t, format, dayField?.possibleDays)),
   });
   const { errors, isDirty, isSubmitting } = formState;
   const { field: category } = useController({ control, name: 'category' });
@@ -57,7 +57,7 @@ const MarkDialog = ({
   const { field: day } = useController({ control, name: 'day' });
   const { field: isDefault } = useController({ control, name: 'isDefault' });
 
-  const closeAfter = (write: Promise<void>) =>
+  const closeAfterWrite = (write: Promise<void>) =>
     write.then(onClose, () =>
       setError('root', { message: t('common.notSaved') }),
     );
@@ -68,7 +68,7 @@ const MarkDialog = ({
       message={message}
       confirm={{
         label: t('common.save'),
-        onPress: handleSubmit(values => closeAfter(onSave(values))),
+        onPress: handleSubmit(values => closeAfterWrite(onSave(values))),
         busy: isSubmitting,
       }}
       dirty={isDirty}
@@ -87,10 +87,10 @@ const MarkDialog = ({
       {category.value && !purpose.value && (
         <RecentPurposes category={category.value} onSelect={purpose.onChange} />
       )}
-      {dating && (
+      {dayField && (
         <DayField
           label={t('logbook.form.day')}
-          value={day.value ?? dating.day}
+          value={day.value ?? dayField.day}
           onChange={day.onChange}
           error={errors.day}
         />
@@ -117,7 +117,7 @@ const MarkDialog = ({
             size="small"
             variant="link"
             label={removal.label}
-            onPress={() => closeAfter(removal.onRemove())}
+            onPress={() => closeAfterWrite(removal.onRemove())}
           />
         )}
       </View>

@@ -2,12 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
+import { scaleBar } from '../../analysis/geometry/mapSymbols';
 import type { Size } from '../../analysis/geometry/plane';
-import {
-  fitProjection,
-  routePath,
-  scaleBar,
-} from '../../analysis/geometry/route';
+import { fitProjection, routePath } from '../../analysis/geometry/route';
 import { buildCircle } from '../../analysis/places/circle';
 import { formatPosition } from '../../analysis/places/labels';
 import { useFormat } from '../../hooks/useFormat';

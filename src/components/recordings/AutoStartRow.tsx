@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import {
-  useLocationPrimer,
-  useLocationSettingsPrompt,
-} from '../../hooks/useLocationPrimer';
+import { useLocationPrimer } from '../../hooks/useLocationPrimer';
+import { useLocationSettingsPrompt } from '../../hooks/useLocationSettingsPrompt';
 import { useRecorder } from '../../hooks/useRecorder';
 import { SwitchRow } from '../common';
 
@@ -14,7 +12,7 @@ interface Props {
 const AutoStartRow = ({ vin }: Props) => {
   const { t } = useTranslation();
   const explainLocation = useLocationPrimer();
-  const offerSettings = useLocationSettingsPrompt();
+  const promptForSettings = useLocationSettingsPrompt();
   const isRecording = useRecorder(state => vin in state.live);
   const armed = useRecorder(state => state.armed.includes(vin));
   const arm = useRecorder(state => state.arm);
@@ -24,7 +22,7 @@ const AutoStartRow = ({ vin }: Props) => {
     if (!on) {
       disarm(vin);
     } else if ((await explainLocation()) && !(await arm(vin))) {
-      await offerSettings();
+      await promptForSettings();
     }
   });
   const armedState = isRecording ? 'recording' : 'on';

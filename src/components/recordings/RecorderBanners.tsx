@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useLocationSettingsPrompt } from '../../hooks/useLocationPrimer';
+import { useLocationSettingsPrompt } from '../../hooks/useLocationSettingsPrompt';
 import { useRecorder } from '../../hooks/useRecorder';
 import { Banner } from '../common';
 
@@ -16,10 +16,10 @@ const RecorderBanners = () => {
       state.foregroundOnly &&
       (Object.keys(state.live).length > 0 || state.armed.length > 0),
   );
-  const offerSettings = useLocationSettingsPrompt();
+  const promptForSettings = useLocationSettingsPrompt();
   const retryBackground = useAction(async () => {
     if (!(await allowBackground())) {
-      await offerSettings();
+      await promptForSettings();
     }
   });
 

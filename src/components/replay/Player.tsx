@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCramped } from '../../hooks/useCramped';
-import { useGapSkip } from '../../hooks/useMoment';
+import { useGapSkip } from '../../hooks/useGapSkip';
 import type { Playback } from '../../hooks/usePlayback';
 import { SECOND } from '../../utils/clock';
 import { FilterPills, IconButton, Row, Stack } from '../common';

@@ -21,7 +21,7 @@ interface Props {
 }
 
 export const TRACE_HEIGHT = 44;
-const KNOB = 18;
+const KNOB_SIZE = 18;
 const RAIL = 4;
 
 /** A chart's first line, highlighted up to the playhead and dashed in gaps. Only transforms animate. */
@@ -89,14 +89,14 @@ const styles = StyleSheet.create({
   head: {
     position: 'absolute',
     top: 0,
-    right: -KNOB / 2,
-    bottom: (RAIL - KNOB) / 2,
+    right: -KNOB_SIZE / 2,
+    bottom: (RAIL - KNOB_SIZE) / 2,
     alignItems: 'center',
   },
   needle: { flex: 1, width: 2, borderRadius: radius.full },
   knob: {
-    width: KNOB,
-    height: KNOB,
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
     borderWidth: 4,
     borderRadius: radius.full,
   },

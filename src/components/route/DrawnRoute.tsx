@@ -1,13 +1,16 @@
 import { memo } from 'react';
 import { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
-import { layoutPinLabels, PIN_LABEL } from '../../analysis/geometry/pinLabels';
+import { scaleBar } from '../../analysis/geometry/mapSymbols';
+import {
+  layoutPinLabels,
+  PIN_LABEL_SIZE,
+} from '../../analysis/geometry/pinLabels';
 import type { Size } from '../../analysis/geometry/plane';
 import {
   fitProjection,
   listPositions,
   project,
   routePath,
-  scaleBar,
 } from '../../analysis/geometry/route';
 import { useTheme } from '../../hooks/useTheme';
 import type { MapContent } from '../../types/nativeViews';
@@ -68,10 +71,10 @@ const DrawnRoute = ({ lines, pins, marker, size, format }: Props) => {
               strokeWidth={4}
             />
             <Rect
-              {...PIN_LABEL}
-              x={labelCentre.x - PIN_LABEL.width / 2}
-              y={labelCentre.y - PIN_LABEL.height / 2}
-              rx={PIN_LABEL.height / 2}
+              {...PIN_LABEL_SIZE}
+              x={labelCentre.x - PIN_LABEL_SIZE.width / 2}
+              y={labelCentre.y - PIN_LABEL_SIZE.height / 2}
+              rx={PIN_LABEL_SIZE.height / 2}
               fill={colors.text}
             />
             <SvgText

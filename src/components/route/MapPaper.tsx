@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
-import type { Size } from '../../analysis/geometry/plane';
 import {
   buildGridPath,
   buildScaleBarPath,
   NORTH_ARROW_PATH,
-} from '../../analysis/geometry/route';
+} from '../../analysis/geometry/mapSymbols';
+import type { Size } from '../../analysis/geometry/plane';
 import { useTheme } from '../../hooks/useTheme';
 import { fonts, space, typeScale } from '../../theme';
 

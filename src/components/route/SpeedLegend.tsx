@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { speedLegend } from '../../analysis/geometry/route';
+import { speedLegend } from '../../analysis/geometry/routeLines';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, space } from '../../theme';
 import type { Format } from '../../utils/format';

@@ -96,12 +96,12 @@ function buildCharts(source: ExportSource): PdfBlock[] {
 }
 
 export function buildReport(source: ExportSource): PdfDocument {
-  const drawings = source.stats.durationS
+  const graphicBlocks = source.stats.durationS
     ? [...buildRoute(source), ...buildCharts(source)]
     : [];
   return {
     title: formatTitle(source),
     subtitle: formatSubtitle(source),
-    blocks: [buildFigures(source), ...buildNotes(source), ...drawings],
+    blocks: [buildFigures(source), ...buildNotes(source), ...graphicBlocks],
   };
 }

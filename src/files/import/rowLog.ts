@@ -2,9 +2,9 @@ import { i18n } from '../../locales';
 import { createRefusal } from './refusal';
 import type { SkippedRows, SkipReason } from './types';
 
-/** Past both limits, the fault is in the file's form and the rest would give wrong figures. */
+/** A document above both limits is rejected as malformed: its remaining rows would give wrong statistics. */
 const MAX_INVALID_ROW_COUNT = 10;
-const MAX_INVALID_ROW_SHARE = 0.1;
+const MAX_INVALID_ROW_FRACTION = 0.1;
 
 const MAX_VALUE_LENGTH = 40;
 
@@ -70,7 +70,7 @@ export function createRowLog() {
       end() {
         const limit = Math.max(
           MAX_INVALID_ROW_COUNT,
-          rowCount * MAX_INVALID_ROW_SHARE,
+          rowCount * MAX_INVALID_ROW_FRACTION,
         );
         const hasNoValidRow = rowCount > 0 && invalidRowCount === rowCount;
         if (invalidRowCount > limit || hasNoValidRow) {

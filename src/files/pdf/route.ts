@@ -1,17 +1,21 @@
-import { layoutPinLabels, PIN_LABEL } from '../../analysis/geometry/pinLabels';
-import type { Point } from '../../analysis/geometry/plane';
 import {
   buildGridPath,
   buildScaleBarPath,
-  fitProjection,
   NORTH_ARROW_PATH,
-  project,
-  routeLines,
-  routePath,
   scaleBar,
-  speedLegend,
+} from '../../analysis/geometry/mapSymbols';
+import {
+  layoutPinLabels,
+  PIN_LABEL_SIZE,
+} from '../../analysis/geometry/pinLabels';
+import type { Point } from '../../analysis/geometry/plane';
+import {
+  fitProjection,
+  project,
+  routePath,
   type RoutePoint,
 } from '../../analysis/geometry/route';
+import { routeLines, speedLegend } from '../../analysis/geometry/routeLines';
 import { i18n } from '../../locales';
 import { light as colors, space } from '../../theme';
 import type { Format } from '../../utils/format';
@@ -32,7 +36,7 @@ interface Pin extends Point {
 const renderPin = ({ x, y, color, label, labelCentre }: Pin) => markup`
   <circle cx="${x}" cy="${y}" r="5" fill="${colors.onFill}" stroke="${color}" stroke-width="3"/>
   <g transform="translate(${labelCentre.x} ${labelCentre.y})">
-    <rect x="${-PIN_LABEL.width / 2}" y="${-PIN_LABEL.height / 2}" width="${PIN_LABEL.width}" height="${PIN_LABEL.height}" rx="${PIN_LABEL.height / 2}" fill="${colors.text}"/>
+    <rect x="${-PIN_LABEL_SIZE.width / 2}" y="${-PIN_LABEL_SIZE.height / 2}" width="${PIN_LABEL_SIZE.width}" height="${PIN_LABEL_SIZE.height}" rx="${PIN_LABEL_SIZE.height / 2}" fill="${colors.text}"/>
     <text y="3.5" text-anchor="middle" fill="${colors.page}">${label}</text>
   </g>`;
 

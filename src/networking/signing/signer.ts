@@ -52,7 +52,7 @@ export function createSigner(
   flags = ENCRYPT_REPLY,
 ) {
   const sessions = new Map<Domain, Session>();
-  /** Outlives a dropped session: the car does not count a command that it never got. */
+  /** Persists after a session is deleted: the car's counter excludes commands that it never received. */
   const lastCounters = new Map<Domain, number>();
   const inTurn = createQueue();
 

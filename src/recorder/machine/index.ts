@@ -114,7 +114,7 @@ function mergeEvent(merge: Merge, event: RecorderEvent, now: number): Merged {
   }
 }
 
-/** A poll's result tells whether the drops before it were the stream's fault. */
+/** Uses a poll's result to decide whether the preceding drops count towards the stream's backoff. */
 function attributeDrops(
   stream: Stream,
   before: Polling,
@@ -123,9 +123,9 @@ function attributeDrops(
   if (after === before || isCutOff(after)) {
     return stream;
   }
-  const carReturned =
+  const isCarBackOnline =
     failedWith(before.failure, 'carUnavailable') && !after.failure;
-  return carReturned ? resetStream(stream) : proveDrops(stream);
+  return isCarBackOnline ? resetStream(stream) : proveDrops(stream);
 }
 
 function hear(

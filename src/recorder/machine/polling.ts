@@ -2,7 +2,7 @@ import { failedWith, type CarError } from '../../utils/carError';
 import type { RecorderEvent, Step } from './types';
 
 /** Whether the request may never have reached the service. */
-export const isPhoneFault = (error: unknown): boolean =>
+export const isClientSideError = (error: unknown): boolean =>
   failedWith(error, 'unreachable', 'timeout', 'keychainLocked');
 
 export interface Polling {
@@ -27,7 +27,7 @@ export const dueNow = (polling: Polling): Polling => ({
 
 /** Whether the last poll never reached the service. */
 export const isCutOff = ({ failure }: Polling): boolean =>
-  isPhoneFault(failure);
+  isClientSideError(failure);
 
 export function hearPoll(polling: Polling, event: RecorderEvent): Polling {
   switch (event.type) {

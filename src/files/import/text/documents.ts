@@ -108,9 +108,9 @@ export async function readDocuments(
     createDocumentSink(name, createParser({ index: documentCount++, name }));
 
   for (const file of files.filter(({ size }) => size > 0)) {
-    const startShare = bytesRead / totalBytes;
+    const startFraction = bytesRead / totalBytes;
     bytesRead += file.size;
-    const fileJob = partOf(job, startShare, bytesRead / totalBytes);
+    const fileJob = partOf(job, startFraction, bytesRead / totalBytes);
     const readFile = (await isZipFile(file)) ? readZipFile : readTextFile;
     await readFile(file, openSink, fileJob);
   }
