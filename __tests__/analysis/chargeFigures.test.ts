@@ -56,6 +56,14 @@ it('estimates from the power when the counter never moves', () => {
   });
 });
 
+it('has no energy when the counter never moves and the power is missing', () => {
+  expect(everyMinute([3, 3, 3, 3]).energyAddedKwh).toBeNull();
+});
+
+it('adds 0 kWh when the counter never moves and the power is 0', () => {
+  expect(everyMinute([3, 3], { chargerPowerKw: 0 }).energyAddedKwh).toBe(0);
+});
+
 it('has no energy when charging never began', () => {
   expect(everyMinute([9, 9], { chargingState: 'Stopped' })).toMatchObject({
     energyAddedKwh: null,

@@ -32,8 +32,11 @@ export function addToCharge(
     charge.counter = nextCounter(charge.counter, sample, stepMs);
   }
   const counted = charge.counter && risenBy(charge.counter);
+  // A counter that never moves means 0 kWh only if power readings confirm it.
+  const isCounterValid = !!counted || power.ms > 0 || stepMs === 0;
+  const countedKwh = isCounterValid ? counted : undefined;
   charge.estimated = !counted && power.area > 0;
-  charge.addedKwh = charge.estimated ? power.area / HOUR : counted;
+  charge.addedKwh = charge.estimated ? power.area / HOUR : countedKwh;
   if (isCharging(sample)) {
     charge.current = sample.current ?? charge.current;
   }
