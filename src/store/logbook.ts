@@ -8,6 +8,7 @@ import {
 import {
   buildSegments,
   isLogbookDrive,
+  sortObservations,
   type Segment,
 } from '../analysis/logbook/segments';
 import type { DayRange } from '../analysis/reports/period';
@@ -97,11 +98,10 @@ export async function loadLogbook(
     database.recordings.listStats({ vin, days: extendedDays }),
     loadReadings(database, vin, extendedDays),
   ]);
-  const segments = buildSegments(
-    recordings,
-    readings,
-    device.region.timeZone(),
-  );
+  const observations = sortObservations(recordings, readings);
+  // On years of history, sorting and segmenting each fill a time slice.
+  await device.nextTurn();
+  const segments = buildSegments(observations, device.region.timeZone());
   if (segments.length === 0) {
     return [];
   }

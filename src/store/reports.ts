@@ -17,7 +17,8 @@ export async function loadTotalsReport(
 }
 
 export async function loadBatteryReport(database: Database, vin: string) {
-  const dailyReadings = await database.batteryReadings.of(vin);
+  // In this order, parsing the statistics and building the report are separate tasks.
   const charges = await database.recordings.listStats({ vin, kind: 'charge' });
+  const dailyReadings = await database.batteryReadings.of(vin);
   return buildBatteryReport(dailyReadings, charges);
 }

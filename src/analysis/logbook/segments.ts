@@ -72,22 +72,26 @@ function reconcileWithSuccessors(observations: Observation[]): Observation[] {
   return newestFirst.reverse();
 }
 
+/** Merges recordings and single readings, oldest first. */
+export const sortObservations = (
+  recordings: RecordingStatsRow[],
+  readings: OdometerReading[],
+): Observation[] =>
+  [
+    ...readings.map(reading => ({ start: reading, end: reading })),
+    ...recordings.flatMap(toObservations),
+  ].sort((a, b) => a.start.t - b.start.t);
+
 /**
  * Divides the odometer's change into contiguous segments, oldest first: each
  * starts at the odometer value at which its predecessor ends. A difference
  * within `ODOMETER_TOLERANCE_KM` is added to the next drive.
  */
 export function buildSegments(
-  recordings: RecordingStatsRow[],
-  readings: OdometerReading[],
+  sortedObservations: Observation[],
   defaultZone: string,
 ): Segment[] {
-  const observations = reconcileWithSuccessors(
-    [
-      ...readings.map(reading => ({ start: reading, end: reading })),
-      ...recordings.flatMap(toObservations),
-    ].sort((a, b) => a.start.t - b.start.t),
-  );
+  const observations = reconcileWithSuccessors(sortedObservations);
   const segments: Segment[] = [];
   let zone = defaultZone;
   let previous: OdometerReading | undefined;
