@@ -4,7 +4,10 @@ import { recordingsTable } from './recordings';
 import type { Sql, Write } from './table';
 import { TABLES } from './tables';
 
-const removeRecordings = (where: string, params: SqlValue[]): Write[] => [
+export const buildRecordingDeletes = (
+  where: string,
+  params: SqlValue[],
+): Write[] => [
   ...TABLES.ofRecording.map(table =>
     table.remove(
       `recordingId IN (SELECT id FROM recordings WHERE ${where})`,
@@ -23,10 +26,10 @@ export function erase(sql: Sql) {
   }
 
   return {
-    recording: (id: string) => sql.write(removeRecordings('id = ?', [id])),
+    recording: (id: string) => sql.write(buildRecordingDeletes('id = ?', [id])),
     car: (vin: string) =>
       wipe([
-        ...removeRecordings('vin = ?', [vin]),
+        ...buildRecordingDeletes('vin = ?', [vin]),
         ...TABLES.ofCar.map(table => table.remove('vin = ?', [vin])),
       ]),
     allRecordings: () =>

@@ -2,13 +2,23 @@ import type { Recording } from '../types/recording';
 import type { Sample } from '../types/sample';
 import type { Overview } from '../types/summary';
 import type { Vehicle } from '../types/vehicle';
+import { buildRecordingDeletes } from './erase';
 import { recordings } from './recordings';
 import { BLOCK_SIZE, putSamples } from './samples';
 import type { Sql, Write } from './table';
+import { ANNOTATION_TABLES } from './tables';
 import { vehiclesTable } from './vehicles';
 
 /** Every transaction reloads the mounted lists, so small recordings share one. */
 const MIN_WRITES_PER_TRANSACTION = 200;
+
+/** Moves the annotations of `oldId` to `newId`, and deletes the recording `oldId`. */
+const buildReplacementWrites = (oldId: string, newId: string): Write[] => [
+  ...ANNOTATION_TABLES.map(table =>
+    table.update({ recordingId: newId }, 'recordingId = ?', [oldId]),
+  ),
+  ...buildRecordingDeletes('id = ?', [oldId]),
+];
 
 /** Writes imported recordings in transactions that hold only whole recordings. */
 export function createImportWriter(sql: Sql) {
@@ -33,11 +43,23 @@ export function createImportWriter(sql: Sql) {
           packOpenBlock();
         }
       },
-      /** Leaves a stored vehicle with the same VIN unchanged. */
-      async commit(vehicle: Vehicle, recording: Recording, overview: Overview) {
+      /**
+       * Leaves a stored vehicle with the same VIN unchanged. `recording` takes over
+       * the note and annotations of `replaced`, which is deleted.
+       */
+      async commit(
+        vehicle: Vehicle,
+        recording: Recording,
+        overview: Overview,
+        replaced?: Recording,
+      ) {
         packOpenBlock();
         await enqueue([vehiclesTable.add(vehicle), ...sampleWrites]);
         await queuedRecordings.save(recording, { overview });
+        if (replaced) {
+          await queuedRecordings.setNote(recordingId, replaced.note);
+          await enqueue(buildReplacementWrites(replaced.id, recordingId));
+        }
         if (queuedWrites.length >= MIN_WRITES_PER_TRANSACTION) {
           await flush();
         }

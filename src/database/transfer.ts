@@ -1,5 +1,6 @@
 import type { Recording } from '../types/recording';
 import type { SqlRow } from '../types/sql';
+import { DAY } from '../utils/clock';
 import { recordingsTable } from './recordings';
 import { snapshotsTable } from './snapshots';
 import type { Sql, Write } from './table';
@@ -13,9 +14,15 @@ type Span = Pick<Recording, 'vin' | 'kind' | 'startedAt' | 'endedAt' | 'stats'>;
 
 const ROWS_PER_QUERY = 50;
 
+/** Bounds the search for overlaps. A charge on a household socket can take days. */
+const MAX_RECORDING_MS = 14 * DAY;
+
 /** A recording's first and last samples can lie in the wait around it. */
 const fromT = (span: Span) => span.stats?.fromT ?? span.startedAt;
 const toT = (span: Span) => span.stats?.toT ?? span.endedAt ?? Infinity;
+
+const getOverlapMs = (a: Span, b: Span) =>
+  Math.min(toT(a), toT(b)) - Math.max(fromT(a), fromT(b));
 
 /** Builds the inserts of those `entries` that are in `tables`, under `recordingId`. */
 const buildChildWrites = (
@@ -29,6 +36,16 @@ const buildChildWrites = (
         .find(table => table.name === name)
         ?.addStored({ ...row, recordingId }) ?? [],
   );
+
+/** Sets `note` on a recording that has none. */
+const buildNoteWrites = (recordingId: string, note: string | null): Write[] =>
+  note
+    ? [
+        recordingsTable.update({ note }, 'id = ? AND note IS NULL', [
+          recordingId,
+        ]),
+      ]
+    : [];
 
 /** Moves history out of the database and into it, whatever tables it has. */
 export function transfer(sql: Sql) {
@@ -52,6 +69,22 @@ export function transfer(sql: Sql) {
     } while (rows.length === ROWS_PER_QUERY);
   }
 
+  /** Returns the recording's child rows and then its own, or nothing if it was deleted meanwhile. */
+  async function readRecordingEntries(id: string): Promise<Entry[]> {
+    const entries: Entry[] = [];
+    for (const { name } of TABLES.ofRecording) {
+      const rows = await sql.query(
+        `SELECT * FROM ${name} WHERE recordingId = ?`,
+        [id],
+      );
+      rows.forEach(row => entries.push([name, row]));
+    }
+    const [row] = await sql.query('SELECT * FROM recordings WHERE id = ?', [
+      id,
+    ]);
+    return row ? [...entries, [recordingsTable.name, row]] : [];
+  }
+
   /**
    * Hands over every row, with the share done. A recording's own row follows
    * the rows that belong to it. One that is still running is left out.
@@ -66,29 +99,29 @@ export function transfer(sql: Sql) {
     let dumped = 0;
     await eachRow(recordingsTable.name, 'stats IS NOT NULL', async own => {
       const done = dumped++ / Number(all?.count);
-      for (const { name } of TABLES.ofRecording) {
-        const rows = await sql.query(
-          `SELECT * FROM ${name} WHERE recordingId = ?`,
-          [String(own.id)],
-        );
-        for (const row of rows) {
-          await take([name, row], done);
-        }
+      for (const entry of await readRecordingEntries(String(own.id))) {
+        await take(entry, done);
       }
-      await take([recordingsTable.name, own], done);
     });
   }
 
-  /** Returns a stored recording of the same car and kind that overlaps `span`. */
-  async function findOverlapping(span: Span): Promise<Recording | undefined> {
-    const nearest = await recordingsTable.select(
+  /** Returns the stored recordings of the same car and kind that share time with `span`, longest overlap first. */
+  async function listOverlapping(span: Span): Promise<Recording[]> {
+    const candidates = await recordingsTable.select(
       sql,
-      'WHERE vin = ? AND kind = ? AND startedAt <= ? ORDER BY startedAt DESC LIMIT 4',
-      [span.vin, span.kind, toT(span)],
+      `WHERE vin = ? AND kind = ? AND startedAt BETWEEN ? AND ?
+         AND (endedAt IS NULL OR endedAt >= ?)`,
+      [
+        span.vin,
+        span.kind,
+        fromT(span) - MAX_RECORDING_MS,
+        toT(span),
+        fromT(span),
+      ],
     );
-    return nearest.find(
-      other => fromT(other) < toT(span) && fromT(span) < toT(other),
-    );
+    return candidates
+      .filter(other => getOverlapMs(span, other) > 0)
+      .sort((a, b) => getOverlapMs(span, b) - getOverlapMs(span, a));
   }
 
   /**
@@ -99,20 +132,33 @@ export function transfer(sql: Sql) {
     const tables = Object.values(TABLES).flat();
     const read = await sql.query('SELECT DISTINCT vin FROM snapshots');
     const count = { added: 0, known: 0 };
+    const backupIds = new Set<string>();
     let childEntries: Entry[] = [];
+
+    /** Two recordings of one backup are distinct, even where they overlap. */
+    async function findExisting(recording: Recording) {
+      backupIds.add(recording.id);
+      const [sameId] = await recordingsTable.select(sql, 'WHERE id = ?', [
+        recording.id,
+      ]);
+      return (
+        sameId ??
+        (await listOverlapping(recording)).find(({ id }) => !backupIds.has(id))
+      );
+    }
 
     async function buildRecordingWrites(row: SqlRow): Promise<Write[]> {
       const recording = recordingsTable.decode(row);
       const children = childEntries;
       childEntries = [];
-      const [sameId] = await recordingsTable.select(sql, 'WHERE id = ?', [
-        recording.id,
-      ]);
-      const existing = sameId ?? (await findOverlapping(recording));
+      const existing = await findExisting(recording);
       count[existing ? 'known' : 'added'] += 1;
-      // An existing recording keeps its samples, and gains the annotations it lacks.
+      // An existing recording keeps its samples, and gains the annotations and note that it lacks.
       return existing
-        ? buildChildWrites(children, ANNOTATION_TABLES, existing.id)
+        ? [
+            ...buildChildWrites(children, ANNOTATION_TABLES, existing.id),
+            ...buildNoteWrites(existing.id, recording.note),
+          ]
         : [
             ...buildChildWrites(children, TABLES.ofRecording, recording.id),
             recordingsTable.addStored(row),
@@ -154,5 +200,5 @@ export function transfer(sql: Sql) {
     };
   }
 
-  return { dump, findOverlapping, startMerge };
+  return { dump, listOverlapping, startMerge };
 }

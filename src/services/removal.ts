@@ -16,8 +16,10 @@ export async function withRemoval(services: HistoryServices) {
     database,
     device,
     fleetUsage,
+    importer,
     keys,
     recorder,
+    runExclusively,
     settings,
   } = services;
 
@@ -40,6 +42,35 @@ export async function withRemoval(services: HistoryServices) {
     return recordings.length === 0 && chosen !== null;
   }
 
+  async function deleteAllRecordings() {
+    const emptiesApp = !isSignedIn(account.getState());
+    await recorder.getState().discard();
+    await importer.discard();
+    if (emptiesApp) {
+      await eraseEverything();
+      await forgetSecrets();
+    } else {
+      await database.erase.allRecordings();
+      await database.settings.setItem(DELETED_ALL, 'true');
+      await device.files.clear();
+    }
+  }
+
+  /** A car that is on the account stays listed, and keeps its key. */
+  async function deleteCar(vin: string) {
+    const car = cars.getState().vehicles.find(known => known.vin === vin);
+    await recorder.getState().discard(vin);
+    await importer.discard();
+    await settings.getState().forgetCar(vin);
+    await cars.getState().reload(async () => {
+      await database.erase.car(vin);
+      await (car && isListed(car)
+        ? database.vehicles.save([car])
+        : keys.getState().forgetCar(vin));
+    });
+    await device.files.clear();
+  }
+
   return {
     ...services,
     signOutEmptiesApp,
@@ -49,35 +80,13 @@ export async function withRemoval(services: HistoryServices) {
       const emptiesApp = await signOutEmptiesApp();
       await recorder.getState().stopAll();
       await forgetSecrets();
-      await (emptiesApp ? eraseEverything() : cars.getState().leaveAccount());
+      await (emptiesApp
+        ? runExclusively(eraseEverything)
+        : cars.getState().leaveAccount());
     },
 
-    async deleteAllRecordings() {
-      const emptiesApp = !isSignedIn(account.getState());
-      await recorder.getState().discard();
-      if (emptiesApp) {
-        await eraseEverything();
-        await forgetSecrets();
-      } else {
-        await database.erase.allRecordings();
-        await database.settings.setItem(DELETED_ALL, 'true');
-        await device.files.clear();
-      }
-    },
-
-    /** A car that is on the account stays listed, and keeps its key. */
-    async deleteCar(vin: string) {
-      const car = cars.getState().vehicles.find(known => known.vin === vin);
-      await recorder.getState().discard(vin);
-      await settings.getState().forgetCar(vin);
-      await cars.getState().reload(async () => {
-        await database.erase.car(vin);
-        await (car && isListed(car)
-          ? database.vehicles.save([car])
-          : keys.getState().forgetCar(vin));
-      });
-      await device.files.clear();
-    },
+    deleteAllRecordings: () => runExclusively(deleteAllRecordings),
+    deleteCar: (vin: string) => runExclusively(() => deleteCar(vin)),
   };
 }
 

@@ -2,7 +2,9 @@ import type { Database } from '../../database';
 import { createImportStage, dropImportStage } from '../../database/importStage';
 import { createImportWriter } from '../../database/importWriter';
 import type { Job } from '../../types/common';
+import type { Recording } from '../../types/recording';
 import { partOf } from '../../utils/job';
+import type { createQueue } from '../../utils/queue';
 import { createCsvReader } from './csv/reader';
 import { inspectFiles, type Inspection } from './inspect';
 import { scanRecordings, type FoundRecording } from './recordings';
@@ -26,18 +28,38 @@ type StagedImport = Pick<
   'stage' | 'reader' | 'zone'
 >;
 
+/** Whether `stored` is a part of `found`, imported from a file that ended or began during it. */
+function isTruncatedImport(stored: Recording, found: Recording): boolean {
+  const endsEarly =
+    stored.startedAt === found.startedAt &&
+    (stored.endedAt ?? Infinity) < (found.endedAt ?? 0);
+  const startsLate =
+    stored.endedAt === found.endedAt && stored.startedAt > found.startedAt;
+  return stored.source === 'import' && (endsEarly || startsLate);
+}
+
 /** An import is `inspect`, `prepare`, `save` and `discard`, one import at a time. */
-export function createImporter(database: Database, newId: () => string) {
+export function createImporter(
+  database: Database,
+  newId: () => string,
+  runExclusively: ReturnType<typeof createQueue>,
+) {
   const discard = () => dropImportStage(database.sql);
 
-  /** Adds `found` to `totals`, and returns whether it is new. */
+  /** Adds `found` to `totals`, and returns whether it is new and which recording it replaces. */
   async function countRecording(totals: ImportTotals, found: FoundRecording) {
-    if (await database.transfer.findOverlapping(found.recording)) {
+    const [stored, ...others] = await database.transfer.listOverlapping(
+      found.recording,
+    );
+    const isNew =
+      !stored ||
+      (others.length === 0 && isTruncatedImport(stored, found.recording));
+    if (!isNew) {
       totals.existingCount += 1;
-      return false;
+      return { isNew };
     }
     addNewRecording(totals, found);
-    return true;
+    return { isNew, replaced: stored };
   }
 
   async function saveRecordings(staged: StagedImport, job: Job) {
@@ -48,8 +70,14 @@ export function createImporter(database: Database, newId: () => string) {
       const id = newId();
       const { addSample, commit } = writer.openRecording(id);
       async function finish(found: FoundRecording) {
-        if (await countRecording(totals, found)) {
-          await commit(found.vehicle, found.recording, found.overview);
+        const { isNew, replaced } = await countRecording(totals, found);
+        if (isNew) {
+          await commit(
+            found.vehicle,
+            found.recording,
+            found.overview,
+            replaced,
+          );
         }
       }
       return { id, addSample, finish };
@@ -94,7 +122,7 @@ export function createImporter(database: Database, newId: () => string) {
     );
     return {
       preview: { format, zone, ...totals, ...rowLog.getReport() },
-      save: saveJob => saveRecordings(staged, saveJob),
+      save: saveJob => runExclusively(() => saveRecordings(staged, saveJob)),
     };
   }
 
