@@ -72,6 +72,24 @@ it('holds a polled value through the stream frames after it', async () => {
   expect((await at(500)).values.outsideTempC).toBeUndefined();
 });
 
+it('shows the first streamed elevation at the poll that precedes it', async () => {
+  const { at } = await replayOf(
+    steadyDrive(60, 1, seconds => ({
+      elevationM: seconds < 2 ? undefined : 900 + seconds,
+    })),
+  );
+  expect((await at(0)).values.elevationM).toBe(902);
+});
+
+it('shows no elevation when the first one is a minute later', async () => {
+  const { at } = await replayOf(
+    steadyDrive(120, 1, seconds => ({
+      elevationM: seconds < 60 ? undefined : 900,
+    })),
+  );
+  expect((await at(0)).values.elevationM).toBeUndefined();
+});
+
 it('shows no values in a gap, where the marker waits', async () => {
   const drive = steadyDrive(1000).filter((_, s) => s < 240 || s >= 800);
   const { at } = await replayOf(drive);

@@ -40,6 +40,15 @@ const SHOWN = [
   'chargerAmps',
 ] as const;
 
+/** The first elevation within `AHEAD_MS` of the sample at `index`. */
+function findNextElevation(samples: Sample[], index: number) {
+  const maxT = (samples[index]?.t ?? 0) + AHEAD_MS;
+  return samples
+    .slice(index, index + TRACK_AHEAD)
+    .find(({ t, elevationM }) => t <= maxT && elevationM !== undefined)
+    ?.elevationM;
+}
+
 /** Polls and stream frames each lack some values, so a value stands for a while. */
 function valuesAt(samples: Sample[], index: number): Partial<Sample> {
   const latest = samples[index];
@@ -56,6 +65,8 @@ function valuesAt(samples: Sample[], index: number): Partial<Sample> {
       values[field] = sample[field];
     }
   }
+  // A streamed drive begins with a poll, which has no elevation.
+  values.elevationM ??= findNextElevation(samples, index);
   return values;
 }
 

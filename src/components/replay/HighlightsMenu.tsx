@@ -6,6 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, space } from '../../theme';
 import { OptionMenu, Text } from '../common';
+import { BAR_TEXT } from '../frame/HeaderBar';
 
 const ICONS = {
   topSpeed: 'gauge-high',
@@ -49,7 +50,9 @@ const HighlightsMenu = ({ open, onSelectTime }: Props) => {
         style={styles.button}
       >
         <View style={[styles.pill, { backgroundColor: colors.page }]} />
-        <Text variant="pill">{t('replay.highlights.title')}</Text>
+        <Text variant="pill" {...BAR_TEXT}>
+          {t('replay.highlights.title')}
+        </Text>
       </OptionMenu>
     )
   );

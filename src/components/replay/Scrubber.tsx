@@ -10,7 +10,6 @@ import { Row, Text } from '../common';
 import { DIRECTIONS, SLIDER_ACTIONS } from '../common/range';
 import type { ReplayProps } from './replayProps';
 import ScrubArea, { TRACE_INSET } from './ScrubArea';
-import SteadyText from './SteadyText';
 
 interface Props extends ReplayProps {
   playback: Playback;
@@ -59,7 +58,7 @@ const Scrubber = ({ open, store, playback: { playhead, seekBy } }: Props) => {
     >
       <ScrubArea chart={chart} playhead={playhead} />
       <Row spread style={styles.times}>
-        <SteadyText variant="pill">{elapsed}</SteadyText>
+        <Text variant="pill">{elapsed}</Text>
         <Text variant="pill" color="muted">
           {total}
         </Text>
