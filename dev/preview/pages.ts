@@ -7,7 +7,7 @@ const page = (title: string, style: string, body: string) => `<!doctype html>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${title}</title>
-    <link rel="icon" href="data:,">
+    <link rel="icon" type="image/svg+xml" href="/preview/logo.svg">
     <link rel="stylesheet" href="/preview/theme.css">
     <link rel="stylesheet" href="/preview/styles/base.css">
     <link rel="stylesheet" href="/preview/styles/${style}.css">

@@ -14,6 +14,7 @@ export const createSite = (bundleUrl: string) =>
     .get('/preview/theme.css', c =>
       c.body(themeCss, 200, { 'Content-Type': 'text/css' }),
     )
+    .get('/preview/logo.svg', serveStatic({ path: 'assets/logo.svg' }))
     .get('/preview/styles/*', serveStatic({ root: 'dev' }))
     .get(
       '/preview/sqlite.wasm',
