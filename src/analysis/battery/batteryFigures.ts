@@ -41,15 +41,20 @@ export const buildEstimateFigures = (
       return [];
     }
     const [low, high] = estimate.band;
+    const band = {
+      low: format.measure(quantity, low, digits).value,
+      high: format.text(quantity, high, digits),
+    };
     const whPerRatedKm = (report.kwhPerRatedKm ?? NaN) * 1000;
     return {
       label: t(`battery.estimates.${key}.label`),
       measure: format.measure(quantity, estimate.value, digits),
       hue,
       icon,
-      note: t('battery.band', {
-        low: format.measure(quantity, low, digits).value,
-        high: format.text(quantity, high, digits),
+      note: t('battery.band', band),
+      summary: t(`battery.estimates.${key}.summary`, {
+        ...band,
+        valueCount: estimate.valueCount,
       }),
       method: t(`battery.estimates.${key}.method`, {
         valueCount: estimate.valueCount,

@@ -16,7 +16,7 @@ const BackupSection = () => {
   };
 
   return (
-    <SectionCard title={t('backup.title')} icon="shield-halved" padded>
+    <SectionCard title={t('backup.title')} padded>
       <Text color="muted">{t('backup.intro')}</Text>
       <StatTile label={t('backup.last')} measure={age} icon="clock" />
       <JobCard

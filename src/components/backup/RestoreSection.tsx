@@ -9,12 +9,7 @@ const RestoreSection = () => {
   const { state, choose, restore, dismiss, cancel, progress } = useRestore();
 
   return (
-    <SectionCard
-      title={t('backup.restore.title')}
-      icon="clock-rotate-left"
-      hue="sky"
-      padded
-    >
+    <SectionCard title={t('backup.restore.title')} padded>
       <SettingsRow
         icon="folder-open"
         hue="sky"

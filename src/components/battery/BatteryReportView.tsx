@@ -16,6 +16,7 @@ import { useCarSettings } from '../../hooks/useSettings';
 import type { Vehicle } from '../../types/vehicle';
 import { Caption, Card, SectionCard, StateCard } from '../common';
 import ExportButtons from '../export/ExportButtons';
+import MethodCard from '../logbook/MethodCard';
 import ChargingHabitsCard from './ChargingHabitsCard';
 import EstimatesCard from './EstimatesCard';
 import HealthCard from './HealthCard';
@@ -63,6 +64,14 @@ const BatteryReportView = ({ vehicle, report }: Props) => {
     <>
       <HealthCard vin={vin} report={report} />
       <EstimatesCard figures={figures} />
+      <MethodCard
+        paragraphs={[
+          ...figures.map(({ label, method }) =>
+            t('battery.estimates.labelledMethod', { label, method }),
+          ),
+          t('battery.estimates.bandMethod'),
+        ]}
+      />
       {requirements.length > 0 && (
         <SectionCard title={t('battery.requirements.title')}>
           <RequirementList requirements={requirements} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ChargeCost } from '../../analysis/cost/chargeCost';
 import {
   describeCostSource,
@@ -6,11 +7,14 @@ import {
 } from '../../analysis/cost/labels';
 import { useMoneyFormat } from '../../hooks/useCost';
 import { useFormat } from '../../hooks/useFormat';
+import { useTheme } from '../../hooks/useTheme';
+import { space } from '../../theme';
 import { Caption, Row, Text, Tile } from '../common';
 
 /** A charge's cost, with each term of its sum. */
 const CostBreakdown = ({ cost }: { cost: ChargeCost }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const format = useFormat();
   const money = useMoneyFormat();
 
@@ -49,9 +53,14 @@ const CostBreakdown = ({ cost }: { cost: ChargeCost }) => {
         {describeCostSource(t, cost)}
       </Text>
       {terms.map(({ title, note, amount }, index) => (
-        <Row key={index}>
+        <Row
+          key={index}
+          style={[styles.term, { borderColor: colors.tileBorder }]}
+        >
           <Caption variant="body" title={title} notes={[note]} />
-          <Text variant="strong">{money.formatAmount(amount)}</Text>
+          <Text variant="strong" style={styles.amount}>
+            {money.formatAmount(amount)}
+          </Text>
         </Row>
       ))}
     </Tile>
@@ -59,3 +68,8 @@ const CostBreakdown = ({ cost }: { cost: ChargeCost }) => {
 };
 
 export default CostBreakdown;
+
+const styles = StyleSheet.create({
+  term: { marginTop: space.xs, paddingTop: space.sm, borderTopWidth: 1 },
+  amount: { flexShrink: 0 },
+});

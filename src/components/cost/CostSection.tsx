@@ -1,8 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useCostReport } from '../../hooks/useCost';
-import { FilterPills, ListScreen, LoadedView, StateCard } from '../common';
+import { space } from '../../theme';
+import {
+  FilterPills,
+  ListScreen,
+  LoadedView,
+  Stack,
+  StateCard,
+  Text,
+} from '../common';
 import MethodCard from '../logbook/MethodCard';
 import PeriodSelector from '../reports/PeriodSelector';
 import type { ReportSectionProps } from '../reports/sectionProps';
@@ -45,7 +54,7 @@ const CostSection = ({
       keyExtractor={({ recording }) => recording.id}
       renderItem={({ item }) => <ChargeRow {...item} />}
       ListHeaderComponent={
-        <>
+        <Stack gap="xl">
           <PeriodSelector period={period} onChange={onPeriodChange} />
           <LoadedView
             loaded={loaded}
@@ -64,29 +73,38 @@ const CostSection = ({
                     t(`cost.method.${topic}`),
                   )}
                 />
-                {report.unpricedCount > 0 && (
-                  <FilterPills
-                    label={t('cost.list.label')}
-                    options={[
-                      { value: false, label: t('cost.list.all') },
-                      {
-                        value: true,
-                        label: t('cost.list.unpriced', {
-                          count: report.unpricedCount,
-                        }),
-                      },
-                    ]}
-                    value={isUnpricedOnly}
-                    onChange={setIsUnpricedOnly}
-                  />
-                )}
+                <View>
+                  <Text variant="heading" role="heading" style={styles.heading}>
+                    {t('cost.list.title')}
+                  </Text>
+                  {report.unpricedCount > 0 && (
+                    <FilterPills
+                      label={t('cost.list.label')}
+                      options={[
+                        { value: false, label: t('cost.list.all') },
+                        {
+                          value: true,
+                          label: t('cost.list.unpriced', {
+                            count: report.unpricedCount,
+                          }),
+                        },
+                      ]}
+                      value={isUnpricedOnly}
+                      onChange={setIsUnpricedOnly}
+                    />
+                  )}
+                </View>
               </>
             )}
           </LoadedView>
-        </>
+        </Stack>
       }
     />
   );
 };
 
 export default CostSection;
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.xs },
+});

@@ -14,7 +14,11 @@ const Links = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <SectionCard title={t('dashboard.sections.more')}>
+    <SectionCard
+      icon="ellipsis"
+      hue="grey"
+      title={t('dashboard.sections.more')}
+    >
       {LINKS.map(([screen, icon, hue]) => (
         <SettingsRow
           key={screen}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { OpenRecording } from '../../analysis/openRecording';
 import { useFormat } from '../../hooks/useFormat';
+import { usePlaceTitle } from '../../hooks/usePlaces';
 import { Banner, ListCard } from '../common';
 import { KIND_LOOKS } from '../recordings/kinds';
 import RowFigures from '../recordings/RowFigures';
@@ -12,12 +13,13 @@ const ExportSummary = ({ recording, stats }: OpenRecording) => {
   const { t } = useTranslation();
   const format = useFormat(vin);
   const carName = useCarName(vin);
+  const placeTitle = usePlaceTitle(recording);
   const start = format.dateTime(stats.fromT ?? recording.startedAt, zone);
   return (
     <>
       <ListCard
         {...KIND_LOOKS[kind]}
-        title={t(`common.kinds.${kind}`)}
+        title={placeTitle ?? t(`common.kinds.${kind}`)}
         subtitle={`${carName} · ${start}`}
       >
         <RowFigures recording={{ ...recording, stats }} />

@@ -14,21 +14,11 @@ const FleetIntro = () => {
   const { capUsd } = useFleetBill();
   return (
     <>
-      <SectionCard
-        padded
-        icon="tower-broadcast"
-        hue="sky"
-        title={t('fleet.intro.title')}
-      >
+      <SectionCard padded title={t('fleet.intro.title')}>
         <Text>{t('fleet.intro.purpose')}</Text>
         <Text color="muted">{t('fleet.intro.needs')}</Text>
       </SectionCard>
-      <SectionCard
-        padded
-        icon="coins"
-        hue="orange"
-        title={t('fleet.intro.billed')}
-      >
+      <SectionCard padded title={t('fleet.intro.billed')}>
         <Text variant="strong">{t('fleet.intro.perDollar')}</Text>
         <CallTiles counts={CALLS_PER_USD} />
         <Text>

@@ -76,7 +76,7 @@ const ImportSection = () => {
   }
 
   return (
-    <SectionCard title={t('title')} icon="file-import" hue="orange" padded>
+    <SectionCard title={t('title')} padded>
       {renderStep()}
     </SectionCard>
   );
