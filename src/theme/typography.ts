@@ -20,6 +20,7 @@ export const typeScale = {
   body: step(fonts.regular, 14, 20),
   strong: step(fonts.medium, 14, 20),
   pill: step(fonts.medium, 13, 18),
+  strongLabel: step(fonts.medium, 12, 16),
   label: step(fonts.regular, 12, 16),
   tiny: step(fonts.medium, 11, 14),
 };

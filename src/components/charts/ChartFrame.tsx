@@ -33,7 +33,7 @@ const ChartFrame = ({
   const { colors } = useTheme();
   const type = { fill: colors.muted, fontFamily: fonts.regular, fontSize };
   const rightmost = ({ length }: string) =>
-    width + MARGIN.right - length * fontSize * 0.3;
+    width + MARGIN.right - length * fontSize * 0.33;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.frame]}>
       <Svg width="100%" height="100%">

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, space } from '../../theme';
 import type { Maybe } from '../../types/common';
@@ -22,6 +23,7 @@ const LOW_TO_HIGH = ['green', 'yellow', 'red'] as const;
 const RangeTile = ({ label, measure, ...values }: Props) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
   const { min, avg, max } = values;
   const share =
     isKnown(min) && isKnown(avg) && isKnown(max) && max > min
@@ -58,7 +60,7 @@ const RangeTile = ({ label, measure, ...values }: Props) => {
             <View
               key={stop}
               {...spokenAsOne(`${label}, ${name}`, shown)}
-              style={styles[stop]}
+              style={isLargeText ? styles.stacked : styles[stop]}
             >
               <Text variant="label" color="muted">
                 {name}
@@ -91,6 +93,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.full,
   },
+  stacked: { width: '100%' },
   min: { alignItems: 'flex-start' },
   avg: { alignItems: 'center' },
   max: { alignItems: 'flex-end' },

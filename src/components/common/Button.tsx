@@ -84,7 +84,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   large: { minHeight: 52, paddingHorizontal: space.xl, gap: 10 },
-  small: { minHeight: PILL_HEIGHT, paddingHorizontal: 14, gap: 6 },
+  // The margin separates wrapped pills once large text has filled the touch target.
+  small: {
+    minHeight: PILL_HEIGHT,
+    marginVertical: space.xs,
+    paddingHorizontal: 14,
+    gap: 6,
+  },
   compact: { paddingHorizontal: space.xs },
   bare: { borderWidth: 0, paddingHorizontal: space.sm },
 });

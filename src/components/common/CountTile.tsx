@@ -36,7 +36,7 @@ const CountTile = ({
     styles.tile,
     {
       paddingTop: space.md,
-      paddingHorizontal: 2,
+      paddingHorizontal: space.xs,
       backgroundColor: colors.card,
     },
     active && { borderColor: colors[hue] },
@@ -50,7 +50,7 @@ const CountTile = ({
           drawing || <Icon name={icon} color={hue} />
         )}
       </View>
-      <Text variant={press.onPress ? 'pill' : 'heading'} center>
+      <Text variant={press.onPress ? 'strongLabel' : 'heading'} center>
         {value}
       </Text>
       {!!caption && (

@@ -10,6 +10,9 @@ import FormScrollView from './FormScrollView';
 import Row from './Row';
 import Text from './Text';
 
+/** Keeps a long word of the title on one line on a narrow phone. */
+const MAX_TITLE_SCALE = 1.6;
+
 interface Props {
   title: string;
   /** The car that the dialog is about, shown above the title. */
@@ -62,7 +65,11 @@ const Dialog = ({
                 {carName}
               </Text>
             )}
-            <Text variant="heading" role="heading">
+            <Text
+              variant="heading"
+              role="heading"
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            >
               {title}
             </Text>
           </View>

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import type { Choice } from './choice';
 import Pill from './Pill';
 import Row from './Row';
@@ -16,6 +17,8 @@ const FilterPills = <T,>({
   fill,
   disabled,
 }: Props<T>) => {
+  const isLargeText = useLargeText();
+  const hasEqualWidths = options.length === 2 && !isLargeText;
   const pills = (
     <Row role="radiogroup" aria-label={label} wrap={fill}>
       {options.map(option => (
@@ -28,7 +31,7 @@ const FilterPills = <T,>({
           disabled={disabled}
           onPress={() => onChange(option.value)}
           compact={fill}
-          style={fill && [styles.share, options.length === 2 && styles.half]}
+          style={fill && [styles.share, hasEqualWidths && styles.equalWidth]}
         />
       ))}
     </Row>
@@ -51,7 +54,6 @@ export default FilterPills;
 
 const styles = StyleSheet.create({
   share: { flexGrow: 1, maxWidth: '100%' },
-  // Just under half, which leaves room for the gap. Both then grow equally.
-  half: { minWidth: '45%' },
+  equalWidth: { flexBasis: 0 },
   scroller: { flexGrow: 0 },
 });

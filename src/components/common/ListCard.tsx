@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import type { Hue } from '../../theme';
 import type { IconName } from '../../types/icon';
 import Avatar from './Avatar';
-import Caption from './Caption';
-import Row from './Row';
+import CaptionRow from './CaptionRow';
 import Touchable, { type TouchableProps } from './Touchable';
 import { useSurface } from './useSurface';
 
@@ -32,13 +32,18 @@ const ListCard = ({
   ...press
 }: Props) => {
   const surface = useSurface('filledCard');
+  const isLargeText = useLargeText();
+  const picture =
+    leading ?? (icon && <Avatar icon={icon} hue={hue} dot={dot} />);
   const content = (
     <>
-      <Row gap="md">
-        {leading ?? (icon && <Avatar icon={icon} hue={hue} dot={dot} />)}
-        <Caption variant="title" title={title} notes={[subtitle]} />
-        {trailing}
-      </Row>
+      <CaptionRow
+        variant="title"
+        title={title}
+        notes={[subtitle]}
+        leading={!isLargeText && picture}
+        trailing={trailing}
+      />
       {children}
     </>
   );

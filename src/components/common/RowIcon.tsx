@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import type { ColorRole } from '../../theme';
 import type { IconName } from '../../types/icon';
 import Icon from './Icon';
@@ -8,12 +9,15 @@ interface Props {
   color?: ColorRole;
 }
 
-/** Icons differ in width. This box keeps the words of stacked rows in line. */
-const RowIcon = ({ name, color = 'green' }: Props) => (
-  <View style={styles.box}>
-    <Icon name={name} size={17} color={color} />
-  </View>
-);
+/** A fixed-width icon that aligns the text of stacked rows. Large text takes its space. */
+const RowIcon = ({ name, color = 'green' }: Props) => {
+  const isLargeText = useLargeText();
+  return isLargeText ? null : (
+    <View style={styles.box}>
+      <Icon name={name} size={17} color={color} />
+    </View>
+  );
+};
 
 export default RowIcon;
 

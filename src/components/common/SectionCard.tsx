@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { space, TOUCH, type Hue } from '../../theme';
 import type { IconName } from '../../types/icon';
@@ -22,12 +23,17 @@ interface Props {
 
 const SectionCard = ({ title, icon, hue, action, padded, children }: Props) => {
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
   return (
     <View role="group" aria-label={title} style={useSurface('section')}>
       <Row
         wrap
         spread
-        style={[styles.strip, { backgroundColor: colors.strip }]}
+        style={[
+          styles.strip,
+          isLargeText && styles.tallStrip,
+          { backgroundColor: colors.strip },
+        ]}
       >
         <Row style={styles.title}>
           {icon && <RowIcon name={icon} color={hue} />}
@@ -48,6 +54,7 @@ export default SectionCard;
 
 const styles = StyleSheet.create({
   strip: { paddingLeft: space.lg, paddingRight: space.sm },
+  tallStrip: { paddingVertical: space.sm },
   title: { flexShrink: 1, minHeight: TOUCH },
   roomy: { padding: space.lg, gap: space.md },
 });

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Hue } from '../../theme';
 import type { IconName } from '../../types/icon';
-import Caption from './Caption';
-import Row from './Row';
+import CaptionRow from './CaptionRow';
 import RowIcon from './RowIcon';
 import { useSurface } from './useSurface';
 
@@ -23,11 +22,13 @@ const StatusRow = ({
   hue,
   trailing,
 }: StatusRowProps) => (
-  <Row gap="md" style={useSurface('tile')}>
-    {icon && <RowIcon name={icon} color={hue} />}
-    <Caption title={label} notes={[value, note]} />
-    {trailing}
-  </Row>
+  <CaptionRow
+    title={label}
+    notes={[value, note]}
+    leading={icon && <RowIcon name={icon} color={hue} />}
+    trailing={trailing}
+    style={useSurface('tile')}
+  />
 );
 
 export default StatusRow;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useCramped } from '../../hooks/useCramped';
 import { useFormat } from '../../hooks/useFormat';
 import type { BilledCall } from '../../types/fleet';
 import { BILLED_CALLS } from '../../utils/fleetBill';
@@ -8,8 +9,9 @@ import { MetricTile, TileGrid } from '../common';
 const CallTiles = ({ counts }: { counts: Record<BilledCall, number> }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const columnCount = useCramped() ? 2 : 3;
   return (
-    <TileGrid columns={3}>
+    <TileGrid columns={columnCount}>
       {BILLED_CALLS.map(call => (
         <MetricTile
           key={call}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { countValues } from '../../analysis/rawData/rows';
 import type { RawNode } from '../../analysis/rawData/tree';
+import { useLargeText } from '../../hooks/useLargeText';
 import type { Hue } from '../../theme';
 import {
   Badge,
@@ -35,6 +36,7 @@ interface Props extends TouchableProps {
 
 const BranchLine = ({ node, top, open, ...press }: Props) => {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   const [icon, hue] = GROUPS.get(node.key) ?? ['code', 'grey'];
   const count = countValues(node.children);
   return (
@@ -47,7 +49,7 @@ const BranchLine = ({ node, top, open, ...press }: Props) => {
       <Text variant="strong" style={styles.key}>
         {node.key}
       </Text>
-      <Badge label={String(count)} />
+      {!isLargeText && <Badge label={String(count)} />}
       <Icon name={open ? 'chevron-up' : 'chevron-down'} size={12} />
     </Touchable>
   );

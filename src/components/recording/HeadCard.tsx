@@ -77,6 +77,6 @@ export default HeadCard;
 
 const styles = StyleSheet.create({
   headlines: { alignItems: 'flex-start' },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   words: { flex: 1 },
 });

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
+import { space } from '../../theme';
 import type { Recording } from '../../types/recording';
 import { mainFigure } from '../../utils/mainFigure';
 import { isKnown } from '../../utils/numbers';
@@ -15,6 +17,7 @@ interface Props {
 const RowFigures = ({ recording }: Props) => {
   const { t } = useTranslation();
   const format = useFormat(recording.vin);
+  const isLargeText = useLargeText();
   const { durationS, socStart, socEnd } = recording.stats ?? {};
   const details = [
     isKnown(durationS) && format.duration(durationS),
@@ -26,8 +29,8 @@ const RowFigures = ({ recording }: Props) => {
   ];
 
   return (
-    <Row>
-      <Row wrap style={styles.figures}>
+    <Row wrap style={styles.row}>
+      <Row wrap style={[styles.figures, isLargeText && styles.fullWidth]}>
         <MeasureText measure={mainFigure(recording, format)} />
         {recording.kind === 'charge' && !!durationS && (
           <ChargeCostText recording={recording} />
@@ -42,7 +45,9 @@ const RowFigures = ({ recording }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  figures: { flex: 1, alignItems: 'baseline' },
+  row: { rowGap: space.xs },
+  figures: { flexGrow: 1, flexBasis: 0, alignItems: 'baseline' },
+  fullWidth: { flexBasis: '100%' },
 });
 
 export default RowFigures;
