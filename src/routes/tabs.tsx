@@ -2,6 +2,8 @@ import {
   BottomTabBar,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import ConnectionBanner from '../components/account/ConnectionBanner';
 import PrimaryHeader from '../components/frame/PrimaryHeader';
 import TabIcon, { TAB_PILL } from '../components/frame/TabIcon';
@@ -23,6 +25,8 @@ const ICONS: Record<string, IconName> = {
   Settings: 'gear',
 };
 
+const TAB_NAMES = Object.keys(ICONS);
+
 /** The tabs that talk to the car. */
 const LIVE_TABS = ['Dashboard', 'Controls'];
 
@@ -32,6 +36,8 @@ export const Tabs = createBottomTabNavigator({
     <BottomTabBar
       {...props}
       style={{ height: TAB_BAR_HEIGHT + props.insets.bottom }}
+      // The bar pads both sides by the larger inset, which keeps the outer labels off the edges.
+      insets={{ ...props.insets, left: Math.max(props.insets.left, space.sm) }}
     />
   ),
   screenOptions: ({ route: { name } }) => ({
@@ -59,4 +65,21 @@ export const Tabs = createBottomTabNavigator({
     Reports: ReportsScreen,
     Settings: SettingsScreen,
   },
+}).with(function TabNavigator({ Navigator }) {
+  const { t } = useTranslation();
+  // iOS has no tab role, and the navigator announces a position only for string labels.
+  const getIosLabel = (routeName: string) =>
+    t('frame.tabPosition', {
+      routeName,
+      position: TAB_NAMES.indexOf(routeName) + 1,
+      tabCount: TAB_NAMES.length,
+    });
+  return (
+    <Navigator
+      screenOptions={({ route }) => ({
+        tabBarAccessibilityLabel:
+          Platform.OS === 'ios' ? getIosLabel(route.name) : undefined,
+      })}
+    />
+  );
 });
