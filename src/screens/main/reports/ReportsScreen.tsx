@@ -12,7 +12,7 @@ import {
 } from '../../../components/frame/withActiveCar';
 import LogbookSection from '../../../components/logbook/LogbookSection';
 import TotalsSection from '../../../components/reports/TotalsSection';
-import { useCramped } from '../../../hooks/useCramped';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { useToday } from '../../../hooks/useToday';
 import { space } from '../../../theme';
 
@@ -30,7 +30,7 @@ const SECTION_NAMES = Object.keys(SECTIONS) as SectionName[];
 
 const ReportsScreen = ({ vehicle }: CarProps) => {
   const { t } = useTranslation();
-  const isCramped = useCramped();
+  const isLargeText = useLargeText();
   const today = useToday();
   const [sectionName, setSectionName] = useState<SectionName>('totals');
   const [period, setPeriod] = useState(() => getPeriod('month', today));
@@ -40,7 +40,7 @@ const ReportsScreen = ({ vehicle }: CarProps) => {
     <>
       <View style={[useColumn(), styles.pills]}>
         <FilterPills
-          fill={!isCramped}
+          fill={!isLargeText}
           label={t('reports.sections.label')}
           options={SECTION_NAMES.map(value => ({
             value,
