@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRestore } from '../../hooks/useRestore';
 import { JobCard, SectionCard, SettingsRow } from '../common';
 import RestoreOutcome from './RestoreOutcome';
@@ -7,6 +8,10 @@ import UnlockDialog from './UnlockDialog';
 const RestoreSection = () => {
   const { t } = useTranslation();
   const { state, choose, restore, dismiss, cancel, progress } = useRestore();
+  useLeaveGuard(state.step === 'running', {
+    ...t('backup.restore.leave', { returnObjects: true }),
+    danger: true,
+  });
 
   return (
     <SectionCard title={t('backup.restore.title')} padded>
