@@ -1,6 +1,7 @@
 import { FLEET_APP } from '../../dev/service/accounts';
 import { CARS, expect, test } from './support';
-import { answer, toast, unfold } from './support/controls';
+import { expandGroup } from './support/controls';
+import { answerDialog, getAlert } from './support/locators';
 
 const { vin } = CARS.x;
 
@@ -14,17 +15,17 @@ test('a switch that needs a PIN asks for it, and the log never holds it', async 
   app,
   control,
 }) => {
-  await unfold(page, 'Drivers and PINs');
+  await expandGroup(page, 'Drivers and PINs');
   await expect(page.getByRole('switch', { name: 'Guest Mode' })).toHaveCount(0);
   await page.getByRole('switch', { name: 'Valet Mode' }).click();
   await page.getByLabel('Four-digit PIN').fill('09');
-  await answer(page, 'Valet Mode', 'Turn on');
+  await answerDialog(page, 'Valet Mode', 'Turn on');
   await expect(page.getByText('Enter four digits.')).toBeVisible();
 
   await page.getByLabel('Four-digit PIN').fill('0937');
-  await answer(page, 'Valet Mode', 'Turn on');
+  await answerDialog(page, 'Valet Mode', 'Turn on');
 
-  await expect(toast(page, 'Valet Mode is on')).toBeVisible();
+  await expect(getAlert(page, 'Valet Mode is on')).toBeVisible();
   expect(control.state(vin)).toMatchObject({ valet: true, valetPin: '0937' });
   expect(await app.query('SELECT params FROM commandLog')).toEqual([
     { params: '{"on":true}' },
@@ -37,35 +38,36 @@ test('a destination that could not be sent is still there to send again', async 
   phone,
   control,
 }) => {
-  const open = page.getByRole('button', { name: 'Send a destination' });
-  await unfold(page, 'Navigation and media');
-  await open.click();
+  await phone.setSpeed(0);
+  const row = page.getByRole('button', { name: 'Send a destination' });
+  await expandGroup(page, 'Navigation and media');
+  await row.click();
   await page.getByLabel('Address, place or map link').fill('1 Lake Road');
   control.failNext('command/share', { status: 400 });
-  await answer(page, 'Send a destination', 'Send to car');
-  await expect(open).toContainText('Failed');
+  await answerDialog(page, 'Send a destination', 'Send to car');
+  await expect(row).toContainText('Failed');
 
   await phone.advance(1_000);
-  await open.click();
-  await answer(page, 'Send a destination', 'Send to car');
-  await expect(toast(page, 'Destination sent')).toBeVisible();
+  await row.click();
+  await answerDialog(page, 'Send a destination', 'Send to car');
+  await expect(getAlert(page, 'Destination sent')).toBeVisible();
   expect(control.state(vin).destination.name).toBe('1 Lake Road');
 });
 
-test('a departure is set in a form, and summed up on its switch', async ({
+test('a departure is set in a form, and summarized on its switch', async ({
   page,
   phone,
   control,
 }) => {
-  await unfold(page, 'Schedules');
+  await expandGroup(page, 'Schedules');
   await page.getByRole('switch', { name: 'Scheduled departure' }).click();
   await page
     .getByRole('radiogroup', { name: 'Precondition' })
     .getByRole('radio', { name: 'Weekdays' })
     .click();
-  await answer(page, 'Scheduled departure', 'Send to car');
+  await answerDialog(page, 'Scheduled departure', 'Send to car');
 
-  await expect(toast(page, 'Departure is scheduled')).toBeVisible();
+  await expect(getAlert(page, 'Departure is scheduled')).toBeVisible();
   expect(control.state(vin)).toMatchObject({
     scheduleMode: 'DepartBy',
     departureMinute: 450,
@@ -95,22 +97,22 @@ test('over the Fleet API, a charge schedule is added, switched off and removed',
   control.closeOwnerApi();
   await phone.advance(120_000);
 
-  await unfold(page, 'Schedules');
+  await expandGroup(page, 'Schedules');
   await page.getByRole('button', { name: 'Schedule charging' }).click();
   await page.getByRole('radio', { name: 'Both' }).click();
   await page.getByRole('checkbox', { name: 'Fri' }).click();
-  await answer(page, 'Charge schedule', 'Send to car');
-  await expect(toast(page, 'Schedule saved')).toBeVisible();
+  await answerDialog(page, 'Charge schedule', 'Send to car');
+  await expect(getAlert(page, 'Schedule saved')).toBeVisible();
 
   await page.getByRole('switch', { name: 'Starts 22:00 · Ends 06:00' }).click();
-  await expect(toast(page, 'Schedule saved, and off')).toBeVisible();
+  await expect(getAlert(page, 'Schedule saved, and off')).toBeVisible();
   expect(control.state(vin).chargeSchedules).toMatchObject([
     { days_of_week: 30, start_time: 1320, end_time: 360, enabled: false },
   ]);
 
   await page.getByRole('button', { name: 'Edit: Starts 22:00' }).click();
-  await answer(page, 'Charge schedule', 'Remove this schedule');
-  await answer(page, 'Remove this schedule?', 'Remove');
+  await answerDialog(page, 'Charge schedule', 'Remove this schedule');
+  await answerDialog(page, 'Remove this schedule?', 'Remove');
   await expect(page.getByRole('switch', { name: 'Starts' })).toHaveCount(0);
   expect(control.state(vin).chargeSchedules).toEqual([]);
 });

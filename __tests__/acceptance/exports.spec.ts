@@ -2,10 +2,8 @@ import Papa from 'papaparse';
 import { driveSamples } from '../../dev/demo/samples';
 import { MINUTE } from '../../src/utils/clock';
 import { CARS, expect, test } from './support';
+import { getButton, pressButton } from './support/locators';
 import { openSeededRecording, readStoredSamples } from './support/recordings';
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 test('acceptance 9: the samples CSV has a header row and one row per sample', async ({
   page,
@@ -16,17 +14,17 @@ test('acceptance 9: the samples CSV has a header row and one row per sample', as
   await app.startWith(CARS.s);
   await app.goToTab('Recordings');
   control.drive(CARS.s.vin);
-  await getButton(page, 'Start recording').click();
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Start recording');
+  await pressButton(page, 'Continue');
   await expect(getButton(page, 'Stop')).toBeVisible();
   await phone.advance(2 * MINUTE);
-  await getButton(page, 'Stop').click();
+  await pressButton(page, 'Stop');
   await page.getByRole('button', { name: /^Drive/ }).click();
 
-  await getButton(page, 'Export').click();
+  await pressButton(page, 'Export');
   await page.getByRole('radio', { name: 'CSV samples' }).click();
   await app.expectAccessible();
-  await getButton(page, 'Share CSV').click();
+  await pressButton(page, 'Share CSV');
   const file = await phone.saveSharedFile();
 
   const [{ id }] = await app.query('SELECT id FROM recordings');
@@ -47,9 +45,9 @@ test('the PDF report shows the route and charts in the app’s font', async ({
   app,
 }) => {
   await openSeededRecording({ page, app }, driveSamples({ minutes: 5 }));
-  await getButton(page, 'Export').click();
+  await pressButton(page, 'Export');
   await page.getByRole('radio', { name: 'PDF report' }).click();
-  await getButton(page, 'Share PDF').click();
+  await pressButton(page, 'Share PDF');
 
   const report = page.frameLocator('iframe[title="Page to print"]');
   await expect(report.getByRole('img', { name: 'Route' })).toBeVisible();

@@ -1,10 +1,5 @@
 import { CARS, expect, test } from './support';
-
-const getButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: typeof name === 'string' });
-const getRadio = (scope, name) =>
-  scope.getByRole('radio', { name, exact: typeof name === 'string' });
-const getGroup = (scope, name) => scope.getByRole('group', { name });
+import { getButton, getGroup, getRadio, pressButton } from './support/locators';
 
 async function openReport(page, app, sectionName) {
   await app.goToTab('Reports');
@@ -12,10 +7,10 @@ async function openReport(page, app, sectionName) {
 }
 
 async function pickDay(page, label, day) {
-  await getButton(page, new RegExp(`^${label}`)).click();
+  await pressButton(page, new RegExp(`^${label}`));
   const picker = page.getByRole('dialog', { name: label });
   await picker.getByRole('textbox').fill(day);
-  await getButton(picker, 'Done').click();
+  await pressButton(picker, 'Done');
 }
 
 test("a place named from the car's position keeps its radius and prices", async ({
@@ -24,35 +19,35 @@ test("a place named from the car's position keeps its radius and prices", async 
 }) => {
   await app.startWith(CARS.s);
   await openReport(page, app, 'Cost');
-  await getButton(page, 'Places and prices').click();
+  await pressButton(page, 'Places and prices');
   await expect(page.getByText('No places yet')).toBeVisible();
-  await getButton(page, /Where Silver Arrow is/).click();
+  await pressButton(page, /Where Silver Arrow is/);
 
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(page.getByText('Give the place a name.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Name' }).fill('Home');
   await page.getByRole('slider', { name: 'Radius' }).press('ArrowRight');
   await expect(page.getByRole('img', { name: 'Map of 125 m' })).toBeVisible();
 
-  await getButton(page, 'Add a price').click();
+  await pressButton(page, 'Add a price');
   await page.getByRole('textbox', { name: 'Price per kWh' }).fill('0,31');
-  await getButton(page, 'Vary by time of day').click();
+  await pressButton(page, 'Vary by time of day');
   await page.getByRole('textbox', { name: 'Price from 22:00' }).fill('0.2');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await app.expectAccessible();
   await app.goBack();
-  await getButton(page, 'Keep editing').click();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save');
 
   await expect(
     page.getByText('Within 125 m · £0.20 – £0.31/kWh'),
   ).toBeVisible();
-  await getButton(page, /^Currency/).click();
+  await pressButton(page, /^Currency/);
   await page.getByRole('textbox', { name: 'Currency code' }).fill('eur');
-  await getButton(page, 'Save').click();
-  await getButton(page, /^Home.*€0\.31/).click();
-  await getButton(page, 'Delete this place').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Home.*€0\.31/);
+  await pressButton(page, 'Delete this place');
+  await pressButton(page, 'Delete');
   await expect(page.getByText('No places yet')).toBeVisible();
 });
 
@@ -64,7 +59,7 @@ test('the logbook marks entries and exports a custom range', async ({
   await app.startWith(CARS.y);
   await app.loadDemoYear();
   await openReport(page, app, 'Logbook');
-  await getButton(page, 'Choose dates').click();
+  await pressButton(page, 'Choose dates');
   await pickDay(page, 'First day', '2026-04-06');
   await pickDay(page, 'Last day', '2026-05-31');
   await expect(getGroup(page, /^Office → Home/).first()).toBeVisible();
@@ -75,16 +70,16 @@ test('the logbook marks entries and exports a custom range', async ({
   const gap = getGroup(page, /Unrecorded/).first();
   await getRadio(gap, 'Business').click();
   await expect(getRadio(gap, 'Business')).toBeChecked();
-  await getButton(gap, /Add a purpose/).click();
+  await pressButton(gap, /Add a purpose/);
   await page.getByRole('textbox', { name: 'Purpose' }).fill('=Audit <Q2>');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(gap).toContainText('=Audit <Q2>');
 
-  await getButton(page, 'Export CSV').click();
+  await pressButton(page, 'Export CSV');
   const csv = await phone.saveSharedFile();
   expect(csv.name).toMatch(/logbook-2026-04-06-2026-05-31\.csv$/);
   expect(csv.text).toMatch(/Unrecorded.*Business,"?'=Audit <Q2>/);
-  await getButton(page, 'Export PDF').click();
+  await pressButton(page, 'Export PDF');
   expect((await phone.saveSharedFile()).text).toContain('=Audit &#60;Q2&#62;');
 
   await getRadio(filters, 'All').click();
@@ -94,7 +89,7 @@ test('the logbook marks entries and exports a custom range', async ({
   const dialog = page.getByRole('dialog', { name: 'Office → Home' });
   await getRadio(dialog, 'Private').click();
   await dialog.getByRole('switch', { name: 'Default for' }).click();
-  await getButton(dialog, 'Save').click();
+  await pressButton(dialog, 'Save');
   await expect(
     getRadio(getGroup(page, /^Home → Office/).first(), 'Private'),
   ).toBeChecked();
@@ -109,31 +104,31 @@ test('an unpriced charge takes a typed total', async ({ page, app }) => {
   await app.expectAccessible();
 
   await getRadio(page, 'Unpriced · 1').click();
-  await getButton(page, /^Motorway charger.*Unpriced/).click();
-  await getButton(page, 'Enter the total paid').click();
+  await pressButton(page, /^Motorway charger.*Unpriced/);
+  await pressButton(page, 'Enter the total paid');
   await page.getByRole('textbox', { name: 'Total paid' }).fill('21,40');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getGroup(page, 'Charging cost')).toContainText('£21.40');
 
   await app.goBack();
-  await expect(getGroup(page, 'Unpriced: 0 charges')).toBeVisible();
+  await expect(getGroup(page, /^Unpriced: 0 charges/)).toBeVisible();
 });
 
 test("a drive's detail names its start and marks it", async ({ page, app }) => {
   await app.startWith(CARS.y);
   await app.loadDemoYear();
   await openReport(page, app, 'Logbook');
-  await getButton(page, /^Previous/).click();
+  await pressButton(page, /^Previous/);
   await getRadio(page, /^To do/).click();
   await getButton(page, /^Drive/)
     .first()
     .click();
-  await getButton(page, 'Open the recording').click();
+  await pressButton(page, 'Open the recording');
 
   const card = getGroup(page, /^Logbook$/);
-  await getButton(card, 'Name this place Start').click();
+  await pressButton(card, 'Name this place Start');
   await page.getByRole('textbox', { name: 'Name' }).fill('Cabin');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getButton(card, 'Cabin Start')).toBeVisible();
   await getRadio(card, 'Private').click();
   await expect(getRadio(card, 'Private')).toBeChecked();

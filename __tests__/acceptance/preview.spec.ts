@@ -1,9 +1,7 @@
 import { CARS, expect, test } from './support';
+import { pressButton } from './support/locators';
 
 test.use({ viewport: { width: 1360, height: 900 } });
-
-const pressButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true }).click();
 
 test('the panel’s three steps produce a recorded drive', async ({
   page,
@@ -27,9 +25,12 @@ test('the panel’s three steps produce a recorded drive', async ({
   await pressButton(panel, 'Drive');
   await pressButton(panel, '60×');
   await expect(panel).toContainText(/[1-9]\.\d km from the garage/);
+  await pressButton(panel, '1×');
   await pressButton(panel, 'Park');
+  await expect(phoneFrame.getByText(/^Parked\./)).toBeVisible();
+  await pressButton(phoneFrame, 'Stop');
 
   await expect(
     phoneFrame.getByRole('button', { name: /^Drive.*\d km.*Completed/ }),
-  ).toBeVisible({ timeout: 60_000 });
+  ).toBeVisible();
 });

@@ -1,17 +1,13 @@
-import Papa from 'papaparse';
 import { sum } from '../../src/utils/numbers';
+import { parseCsv } from '../support/parsers';
 import { CARS, expect, test } from './support';
-
-const getButton = (page, name) => page.getByRole('button', { name });
-const getGroup = (page, name) => page.getByRole('group', { name });
-
-const selectPill = (page, name) =>
-  page.getByRole('radio', { name, exact: true }).click();
-
-async function selectMenuItem(page, menuName, itemName) {
-  await getButton(page, menuName).click();
-  await page.getByRole('menuitem', { name: itemName }).click();
-}
+import {
+  getButton,
+  getGroup,
+  getRadio,
+  pressButton,
+  selectMenuItem,
+} from './support/locators';
 
 /** The distances of the drives of May 2026, straight from the database. */
 async function queryMayDistances(app) {
@@ -43,7 +39,7 @@ test('Totals show, export and open the recordings of a period', async ({
   const expectedKm = sum(await queryMayDistances(app));
 
   await test.step('a month shows its distance and change', async () => {
-    await getButton(page, 'Previous month').click();
+    await pressButton(page, 'Previous month');
     const distance = Math.round(expectedKm).toLocaleString('en-US');
     await expect(
       getGroup(page, new RegExp(`^Distance: ${distance}\\skm, .* Apr$`)),
@@ -52,28 +48,28 @@ test('Totals show, export and open the recordings of a period', async ({
   });
 
   await test.step('the CSV has a row for each day', async () => {
-    await getButton(page, 'Export CSV').click();
+    await pressButton(page, 'Export CSV');
     const { text } = await phone.saveSharedFile();
-    const { data } = Papa.parse(text, { header: true, skipEmptyLines: true });
-    expect(data).toHaveLength(31);
-    expect(sum(data.map(row => Number(row['Distance (km)'])))).toBeCloseTo(
+    const rows = parseCsv(text);
+    expect(rows).toHaveLength(31);
+    expect(sum(rows.map(row => Number(row['Distance (km)'])))).toBeCloseTo(
       expectedKm,
       1,
     );
   });
 
   await test.step('the PDF names the period', async () => {
-    await getButton(page, 'Export PDF').click();
+    await pressButton(page, 'Export PDF');
     expect((await phone.saveSharedFile()).text).toContain(
       'Totals for May 2026',
     );
   });
 
   await test.step('a bar of the year opens that month’s recordings', async () => {
-    await selectPill(page, 'Year');
-    await selectMenuItem(page, 'Figure to chart', 'Consumption');
-    await getButton(page, /^March: \d+\sWh\/km/).click();
-    await getButton(page, 'Recordings of March').click();
+    await getRadio(page, 'Year').click();
+    await selectMenuItem(page, /^Figure to chart/, 'Consumption');
+    await pressButton(page, /^March: \d+\sWh\/km/);
+    await pressButton(page, /Recordings of March/);
     await expect(
       page.getByRole('heading', { name: /^1 Mar 2026.*31 Mar 2026/ }),
     ).toBeVisible();
@@ -85,7 +81,7 @@ test('the Battery report estimates health from the history', async ({
   app,
   phone,
 }) => {
-  await selectPill(page, 'Battery');
+  await getRadio(page, 'Battery').click();
 
   await test.step('too little data shows the requirements and no figure', async () => {
     await expect(
@@ -94,16 +90,16 @@ test('the Battery report estimates health from the history', async ({
     await expect(
       page.getByRole('progressbar', { name: 'Days with a reading' }),
     ).toBeVisible();
-    await expect(getGroup(page, 'Usable capacity')).toBeHidden();
+    await expect(getGroup(page, /^Usable capacity/)).toBeHidden();
   });
 
   await app.loadDemoYear();
 
   await test.step('an implausible as-new value is rejected', async () => {
     await expect(getGroup(page, /^Usable capacity: 7[45]\.\d/)).toBeVisible();
-    await getButton(page, 'Capacity when new').click();
+    await pressButton(page, /capacity when new/i);
     await page.getByRole('textbox').fill('805');
-    await getButton(page, 'Save').click();
+    await pressButton(page, 'Save');
     await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
       '150',
     );
@@ -111,7 +107,7 @@ test('the Battery report estimates health from the history', async ({
 
   await test.step('an as-new value with a decimal comma gives the health', async () => {
     await page.getByRole('textbox').fill('80,2');
-    await getButton(page, 'Save').click();
+    await pressButton(page, 'Save');
     await expect(
       getGroup(page, /^Battery health: 93\.\d\s%.* of 80\.2\skWh/),
     ).toBeVisible();
@@ -119,24 +115,24 @@ test('the Battery report estimates health from the history', async ({
   });
 
   await test.step('a trend can be charted against the date', async () => {
-    await selectMenuItem(page, 'Capacity trend against', 'Date');
+    await selectMenuItem(page, /^Capacity trend against/, 'Date');
     await expect(
       page.getByRole('img', { name: 'Usable capacity by date' }),
     ).toBeVisible();
   });
 
   await test.step('the PDF identifies the car and states its limits', async () => {
-    await getButton(page, 'Export PDF').click();
+    await pressButton(page, 'Export PDF');
     const { text } = await phone.saveSharedFile();
     expect(text).toContain(CARS.s.vin);
     expect(text).toContain('Evidence, not proof');
   });
 
   await test.step('the CSV lists the readings', async () => {
-    await getButton(page, 'Export CSV').click();
+    await pressButton(page, 'Export CSV');
     const { text } = await phone.saveSharedFile();
-    const { data } = Papa.parse(text, { header: true, skipEmptyLines: true });
-    expect(data.length).toBeGreaterThan(300);
-    expect(data[0]['Usable capacity (kWh)']).toMatch(/^7\d\b/);
+    const rows = parseCsv(text);
+    expect(rows.length).toBeGreaterThan(300);
+    expect(rows[0]['Usable capacity (kWh)']).toMatch(/^7\d\b/);
   });
 });

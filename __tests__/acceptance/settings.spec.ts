@@ -1,12 +1,10 @@
 import { CARS, expect, test } from './support';
-
-const press = (page, name) => page.getByRole('button', { name }).click();
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+import { getRadio, pressButton, selectMenuItem } from './support/locators';
 
 async function confirm(page, warning, name) {
   const dialog = page.getByRole('dialog');
   await expect(dialog).toContainText(warning);
-  await press(dialog, name);
+  await pressButton(dialog, name);
 }
 
 async function recordDrive({ page, phone, control }, { vin }) {
@@ -35,17 +33,17 @@ test('acceptance 12: after Delete all, the recordings list is empty', async ({
   await expect(page.getByRole('button', { name: 'Completed' })).toBeVisible();
 
   await app.goToTab('Settings');
-  await press(page, 'Delete all recordings');
+  await pressButton(page, 'Delete all recordings');
   await confirm(page, 'It cannot be undone.', 'Cancel');
   expect(await app.query('SELECT id FROM recordings')).toHaveLength(1);
-  await press(page, 'Delete all recordings');
+  await pressButton(page, 'Delete all recordings');
   await confirm(page, 'It cannot be undone.', 'Delete all');
   await app.goToTab('Recordings');
   await expect(page.getByText('No recordings yet')).toBeVisible();
   expect(await app.query('SELECT * FROM samples')).toEqual([]);
 
   await app.goToTab('Settings');
-  await press(page, 'Sign out');
+  await pressButton(page, 'Sign out');
   await confirm(page, 'leaves the app empty', 'Sign out');
   await expect.poll(() => app.query('SELECT * FROM vehicles')).toEqual([]);
 });
@@ -58,16 +56,16 @@ test('recordings outlast a sign-out, and deleting them then empties the app', as
 }) => {
   await recordDrive({ page, phone, control }, CARS.s);
   await app.goToTab('Settings');
-  await press(page, 'Sign out');
+  await pressButton(page, 'Sign out');
   await confirm(page, 'Your recordings stay on this phone.', 'Sign out');
-  await page.getByRole('button', { name: 'Recordings', exact: true }).click();
+  await pressButton(page, 'Recordings');
   await expect(page.getByRole('button', { name: 'Completed' })).toBeVisible();
-  expect((await phone.state()).keychain).toEqual({});
+  await expect.poll(phone.state).toHaveProperty('keychain', {});
 
-  await press(page, 'Delete all recordings');
+  await pressButton(page, 'Delete all recordings');
   await confirm(page, 'leaves the app empty', 'Delete all');
   await expect(page.getByText('No recordings yet')).toBeVisible();
-  expect(await app.query('SELECT * FROM snapshots')).toEqual([]);
+  await expect.poll(() => app.query('SELECT * FROM snapshots')).toEqual([]);
 });
 
 test('units and polling are kept for each car, and appearance for the app', async ({
@@ -76,8 +74,8 @@ test('units and polling are kept for each car, and appearance for the app', asyn
 }) => {
   const polling = page.getByRole('slider', { name: 'Polling interval' });
   await app.goToTab('Settings');
-  await radio(page, 'psi').click();
-  await radio(page, 'Dark').click();
+  await getRadio(page, 'psi').click();
+  await getRadio(page, 'Dark').click();
   const { width } = await polling.boundingBox();
   await polling.click({ position: { x: width - 1, y: 20 } });
   await expect(polling).toHaveAttribute('aria-valuenow', '60');
@@ -85,14 +83,13 @@ test('units and polling are kept for each car, and appearance for the app', asyn
 
   await app.reload();
   await app.goToTab('Settings');
-  await expect(radio(page, 'psi')).toBeChecked();
+  await expect(getRadio(page, 'psi')).toBeChecked();
   await expect(polling).toHaveAttribute('aria-valuenow', '60');
 
-  await press(page, 'Switch car');
-  await page.getByRole('menuitem', { name: CARS.x.name }).click();
-  await expect(radio(page, 'bar')).toBeChecked();
+  await selectMenuItem(page, /^Switch car/, CARS.x.name);
+  await expect(getRadio(page, 'bar')).toBeChecked();
   await expect(polling).toHaveAttribute('aria-valuenow', '10');
-  await expect(radio(page, 'Dark')).toBeChecked();
+  await expect(getRadio(page, 'Dark')).toBeChecked();
 });
 
 test('one car’s data can be deleted, feedback written and About read', async ({
@@ -104,19 +101,19 @@ test('one car’s data can be deleted, feedback written and About read', async (
   await recordDrive({ page, phone, control }, CARS.s);
   await recordDrive({ page, phone, control }, CARS.x);
   await app.goToTab('Settings');
-  await press(page, 'Delete data of Falcon');
+  await pressButton(page, 'Delete data of Falcon');
   await confirm(page, 'Delete the data of Falcon?', 'Delete');
   await expect
     .poll(() => app.query('SELECT vin FROM recordings'))
     .toEqual([{ vin: CARS.s.vin }]);
 
-  await press(page, 'Send feedback');
+  await pressButton(page, /^Send feedback/);
   await expect(page.getByLabel('Address')).toHaveText(
     /^mailto:.+@.+\?subject=Odowatt/,
   );
-  await press(page, 'Done');
+  await pressButton(page, 'Done');
 
-  await press(page, 'About');
+  await pressButton(page, /^About/);
   await expect(
     page.getByRole('heading', { name: 'What leaves this phone' }),
   ).toBeVisible();

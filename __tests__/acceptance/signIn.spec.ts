@@ -8,6 +8,7 @@ test('acceptance 1: a fresh sign-in lists the cars, and keeps tokens but no pass
 }) => {
   await expect(page.getByText('Odowatt is an independent app.')).toBeVisible();
   await app.expectAccessible();
+  await phone.setSpeed(0);
   control.set(CARS.s.vin, { soc: 72 });
   control.sleep(CARS.x.vin);
   await app.signIn();
@@ -87,7 +88,6 @@ test('the list tells of a rate limit, of being offline, and of a sign-in that ha
 });
 
 test('a Dashboard left alone stops reading, until it is touched', async ({
-  page,
   app,
   phone,
   control,

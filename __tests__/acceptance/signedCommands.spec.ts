@@ -1,10 +1,9 @@
 import { CARS, expect, test } from './support';
-import { answer, tile, toast } from './support/controls';
+import { getCommandTile } from './support/controls';
 import { setUpFleet } from './support/fleet';
+import { answerDialog, getAlert, pressButton } from './support/locators';
 
 const { vin } = CARS.three;
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('a Model 3 refuses Lock, is paired, then locks over Bluetooth in airplane mode', async ({
   page,
@@ -16,12 +15,12 @@ test('a Model 3 refuses Lock, is paired, then locks over Bluetooth in airplane m
   control.set(vin, { locked: false });
   await app.startWith(CARS.three);
   await app.goToTab('Controls');
-  await tile(page, 'Lock').click();
-  await expect(toast(page, 'takes only signed commands')).toBeVisible();
-  await expect(tile(page, 'Lock')).toBeHidden();
+  await getCommandTile(page, 'Lock').click();
+  await expect(getAlert(page, 'takes only signed commands')).toBeVisible();
+  await expect(getCommandTile(page, 'Lock')).toBeHidden();
 
-  await clickButton(page, 'Set up a key');
-  await clickButton(page, 'Start pairing');
+  await pressButton(page, 'Set up a key');
+  await pressButton(page, 'Start pairing');
   await expect.poll(() => control.keyStatus(vin).waitingForCard).toBe(true);
   await app.expectAccessible();
   control.tapKeyCard(vin);
@@ -29,13 +28,13 @@ test('a Model 3 refuses Lock, is paired, then locks over Bluetooth in airplane m
   await app.goBack();
 
   await phone.setAirplaneMode();
-  await tile(page, 'Lock').click();
-  await expect(toast(page, 'Car locked')).toBeVisible();
+  await getCommandTile(page, 'Lock').click();
+  await expect(getAlert(page, 'Car locked')).toBeVisible();
   expect(control.state(vin).locked).toBe(true);
   expect(control.commands(vin)).toEqual([
     { name: 'door_lock', body: {}, route: 'bluetooth' },
   ]);
-  await clickButton(page, 'Command log');
+  await pressButton(page, /^Command log/);
   await expect(page.getByText(/· Bluetooth$/)).toBeVisible();
 });
 
@@ -49,18 +48,18 @@ test('out of Bluetooth range, Lock and the garage opener go over the Fleet API',
   control.set(vin, { locked: false });
   await app.startWith(CARS.three);
   await app.goToTab('Controls');
-  await clickButton(page, 'Set up a key');
-  await clickButton(page, 'Fleet API');
+  await pressButton(page, 'Set up a key');
+  await pressButton(page, /Fleet API/);
   await setUpFleet({ page, app, phone }, CARS.three);
   await app.goBack();
   await app.goBack();
 
-  await tile(page, 'Lock').click();
-  await expect(toast(page, 'Car locked')).toBeVisible();
-  await tile(page, 'Garage opener').click();
-  await clickButton(page, 'Trigger');
-  await answer(page, 'Trigger the garage opener?', 'Trigger');
-  await expect(toast(page, 'Signal sent')).toBeVisible();
+  await getCommandTile(page, 'Lock').click();
+  await expect(getAlert(page, 'Car locked')).toBeVisible();
+  await getCommandTile(page, 'Garage opener').click();
+  await pressButton(page, 'Trigger');
+  await answerDialog(page, 'Trigger the garage opener?', 'Trigger');
+  await expect(getAlert(page, 'Signal sent')).toBeVisible();
 
   expect(control.state(vin)).toMatchObject({ locked: true, garageOpen: true });
   expect(control.commands(vin)).toMatchObject([
@@ -68,6 +67,6 @@ test('out of Bluetooth range, Lock and the garage opener go over the Fleet API',
     { name: 'trigger_homelink', route: 'fleet' },
   ]);
   await app.goBack();
-  await clickButton(page, 'Command log');
+  await pressButton(page, /^Command log/);
   await expect(page.getByText(/· Fleet API$/)).toHaveCount(2);
 });

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { parseCsv } from '../support/exports';
+import { parseCsv } from '../support/parsers';
 
 describe('play --export', () => {
   const workingDirectory = fs.mkdtempSync(

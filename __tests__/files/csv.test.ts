@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { writeCsv } from '../../src/files/csv';
 import { createColumnBuilder } from '../../src/utils/csvColumns';
 import { unattended } from '../../src/utils/job';
-import { parseCsv } from '../support/exports';
 import { aFormat } from '../support/format';
+import { parseCsv } from '../support/parsers';
 
 const HEADER = '\ufeffId,Value\r\n';
 

@@ -1,10 +1,6 @@
 import { VIN } from '../support/builders';
-import {
-  findElements,
-  getTexts,
-  parseXml,
-  setUpExport,
-} from '../support/exports';
+import { setUpExport } from '../support/exports';
+import { findElements, getTexts, parseXml } from '../support/parsers';
 import { samplesAt, steadyDrive } from '../support/samples';
 
 const POSITION = { lat: 52.5, lon: -13.25 };

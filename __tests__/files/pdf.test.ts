@@ -2,13 +2,9 @@ import { chargeSamples, driveSamples } from '../../dev/demo/samples';
 import { numberAxis } from '../../src/analysis/geometry/axes';
 import { renderDocument } from '../../src/files/pdf';
 import { unattended } from '../../src/utils/job';
-import {
-  findElements,
-  getTexts,
-  parseHtml,
-  setUpExport,
-} from '../support/exports';
+import { setUpExport } from '../support/exports';
 import { aFormat } from '../support/format';
+import { findElements, getTexts, parseHtml } from '../support/parsers';
 import { samplesAt, steadyDrive } from '../support/samples';
 
 describe('renderDocument', () => {

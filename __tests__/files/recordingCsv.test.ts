@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import { chargeSamples } from '../../dev/demo/samples';
 import { VIN } from '../support/builders';
-import { parseCsv, setUpExport } from '../support/exports';
+import { setUpExport } from '../support/exports';
+import { parseCsv } from '../support/parsers';
 import { samplesAt, steadyDrive } from '../support/samples';
 
 async function exportRows(kind, samples, options) {

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { writeExportFiles } from '../../dev/commands/exportFiles';
 import { playLog } from '../../dev/commands/playLog';
-import { findElements, parseCsv, parseXml } from '../support/exports';
+import { findElements, parseCsv, parseXml } from '../support/parsers';
 import { referenceText } from '../support/reference';
 
 const KM_PER_MILE = 1.609344;

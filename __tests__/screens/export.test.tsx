@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE } from '../../src/utils/clock';
-import { parseCsv, setUpExport } from '../support/exports';
+import { setUpExport } from '../support/exports';
+import { parseCsv } from '../support/parsers';
 import { advance, aWorldWithCar, renderApp } from '../support/renderApp';
 import { steadyDrive } from '../support/samples';
 import { S } from '../support/world';

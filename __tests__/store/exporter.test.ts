@@ -1,12 +1,7 @@
 import { buildFileName } from '../../src/files/export/fileName';
 import { Cancelled } from '../../src/utils/job';
-import {
-  getTexts,
-  parseCsv,
-  parseHtml,
-  parseXml,
-  setUpExport,
-} from '../support/exports';
+import { setUpExport } from '../support/exports';
+import { getTexts, parseCsv, parseHtml, parseXml } from '../support/parsers';
 import { steadyDrive } from '../support/samples';
 
 const KINDS = ['samples', 'statistics', 'report', 'route'];

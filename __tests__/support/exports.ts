@@ -1,33 +1,8 @@
-import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
-import Papa from 'papaparse';
 import { openRecording } from '../../src/analysis/openRecording';
 import { unattended } from '../../src/utils/job';
 import { aVehicle } from './builders';
 import { storeRecording } from './samples';
 import { aWorld } from './world';
-
-/** Rows as objects keyed by header. */
-export const parseCsv = (text, delimiter = ',') =>
-  Papa.parse(text, { header: true, delimiter, skipEmptyLines: true }).data;
-
-/** Throws unless `text` is well-formed XML. */
-export const parseXml = text =>
-  new DOMParser({ onError: onWarningStopParsing }).parseFromString(
-    text,
-    'text/xml',
-  );
-
-export const parseHtml = text =>
-  new DOMParser({ onError: onWarningStopParsing }).parseFromString(
-    text,
-    'text/html',
-  );
-
-export const findElements = (parent, tagName) =>
-  Array.from(parent.getElementsByTagName(tagName));
-
-export const getTexts = (parent, tagName) =>
-  findElements(parent, tagName).map(element => element.textContent.trim());
 
 /** Stores one recording in a signed-out app. `shareFile(kind)` returns the file that reaches the share sheet. */
 export async function setUpExport(

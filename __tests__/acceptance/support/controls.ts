@@ -1,14 +1,8 @@
-export const tile = (page, name) =>
-  page.getByRole('button', { name: new RegExp(`^${name}(,|$)`) });
+import { getButton } from './locators';
 
-export const toast = (page, text) =>
-  page.getByRole('alert').filter({ hasText: text });
+/** A tile's accessible name is its `label`, then its state if it has one. */
+export const getCommandTile = (page, label) =>
+  getButton(page, new RegExp(`^${label}(,|$)`));
 
-export const answer = (page, question, name) =>
-  page
-    .getByRole('dialog', { name: question })
-    .getByRole('button', { name, exact: true })
-    .click();
-
-export const unfold = (page, name) =>
+export const expandGroup = (page, name) =>
   page.getByRole('button', { name, expanded: false }).click();

@@ -1,7 +1,5 @@
 import { FLEET_APP } from '../../../dev/service/accounts';
-
-const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from './locators';
 
 export async function enterApplication(page, changes = {}) {
   const { clientId, clientSecret, domain } = { ...FLEET_APP, ...changes };
@@ -9,31 +7,31 @@ export async function enterApplication(page, changes = {}) {
   await page.getByLabel('Client secret').fill(clientSecret);
   await page.getByLabel('Domain').fill(domain);
   await page.getByLabel('Redirect address').fill(`https://${domain}/callback`);
-  await press(page, 'Save');
+  await pressButton(page, 'Save');
 }
 
 export async function signInByPasting(page, app) {
-  await press(page, 'Open sign-in page');
+  await pressButton(page, 'Open sign-in page');
   await app.chooseLogin();
   const address = await page
     .getByLabel('Address', { exact: true })
     .textContent();
-  await press(page, 'Done');
+  await pressButton(page, 'Done');
   await page.getByLabel('Address that the browser ended on').fill(address);
-  await press(page, 'Finish sign-in');
+  await pressButton(page, 'Finish sign-in');
   await page.getByRole('heading', { name: 'This month' }).waitFor();
 }
 
 /** Walks the open Fleet API page to its end, and pairs `car` if one is given. */
 export async function setUpFleet({ page, app, phone }, car?) {
-  await press(page, 'Start set-up');
+  await pressButton(page, 'Start set-up');
   await enterApplication(page);
-  await press(page, 'Share key file');
+  await pressButton(page, 'Share key file');
   await phone.saveSharedFile();
-  await press(page, 'Register');
+  await pressButton(page, 'Register');
   await signInByPasting(page, app);
   if (car) {
     await page.getByRole('button', { name: `Pair ${car.name}` }).click();
-    await press(page, 'Done');
+    await pressButton(page, 'Done');
   }
 }
