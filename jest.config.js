@@ -5,10 +5,21 @@ const transformed = [
   '@react-navigation',
   'gifted-charts-core',
   '@noble',
+  '@notifee',
   'uuid',
 ];
 
 const shared = {
+  testEnvironment: '<rootDir>/__tests__/support/environment.js',
+  // A global lookup in Jest's sandbox is slow, and these are in every hot loop.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Math',
+    'Number',
+    'Object',
+    'Promise',
+    'Symbol',
+  ],
   transformIgnorePatterns: [`node_modules/(?!(${transformed.join('|')}))`],
   modulePathIgnorePatterns: ['<rootDir>/out/'],
 };
@@ -16,6 +27,11 @@ const shared = {
 const withScreens = {
   ...shared,
   preset: '@react-native/jest-preset',
+  testEnvironmentOptions: {
+    customExportConditions: ['require', 'react-native'],
+  },
+  // Real timers of navigators, lists and animations would fire at arbitrary points of a test.
+  fakeTimers: { enableGlobally: true },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

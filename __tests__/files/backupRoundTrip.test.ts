@@ -1,6 +1,5 @@
 import { loadDemoYear } from '../../dev/demo/demoYear';
 import { inputFile } from '../../dev/device/memoryFiles';
-import { createWorld } from '../../dev/world';
 import { getPeriod } from '../../src/analysis/reports/period';
 import { loadCostReport } from '../../src/store/costReport';
 import { loadLogbook } from '../../src/store/logbook';
@@ -8,7 +7,7 @@ import { loadBatteryReport, loadTotalsReport } from '../../src/store/reports';
 import { unattended } from '../../src/utils/job';
 import { wallClock } from '../../src/utils/zone';
 import { everyTable } from '../support/everyTable';
-import { S, THREE, X } from '../support/world';
+import { aWorld, S, THREE, X } from '../support/world';
 
 const NOW = Date.UTC(2026, 11, 31, 20);
 const YEAR = getPeriod('year', '2026-12-31');
@@ -40,7 +39,7 @@ describe('the demo year, backed up, deleted and restored', () => {
   let expected, tablesAfterDeletion, actual;
 
   beforeAll(async () => {
-    const world = await createWorld({ start: NOW });
+    const world = await aWorld({ start: NOW });
     const { services, owner } = world;
     await loadDemoYear(services);
     await services.settings

@@ -1,9 +1,8 @@
-import floor from 'sqlite-floor';
 import { sqlJsDriver } from '../../dev/device/sqlJsDriver';
 import { openDatabase } from '../../src/database';
 
 /** SQLite 3.8.7, older than any phone's, so that newer syntax fails here first. */
-export const oldestDriver = () => sqlJsDriver(new floor.Database());
+export const oldestDriver = () => sqlJsDriver(globalThis.openFloorDatabase());
 
 export const emptyDatabase = () => openDatabase(oldestDriver());
 
