@@ -51,6 +51,11 @@ describe('the list', () => {
     ]);
   });
 
+  test('stores a 17-digit id without rounding it', async () => {
+    await world.relaunch();
+    expect(carOf(world, S).id).toBe('31415926535897931');
+  });
+
   test('reads each online car once, with its position, and leaves a sleeping one', async () => {
     world.control.sleep(X);
     await carsOf(world).refreshAll();
