@@ -8,16 +8,14 @@ import {
 import { HOUR, MINUTE } from '../../src/utils/clock';
 
 /** One sample a minute, from minute `from` to minute `to`. */
-const during = (from, to, fields) =>
-  Array.from({ length: to - from + 1 }, (_, n) => ({
-    t: (from + n) * MINUTE,
+const createSamples = (from, to, fields) =>
+  Array.from({ length: to - from + 1 }, (_, index) => ({
+    t: (from + index) * MINUTE,
     ...fields,
   }));
 
-const after = (kind, ...stretches) =>
-  stretches.flat().reduce(follow, beginCourse(kind));
-
-const state = chargingState => ({ chargingState });
+const buildCourse = (kind, ...sampleLists) =>
+  sampleLists.flat().reduce(follow, beginCourse(kind));
 
 test.each([
   [{ gear: 'D' }, 'drive'],
@@ -29,26 +27,34 @@ test.each([
 });
 
 describe('a drive', () => {
-  const driving = during(0, 4, { gear: 'D' });
+  const driving = createSamples(0, 4, { gear: 'D' });
 
   test.each([{ gear: 'P' }, {}])('ends after ten minutes of %j', parked => {
-    expect(isOver(after('drive', driving, during(5, 14, parked)))).toBe(false);
-    expect(isOver(after('drive', driving, during(5, 15, parked)))).toBe(true);
+    expect(
+      isOver(buildCourse('drive', driving, createSamples(5, 14, parked))),
+    ).toBe(false);
+    expect(
+      isOver(buildCourse('drive', driving, createSamples(5, 15, parked))),
+    ).toBe(true);
   });
 
-  test('goes on while the odometer rises, though no gear is reported', () => {
-    const samples = during(0, 20, {}).map((sample, index) => ({
+  test('continues while the odometer rises, though no gear is reported', () => {
+    const samples = createSamples(0, 20, {}).map((sample, index) => ({
       ...sample,
       odometerKm: 100 + index,
     }));
-    expect(isOver(after('drive', samples))).toBe(false);
+    expect(isOver(buildCourse('drive', samples))).toBe(false);
   });
 
-  test('goes on through a jam, and through several short stops', () => {
-    const jam = during(5, 60, { gear: 'D', speedKmh: 0 });
-    expect(isOver(after('drive', driving, jam))).toBe(false);
-    const stops = [during(0, 8), during(9, 9, { gear: 'D' }), during(10, 18)];
-    expect(isOver(after('drive', ...stops))).toBe(false);
+  test('continues through a traffic jam, and through several short stops', () => {
+    const jam = createSamples(5, 60, { gear: 'D', speedKmh: 0 });
+    expect(isOver(buildCourse('drive', driving, jam))).toBe(false);
+    const stops = [
+      createSamples(0, 8),
+      createSamples(9, 9, { gear: 'D' }),
+      createSamples(10, 18),
+    ];
+    expect(isOver(buildCourse('drive', ...stops))).toBe(false);
   });
 
   test.each([
@@ -57,49 +63,76 @@ describe('a drive', () => {
     ['is missing', undefined, false],
   ])(
     'counts silence as parked if the odometer %s: %p, %p',
-    (_, odometerKm, over) => {
-      const before = during(0, 1, { odometerKm: 100 });
+    (_, odometerKm, expected) => {
+      const before = createSamples(0, 1, { odometerKm: 100 });
       expect(
-        isOver(after('drive', before, during(15, 15, { odometerKm }))),
-      ).toBe(over);
+        isOver(
+          buildCourse('drive', before, createSamples(15, 15, { odometerKm })),
+        ),
+      ).toBe(expected);
     },
   );
 
   test('is lost after 30 minutes of silence, parked or not', () => {
-    const course = after('drive', driving, during(5, 6));
+    const course = buildCourse('drive', driving, createSamples(5, 6));
     expect(isLost(course, 29 * MINUTE)).toBe(false);
     expect(isLost(course, 30 * MINUTE)).toBe(true);
   });
 });
 
 describe('a charge', () => {
-  const charging = during(0, 4, state('Charging'));
+  const charging = createSamples(0, 4, { chargingState: 'Charging' });
 
-  test('waits 30 minutes to begin, whatever the last charge left behind', () => {
-    const waiting = after('charge', during(0, 29, state('Complete')));
+  test('waits 30 minutes to begin, whatever state the last charge ended in', () => {
+    const waiting = buildCourse(
+      'charge',
+      createSamples(0, 29, { chargingState: 'Complete' }),
+    );
     expect(isOver(waiting)).toBe(false);
     expect(isLost(waiting, MINUTE)).toBe(true);
-    expect(isOver(after('charge', during(0, 30, state('Stopped'))))).toBe(true);
+    expect(
+      isOver(
+        buildCourse(
+          'charge',
+          createSamples(0, 30, { chargingState: 'Stopped' }),
+        ),
+      ),
+    ).toBe(true);
   });
 
-  test.each(['Complete', 'Stopped', 'Disconnected'])('ends on %s', ending => {
-    expect(isOver(after('charge', charging, during(5, 5, state(ending))))).toBe(
-      true,
-    );
-  });
+  test.each(['Complete', 'Stopped', 'Disconnected'])(
+    'ends on %s',
+    chargingState => {
+      expect(
+        isOver(
+          buildCourse(
+            'charge',
+            charging,
+            createSamples(5, 5, { chargingState }),
+          ),
+        ),
+      ).toBe(true);
+    },
+  );
 
   test('ends after ten minutes of readings in another state', () => {
-    const until = to =>
-      after('charge', charging, during(5, to, state('NoPower')));
-    expect(isOver(until(14))).toBe(false);
-    expect(isOver(until(15))).toBe(true);
-    expect(isOver(follow(until(6), { t: HOUR, ...state('Starting') }))).toBe(
-      false,
-    );
+    const buildCourseUntil = to =>
+      buildCourse(
+        'charge',
+        charging,
+        createSamples(5, to, { chargingState: 'NoPower' }),
+      );
+    expect(isOver(buildCourseUntil(14))).toBe(false);
+    expect(isOver(buildCourseUntil(15))).toBe(true);
+    expect(
+      isOver(
+        follow(buildCourseUntil(6), { t: HOUR, chargingState: 'Starting' }),
+      ),
+    ).toBe(false);
   });
 
   test('is lost after 12 hours of silence', () => {
-    expect(isLost(after('charge', charging), 11 * HOUR)).toBe(false);
-    expect(isLost(after('charge', charging), 12 * HOUR)).toBe(true);
+    expect(isLost(buildCourse('charge', charging), 11 * HOUR)).toBe(false);
+    expect(isLost(buildCourse('charge', charging), 12 * HOUR)).toBe(true);
   });
 });

@@ -1,18 +1,24 @@
 import { CARS } from '../../dev/car/profiles';
-import { createWorld } from '../../dev/world';
 import { COMMANDS } from '../../src/commands/catalogue';
-import { atTheControls, ownerOf } from '../support/commands';
+import { atTheControls, getQuestionTitles, ownerOf } from '../support/commands';
 import { connectFleet } from '../support/account';
 import { pair } from '../support/keys';
-import { THREE } from '../support/world';
-import { body as bodywork } from './cases/body';
-import { climate } from './cases/climate';
-import { drivers } from './cases/drivers';
-import { schedules } from './cases/schedules';
-import { screen } from './cases/screen';
-import { seats } from './cases/seats';
+import { aWorld, THREE } from '../support/world';
+import { BODY_CASES } from './cases/body';
+import { CLIMATE_CASES } from './cases/climate';
+import { DRIVER_CASES } from './cases/drivers';
+import { SCHEDULE_CASES } from './cases/schedules';
+import { SCREEN_CASES } from './cases/screen';
+import { SEAT_CASES } from './cases/seats';
 
-const CASES = [bodywork, climate, seats, schedules, screen, drivers].flat();
+const CASES = [
+  BODY_CASES,
+  CLIMATE_CASES,
+  SEAT_CASES,
+  SCHEDULE_CASES,
+  SCREEN_CASES,
+  DRIVER_CASES,
+].flat();
 
 const SIGNED_ONLY_CASES = [
   { id: 'lowPower', name: 'set_low_power_mode', after: { lowPowerMode: true } },
@@ -48,31 +54,30 @@ test.each(SIGNED_ONLY_CASES)(
   },
 );
 
-test.each(CASES)('$id sends $name $body', async example => {
-  const { id, values, name, body = {}, before = {}, after = {} } = example;
-  const { vin, id: carId } = CARS[example.car ?? 'x'];
-  // Not `aWorld`: its old SQLite build has a fixed heap, too small for this many databases.
-  const world = await createWorld();
-  await (example.fleet ? connectFleet(world) : world.signIn());
+test.each(CASES)('$id sends $name $body', async testCase => {
+  const { id, values, name, body = {}, before = {}, after = {} } = testCase;
+  const { vin, id: carId } = CARS[testCase.car ?? 'x'];
+  const world = await aWorld();
+  await (testCase.fleet ? connectFleet(world) : world.signIn());
   world.control.set(vin, before);
   const owner = ownerOf(world, vin);
   await owner.read();
 
   await owner.send(id, values);
 
-  const car = example.fleet
+  const vehiclePath = testCase.fleet
     ? `/fleet-na/api/1/vehicles/${vin}`
     : `/owner/api/1/vehicles/${carId}`;
   expect(world.control.requests('/command/')).toEqual([
     expect.objectContaining({
       method: 'POST',
-      path: `${car}/command/${name}`,
+      path: `${vehiclePath}/command/${name}`,
       body,
     }),
   ]);
   expect(world.control.state(vin)).toMatchObject(after);
-  expect(owner.questions.map(({ title }) => title)).toEqual(
-    example.asks ? [example.asks] : [],
+  expect(getQuestionTitles(owner)).toEqual(
+    testCase.asks ? [testCase.asks] : [],
   );
   const log = await owner.log();
   expect(log).toMatchObject([

@@ -1,21 +1,17 @@
-import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import { CARS } from '../../dev/car/profiles';
 import { writeTeslaFi } from '../../dev/loggers/csv';
 import { simulateDay } from '../../dev/loggers/simulatedDay';
+import { createTempDirectory, runScript } from '../support/cli';
 
 const day = simulateDay();
-const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'import-'));
+const directory = createTempDirectory();
 const filePath = path.join(directory, 'log.csv');
 fs.writeFileSync(filePath, writeTeslaFi(day, CARS.s.vin, 'Asia/Tokyo'));
-afterAll(() => fs.rmSync(directory, { recursive: true }));
 
 const runImport = (...options) =>
-  spawnSync('npm', ['run', '-s', 'import', '--', filePath, ...options], {
-    encoding: 'utf8',
-  });
+  runScript('import', ['log.csv', ...options], directory);
 
 test('prints the row counts and recordings as JSON', () => {
   const lastParked = day[day.findIndex(sample => sample.gear === 'D') - 1];

@@ -1,13 +1,10 @@
-import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
+import { createTempDirectory, runScript } from '../support/cli';
 import { parseCsv } from '../support/parsers';
 
 describe('play --export', () => {
-  const workingDirectory = fs.mkdtempSync(
-    path.join(os.tmpdir(), 'play-export-'),
-  );
+  const workingDirectory = createTempDirectory();
   const outputDirectory = path.join(workingDirectory, 'new/out');
   const readOutput = name =>
     fs.readFileSync(path.join(outputDirectory, name), 'utf8');
@@ -18,15 +15,8 @@ describe('play --export', () => {
       't_ms,shift_state,odometer_mi\n1767225600000,D,100\n1767225660000,P,101';
     fs.writeFileSync(path.join(workingDirectory, 'log.csv'), log);
     const args = 'log.csv --kind drive --export new/out'.split(' ');
-    result = spawnSync(
-      process.execPath,
-      ['--import', 'tsx', 'dev/commands/play.ts', ...args],
-      {
-        env: { ...process.env, INIT_CWD: workingDirectory },
-      },
-    );
+    result = runScript('play', args, workingDirectory);
   });
-  afterAll(() => fs.rmSync(workingDirectory, { recursive: true }));
 
   test('prints only the JSON object', () => {
     expect(JSON.parse(result.stdout)).toMatchObject({ sampleCount: 2 });

@@ -1,51 +1,58 @@
 import { HOUR, MINUTE, SECOND } from '../../src/utils/clock';
+import { getMaxInterval, setUpRecorder } from '../support/recorder';
 import { S, X } from '../support/world';
-import { aScene, longestStep } from './scene';
 
 test('with timers frozen, location updates run the polls, the timeouts and the stop', async () => {
-  const { world, control, driveFor, carryPhone, samples, newest } =
-    await aScene({
-      source: 'poll',
-    });
-  await driveFor(0);
+  const {
+    world,
+    control,
+    recordDrive,
+    advanceWithLocation,
+    readSamples,
+    readRecording,
+  } = await setUpRecorder({
+    source: 'poll',
+  });
+  await recordDrive(0);
   world.phone.ports.foreground.set(false);
   world.freezeTimers(true);
-  await carryPhone(15 * MINUTE);
-  expect(await samples()).toHaveLength(91);
+  await advanceWithLocation(15 * MINUTE);
+  expect(await readSamples()).toHaveLength(91);
 
   control.failNext('vehicle_data', 'silence');
-  await carryPhone(10 * SECOND);
+  await advanceWithLocation(10 * SECOND);
   world.jumpPhoneClock(-HOUR);
-  await carryPhone(MINUTE);
-  expect(longestStep(await samples())).toBe(30 * SECOND);
+  await advanceWithLocation(MINUTE);
+  expect(getMaxInterval(await readSamples())).toBe(30 * SECOND);
 
   control.park(S);
-  await carryPhone(11 * MINUTE);
-  expect((await newest()).status).toBe('completed');
+  await advanceWithLocation(11 * MINUTE);
+  expect((await readRecording()).status).toBe('completed');
 });
 
 test("two cars share one service, whose notice shows each one's figure", async () => {
-  const { control, advance, driveFor, recorder, phone } = await aScene({
-    source: 'poll',
-  });
-  await driveFor(2 * MINUTE);
+  const { control, advance, recordDrive, getRecorder, phone } =
+    await setUpRecorder({
+      source: 'poll',
+    });
+  await recordDrive(2 * MINUTE);
   expect(phone.notice).toMatchObject({
     title: 'Recording a drive',
     stopLabel: 'Stop',
   });
   control.plugIn(X);
-  await recorder().start(X, 'charge');
+  await getRecorder().start(X, 'charge');
   await advance(2 * MINUTE);
   expect(phone.notice.body).toMatch(
     /^Silver Arrow: [1-9]\.\d km · Falcon: 0\.[1-9]\d kWh$/,
   );
   expect(phone.locationWatchers).toBe(1);
-  await recorder().stop(S);
+  await getRecorder().stop(S);
   expect(phone.notice.title).toBe('Recording a charge');
 });
 
 test.each([
-  ['Stop', 'completed', ({ recorder }) => recorder().stop(S)],
+  ['Stop', 'completed', ({ getRecorder }) => getRecorder().stop(S)],
   ["the notice's Stop", 'completed', ({ world }) => world.phone.pressStop()],
   ['parking', 'completed', ({ control }) => control.park(S)],
   ['signing out', 'completed', ({ world }) => world.services.signOut()],
@@ -56,73 +63,74 @@ test.each([
     ({ world }) => world.services.deleteAllRecordings(),
   ],
   ['deleting the car', undefined, ({ world }) => world.services.deleteCar(S)],
-])('the service stops on %s', async (_, status, wayOut) => {
-  const scene = await aScene();
-  await scene.driveFor(5 * SECOND);
-  await wayOut(scene);
-  await scene.advance(11 * MINUTE);
-  expect(scene.phone).toMatchObject({ notice: null, locationWatchers: 0 });
-  expect(scene.control.openStreams()).toBe(0);
-  expect((await scene.newest())?.status).toBe(status);
+])('the service stops on %s', async (_, expectedStatus, endRecording) => {
+  const harness = await setUpRecorder();
+  await harness.recordDrive(5 * SECOND);
+  await endRecording(harness);
+  await harness.advance(11 * MINUTE);
+  expect(harness.phone).toMatchObject({ notice: null, locationWatchers: 0 });
+  expect(harness.control.openStreams()).toBe(0);
+  expect((await harness.readRecording())?.status).toBe(expectedStatus);
 });
 
 test('a rejected grant keeps the drive so far, disarms, and tells the owner', async () => {
-  const { control, advance, driveFor, recorder, newest, phone } = await aScene({
-    source: 'poll',
-  });
-  await recorder().arm(S);
-  await driveFor(MINUTE);
+  const { control, advance, recordDrive, getRecorder, readRecording, phone } =
+    await setUpRecorder({
+      source: 'poll',
+    });
+  await getRecorder().arm(S);
+  await recordDrive(MINUTE);
   control.revokeTokens();
   await advance(10 * SECOND);
-  expect(await newest()).toMatchObject({
+  expect(await readRecording()).toMatchObject({
     sampleCount: 7,
     stats: { durationS: 60 },
   });
-  expect(recorder().armed).toEqual([]);
+  expect(getRecorder().armed).toEqual([]);
   expect(phone.announced).toMatchObject([
     { title: 'Recording stopped: sign in again' },
   ]);
 });
 
 test('without location it records in the foreground, and says so until allowed', async () => {
-  const { driveFor, recorder, samples, phone } = await aScene({
+  const { recordDrive, getRecorder, readSamples, phone } = await setUpRecorder({
     source: 'poll',
   });
   phone.locationAllowed = false;
-  await driveFor(MINUTE);
-  expect(await samples()).toHaveLength(7);
-  expect(recorder().foregroundOnly).toBe(true);
+  await recordDrive(MINUTE);
+  expect(await readSamples()).toHaveLength(7);
+  expect(getRecorder().foregroundOnly).toBe(true);
   expect(phone).toMatchObject({ notice: null, locationWatchers: 0 });
 
   phone.locationAllowed = true;
-  await recorder().allowBackground();
-  expect(recorder().foregroundOnly).toBe(false);
+  await getRecorder().allowBackground();
+  expect(getRecorder().foregroundOnly).toBe(false);
   expect(phone.notice.title).toBe('Recording a drive');
 });
 
 describe('a location error', () => {
   async function failLocation() {
-    const scene = await aScene({ source: 'poll' });
-    await scene.driveFor(SECOND);
-    scene.world.phone.emitLocationError();
-    return scene;
+    const harness = await setUpRecorder({ source: 'poll' });
+    await harness.recordDrive(SECOND);
+    harness.world.phone.emitLocationError();
+    return harness;
   }
 
   test('raises the foreground-only warning', async () => {
-    const { recorder } = await failLocation();
-    expect(recorder().foregroundOnly).toBe(true);
+    const { getRecorder } = await failLocation();
+    expect(getRecorder().foregroundOnly).toBe(true);
   });
 
   test('is cleared by the next location update', async () => {
-    const { recorder, carryPhone } = await failLocation();
-    await carryPhone(5 * SECOND);
-    expect(recorder().foregroundOnly).toBe(false);
+    const { getRecorder, advanceWithLocation } = await failLocation();
+    await advanceWithLocation(5 * SECOND);
+    expect(getRecorder().foregroundOnly).toBe(false);
   });
 
   test('makes a retry replace the location watch', async () => {
-    const { world, recorder, phone } = await failLocation();
+    const { world, getRecorder, phone } = await failLocation();
     const watch = jest.spyOn(world.ports.device.location, 'watch');
-    await recorder().allowBackground();
+    await getRecorder().allowBackground();
     expect(watch).toHaveBeenCalledTimes(1);
     expect(phone.locationWatchers).toBe(1);
   });
@@ -130,14 +138,14 @@ describe('a location error', () => {
 
 describe('with the notification prompt open', () => {
   async function armWithOpenPrompt() {
-    const scene = await aScene();
+    const harness = await setUpRecorder();
     let answerPrompt;
     jest
-      .spyOn(scene.world.ports.device.backgroundService, 'requestPermission')
+      .spyOn(harness.world.ports.device.backgroundService, 'requestPermission')
       .mockReturnValue(new Promise(resolve => (answerPrompt = resolve)));
-    await scene.recorder().arm(S);
-    await scene.advance(0);
-    return { ...scene, answerPrompt };
+    await harness.getRecorder().arm(S);
+    await harness.advance(0);
+    return { ...harness, answerPrompt };
   }
 
   test('the answer posts the notice again', async () => {
@@ -149,9 +157,9 @@ describe('with the notification prompt open', () => {
   });
 
   test('a late answer does not restart a stopped service', async () => {
-    const { advance, recorder, phone, answerPrompt } =
+    const { advance, getRecorder, phone, answerPrompt } =
       await armWithOpenPrompt();
-    recorder().disarm(S);
+    getRecorder().disarm(S);
     answerPrompt();
     await advance(0);
     expect(phone.notice).toBeNull();
@@ -161,9 +169,9 @@ describe('with the notification prompt open', () => {
 test.each(['start', 'arm'])(
   '%s after a sign-out starts no service',
   async action => {
-    const { world, advance, recorder, phone } = await aScene();
+    const { world, advance, getRecorder, phone } = await setUpRecorder();
     await world.services.signOut();
-    await recorder()[action](S, 'drive');
+    await getRecorder()[action](S, 'drive');
     await advance(0);
     expect(phone).toMatchObject({ notice: null, locationWatchers: 0 });
   },
@@ -173,11 +181,11 @@ test.each([
   ['drive', 'Recording stopped: the car gave no readings'],
   ['charge', 'Recording stopped: charging did not begin'],
 ])('an empty %s is not announced as recorded', async (kind, title) => {
-  const { control, advance, recorder, phone } = await aScene({
+  const { control, advance, getRecorder, phone } = await setUpRecorder({
     source: 'poll',
   });
   control.sleep(S);
-  await recorder().start(S, kind);
+  await getRecorder().start(S, kind);
   await advance(30 * MINUTE);
   expect(phone.announced).toMatchObject([{ title }]);
 });

@@ -2,17 +2,18 @@ import fc from 'fast-check';
 import initSqlJs from 'sql.js';
 import { sqlJsDriver } from '../../dev/device/sqlJsDriver';
 import { HOUR, SECOND } from '../../src/utils/clock';
+import { getIntervals, setUpRecorder } from '../support/recorder';
 import { S } from '../support/world';
-import { aScene, stepsOf } from './scene';
 
-const DRIVES = process.env.SOAK === '1' ? 10_000 : 200;
+const DRIVE_COUNT = process.env.SOAK === '1' ? 10_000 : 200;
 
 const FAULTS = {
   drop: ({ control }) => control.dropStream(),
   stale: ({ control }) => control.garbleStream('stale'),
   repeated: ({ control }) => control.garbleStream('repeated'),
   garbage: ({ control }) => control.garbleStream('garbage'),
-  garbledReply: ({ control }) => control.failNext('', { status: 200, body: '<html>' }),
+  garbledReply: ({ control }) =>
+    control.failNext('', { status: 200, body: '<html>' }),
   silentStream: ({ control }) => control.silenceStream(),
   expiredToken: ({ control }) => control.expireTokens(),
   rateLimit: ({ control }) => control.rateLimit(12),
@@ -33,89 +34,111 @@ function endOutages(world) {
   world.control.set(S, { inCoverage: true });
 }
 
-const aDrive = fc.record({
+const driveArbitrary = fc.record({
   seed: fc.nat(),
   source: fc.constantFrom('stream', 'stream', 'poll'),
   latencyMs: fc.constantFrom(0, 300),
   killed: fc.boolean(),
-  stretches: fc.array(
+  faultPeriods: fc.array(
     fc.record({
       fault: fc.constantFrom(...Object.keys(FAULTS)),
-      ms: fc.integer({ min: 100, max: 16 * SECOND }),
-      passes: fc.boolean(),
+      durationMs: fc.integer({ min: 100, max: 16 * SECOND }),
+      endsOutages: fc.boolean(),
     }),
     { minLength: 4, maxLength: 10 },
   ),
 });
 
-/** Notes each reading that reaches the recorder newer than all before it. */
-function overhear({ services: { api }, clock }) {
+/** Returns an array that collects each reading whose timestamp `t` exceeds all earlier ones. */
+function spyOnReadings({ services: { api }, clock }) {
   const { openStream, readData } = api;
-  const heard = [];
-  const note = t =>
-    t > (heard.at(-1)?.t ?? 0) && heard.push({ t, at: clock.now() });
+  const received = [];
+  function addReading(t) {
+    if (t > (received.at(-1)?.t ?? 0)) {
+      received.push({ t, receivedAt: clock.now() });
+    }
+  }
   api.openStream = (car, onEvent) =>
     openStream(car, event => {
-      note(event.sample?.t);
+      addReading(event.sample?.t);
       onEvent(event);
     });
   api.readData = async car => {
     const snapshot = await readData(car);
-    note(snapshot.reading.t);
+    addReading(snapshot.reading.t);
     return snapshot;
   };
-  return heard;
+  return received;
 }
 
-async function survives({ stretches, killed, ...options }, driver) {
-  const { world, advance, driveFor, recorder, newest, samples } = await aScene({ ...options, driver });
-  const heard = overhear(world);
-  await driveFor(2 * SECOND);
+async function checkDrive({ faultPeriods, killed, ...options }, driver) {
+  const {
+    world,
+    advance,
+    recordDrive,
+    getRecorder,
+    readRecording,
+    readSamples,
+  } = await setUpRecorder({ ...options, driver });
+  const received = spyOnReadings(world);
+  await recordDrive(2 * SECOND);
 
-  let saved = '';
-  async function expectSavedToSurvive() {
-    const all = await samples();
-    const text = all.map(({ t, odometerKm, lat }) => `${t} ${odometerKm} ${lat};`).join('');
-    expect(text.slice(0, saved.length)).toBe(saved);
-    saved = text;
-    return all;
+  let previousText = '';
+  async function expectSamplesAppendOnly() {
+    const samples = await readSamples();
+    const text = samples
+      .map(({ t, odometerKm, lat }) => `${t} ${odometerKm} ${lat};`)
+      .join('');
+    expect(text.slice(0, previousText.length)).toBe(previousText);
+    previousText = text;
+    return samples;
   }
 
-  for (const { fault, ms, passes } of stretches) {
+  for (const { fault, durationMs, endsOutages } of faultPeriods) {
     FAULTS[fault](world);
-    await advance(ms);
-    if (passes) {
+    await advance(durationMs);
+    if (endsOutages) {
       endOutages(world);
     }
-    await expectSavedToSurvive();
+    await expectSamplesAppendOnly();
   }
 
-  const safeUntil = world.clock.now() - (killed ? SECOND : 0);
-  const owed = heard.filter(({ at }) => at <= safeUntil);
-  await (killed ? world.relaunch() : recorder().stop(S));
+  const flushedUntil = world.clock.now() - (killed ? SECOND : 0);
+  const expectedReadings = received.filter(
+    ({ receivedAt }) => receivedAt <= flushedUntil,
+  );
+  await (killed ? world.relaunch() : getRecorder().stop(S));
   await advance(0);
 
-  const all = await expectSavedToSurvive();
-  const times = new Set(all.map(sample => sample.t));
-  expect(owed.filter(({ t }) => !times.has(t))).toEqual([]);
-  expect(stepsOf(all).filter(step => step <= 0)).toEqual([]);
-  expect(await newest()).toMatchObject({
+  const samples = await expectSamplesAppendOnly();
+  const times = new Set(samples.map(sample => sample.t));
+  expect(expectedReadings.filter(({ t }) => !times.has(t))).toEqual([]);
+  expect(getIntervals(samples).filter(intervalMs => intervalMs <= 0)).toEqual(
+    [],
+  );
+  expect(await readRecording()).toMatchObject({
     status: killed ? 'failed' : 'completed',
-    sampleCount: all.length,
-    endedAt: all.at(-1).t,
+    sampleCount: samples.length,
+    endedAt: samples.at(-1).t,
   });
   expect(world.services.account.getState().connections).toEqual(['owner']);
 }
 
 test(
-  `${DRIVES} drives lose nothing to faults, and at most a second to a kill`,
+  `${DRIVE_COUNT} drives lose nothing to faults, and at most a second to a kill`,
   async () => {
     const { Database } = await initSqlJs();
-    const holds = fc.asyncProperty(aDrive, drive => {
-      const file = new Database();
-      return survives(drive, sqlJsDriver(file)).finally(() => file.close());
+    const property = fc.asyncProperty(driveArbitrary, drive => {
+      const database = new Database();
+      return checkDrive(drive, sqlJsDriver(database)).finally(() =>
+        database.close(),
+      );
     });
-    await fc.assert(holds, { seed: 1, numRuns: DRIVES, endOnFailure: true });
+    await fc.assert(property, {
+      seed: 1,
+      numRuns: DRIVE_COUNT,
+      endOnFailure: true,
+    });
   },
-  DRIVES * 3 * SECOND,
+  DRIVE_COUNT * 3 * SECOND,
 );

@@ -1,144 +1,169 @@
 import { summarize } from '../../src/analysis/summary';
 import { createServices } from '../../src/services';
 import { MINUTE, SECOND } from '../../src/utils/clock';
+import { setUpRecorder } from '../support/recorder';
 import { S } from '../support/world';
-import { aScene } from './scene';
 
-test('a killed recording is failed, whole to its last second, and has its figures', async () => {
-  const { world, advance, driveFor, recorder, newest, samples } =
-    await aScene();
-  await driveFor(20_900);
+test('a killed recording is marked failed, with its samples up to the last second and its statistics', async () => {
+  const { world, advance, recordDrive, readRecording, readSamples } =
+    await setUpRecorder();
+  await recordDrive(20_900);
   await world.relaunch();
-  expect((await newest()).status).toBe('failed');
+  expect((await readRecording()).status).toBe('failed');
   await advance(0);
 
-  const all = await samples();
-  const { id, ...recording } = await newest();
-  expect(world.clock.now() - all.at(-1).t).toBeLessThanOrEqual(1250);
+  const samples = await readSamples();
+  const { id, ...recording } = await readRecording();
+  expect(world.clock.now() - samples.at(-1).t).toBeLessThanOrEqual(1250);
   expect(recording).toMatchObject({
-    sampleCount: all.length,
-    endedAt: all.at(-1).t,
-    stats: summarize('drive', all).stats,
+    sampleCount: samples.length,
+    endedAt: samples.at(-1).t,
+    stats: summarize('drive', samples).stats,
   });
   expect(await world.services.database.overviews.of(id)).not.toBeNull();
-  expect(recorder().cutShort).toEqual({ recordings: 1, disarmed: false });
+});
+
+test('a killed recording is reported at the next launch only', async () => {
+  const { world, advance, recordDrive, getRecorder } = await setUpRecorder();
+  await recordDrive(2 * SECOND);
   await world.relaunch();
-  expect(recorder().cutShort).toBeNull();
+  await advance(0);
+  expect(getRecorder().cutShort).toEqual({ recordings: 1, disarmed: false });
+  await world.relaunch();
+  expect(getRecorder().cutShort).toBeNull();
 });
 
 test('a kill while paused loses nothing', async () => {
-  const { world, advance, driveFor, recorder, newest, live } = await aScene();
-  await driveFor(5900);
-  await recorder().pause(S);
-  const { sampleCount } = live().recording;
+  const {
+    world,
+    advance,
+    recordDrive,
+    getRecorder,
+    readRecording,
+    getLiveState,
+  } = await setUpRecorder();
+  await recordDrive(5900);
+  await getRecorder().pause(S);
+  const { sampleCount } = getLiveState().recording;
   await world.relaunch();
   await advance(0);
-  expect(await newest()).toMatchObject({ status: 'failed', sampleCount });
+  expect(await readRecording()).toMatchObject({
+    status: 'failed',
+    sampleCount,
+  });
 });
 
 describe('launch does not wait for the figures', () => {
-  async function stalledRecovery() {
-    const scene = await aScene({ source: 'poll' });
-    await scene.driveFor(MINUTE);
-    scene.world.kill();
-    let goOn;
-    const turn = new Promise(resolve => (goOn = resolve));
-    const { device, ...ports } = scene.world.ports;
+  async function suspendRecovery() {
+    const harness = await setUpRecorder({ source: 'poll' });
+    await harness.recordDrive(MINUTE);
+    harness.world.kill();
+    let resumeRecovery;
+    const resumed = new Promise(resolve => (resumeRecovery = resolve));
+    const { device, ...ports } = harness.world.ports;
     const { database } = await createServices({
       ...ports,
-      device: { ...device, nextTurn: () => turn },
+      device: { ...device, nextTurn: () => resumed },
     });
-    const [cut] = await database.recordings.list();
-    expect(cut).toMatchObject({ status: 'failed', stats: null });
-    return { ...scene, database, cut, goOn };
+    const [interrupted] = await database.recordings.list();
+    expect(interrupted).toMatchObject({ status: 'failed', stats: null });
+    return { ...harness, database, interrupted, resumeRecovery };
   }
 
-  test('and a second kill only puts them off', async () => {
-    const { world, advance, newest } = await stalledRecovery();
+  test('and a second kill only defers them', async () => {
+    const { world, advance, readRecording } = await suspendRecovery();
     await world.relaunch();
     await advance(0);
-    expect((await newest()).stats.durationS).toBe(60);
+    expect((await readRecording()).stats.durationS).toBe(60);
   });
 
   test('and a recording deleted meanwhile stays deleted', async () => {
-    const { database, advance, cut, goOn } = await stalledRecovery();
-    await database.erase.recording(cut.id);
-    goOn();
+    const { database, advance, interrupted, resumeRecovery } =
+      await suspendRecovery();
+    await database.erase.recording(interrupted.id);
+    resumeRecovery();
     await advance(0);
     expect(await database.recordings.list()).toEqual([]);
-    expect(await database.overviews.of(cut.id)).toBeNull();
+    expect(await database.overviews.of(interrupted.id)).toBeNull();
   });
 });
 
 describe('a full disk', () => {
-  async function fullForAMinute() {
-    const scene = await aScene({ source: 'poll' });
-    await scene.driveFor(MINUTE);
-    scene.world.faults.writes = true;
-    await scene.advance(MINUTE);
-    expect(scene.recorder().unsaved).toHaveLength(1);
-    expect(await scene.samples()).toHaveLength(7);
-    return scene;
+  async function recordOnFullDisk() {
+    const harness = await setUpRecorder({ source: 'poll' });
+    await harness.recordDrive(MINUTE);
+    harness.world.faults.writes = true;
+    await harness.advance(MINUTE);
+    expect(harness.getRecorder().unsaved).toHaveLength(1);
+    expect(await harness.readSamples()).toHaveLength(7);
+    return harness;
   }
 
-  test('is shown, and every sample is stored once there is room', async () => {
-    const { world, advance, recorder, samples } = await fullForAMinute();
+  test('is shown, and every sample is stored once writes succeed', async () => {
+    const { world, advance, getRecorder, readSamples } =
+      await recordOnFullDisk();
     world.faults.writes = false;
     await advance(SECOND);
-    expect(recorder().unsaved).toEqual([]);
-    expect(await samples()).toHaveLength(13);
+    expect(getRecorder().unsaved).toEqual([]);
+    expect(await readSamples()).toHaveLength(13);
   });
 
   test('posts one notice, for an owner whose phone is locked', async () => {
-    const { phone } = await fullForAMinute();
+    const { phone } = await recordOnFullDisk();
     expect(phone.announced).toMatchObject([
       { title: 'The recording cannot be saved' },
     ]);
   });
 
   test('keeps an automatic stop from announcing the drive as recorded', async () => {
-    const { control, advance, live, phone } = await fullForAMinute();
+    const { control, advance, getLiveState, phone } = await recordOnFullDisk();
     control.park(S);
     await advance(11 * MINUTE);
-    expect(live()).toBeUndefined();
+    expect(getLiveState()).toBeUndefined();
     expect(phone.announced.at(-1).title).toBe('The recording cannot be saved');
   });
 
-  test('is still tried after Stop', async () => {
-    const { world, advance, recorder, newest, phone } = await fullForAMinute();
-    await recorder().stop(S);
+  test('is retried after Stop', async () => {
+    const { world, advance, getRecorder, readRecording, phone } =
+      await recordOnFullDisk();
+    await getRecorder().stop(S);
     await advance(MINUTE);
     expect(phone.notice).toBeNull();
-    expect(recorder().unsaved).toHaveLength(1);
+    expect(getRecorder().unsaved).toHaveLength(1);
     world.faults.writes = false;
     await advance(SECOND);
-    expect(recorder().unsaved).toEqual([]);
-    expect(await newest()).toMatchObject({
+    expect(getRecorder().unsaved).toEqual([]);
+    expect(await readRecording()).toMatchObject({
       status: 'completed',
       sampleCount: 13,
     });
   });
 
-  test('brings nothing back after all is deleted', async () => {
-    const { world, advance, recorder, stored } = await fullForAMinute();
-    await recorder().discard();
+  test('writes nothing after all recordings are deleted', async () => {
+    const { world, advance, getRecorder, listRecordings } =
+      await recordOnFullDisk();
+    await getRecorder().discard();
     world.faults.writes = false;
     await world.services.database.erase.allRecordings();
     await advance(MINUTE);
-    expect(await stored()).toEqual([]);
+    expect(await listRecordings()).toEqual([]);
     expect(
       await world.services.database.sql.query('SELECT 1 FROM samples'),
     ).toEqual([]);
-    expect(recorder().unsaved).toEqual([]);
+    expect(getRecorder().unsaved).toEqual([]);
   });
 
   test('does not keep the app from launching after a kill', async () => {
-    const { world, advance, recorder, newest } = await fullForAMinute();
+    const { world, advance, getRecorder, readRecording } =
+      await recordOnFullDisk();
     await world.relaunch();
-    expect(recorder().unsaved).toHaveLength(1);
+    expect(getRecorder().unsaved).toHaveLength(1);
     await advance(0);
     world.faults.writes = false;
     await advance(10 * SECOND);
-    expect(await newest()).toMatchObject({ status: 'failed', sampleCount: 7 });
+    expect(await readRecording()).toMatchObject({
+      status: 'failed',
+      sampleCount: 7,
+    });
   });
 });

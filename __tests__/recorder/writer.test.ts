@@ -4,7 +4,7 @@ import { aRecording } from '../support/builders';
 import { oldestDriver, samplesOf } from '../support/database';
 
 /** `disk.onWrite` runs while each write is in flight, and can fail it. */
-async function aWriter() {
+async function setUpWriter() {
   const driver = oldestDriver();
   const disk = { onWrite: () => {} };
   const database = await openDatabase({
@@ -21,54 +21,66 @@ async function aWriter() {
     disk,
     writer,
     added,
-    add(count) {
-      for (let n = 0; n < count; n++) {
+    addSamples(sampleCount) {
+      for (let index = 0; index < sampleCount; index++) {
         added.push({ t: added.length });
         writer.add(added.at(-1));
       }
     },
-    end: () => writer.end(aRecording(), { traces: {}, checkpoints: [] }),
-    samples: () => samplesOf(database, recording.id),
-    status: async () => (await database.recordings.get(recording.id))?.status,
+    endRecording: () =>
+      writer.end(aRecording(), { traces: {}, checkpoints: [] }),
+    readSamples: () => samplesOf(database, recording.id),
+    readStatus: async () =>
+      (await database.recordings.get(recording.id))?.status,
   };
 }
 
 test('samples that fill the block while it is being written are all stored, once', async () => {
-  const { disk, writer, add, added, samples } = await aWriter();
+  const { disk, writer, addSamples, added, readSamples } = await setUpWriter();
   await writer.flush();
-  add(238);
-  disk.onWrite = () => added.length < 700 && add(77);
+  addSamples(238);
+  disk.onWrite = () => added.length < 700 && addSamples(77);
   await Promise.all([writer.flush(), writer.flush()]);
-  expect(await samples()).toEqual(added);
+  expect(await readSamples()).toEqual(added);
   expect(added).toHaveLength(700);
 });
 
 test('a recording is not marked as ended until its samples are stored', async () => {
-  const { disk, writer, add, added, end, samples, status } = await aWriter();
-  add(1000);
-  end();
-  let room = 3;
-  disk.onWrite = () => (room-- > 0 ? null : Promise.reject(new Error('full')));
+  const {
+    disk,
+    writer,
+    addSamples,
+    added,
+    endRecording,
+    readSamples,
+    readStatus,
+  } = await setUpWriter();
+  addSamples(1000);
+  endRecording();
+  let remainingWrites = 3;
+  disk.onWrite = () =>
+    remainingWrites-- > 0 ? null : Promise.reject(new Error('full'));
   expect(await writer.flush()).toBe(false);
-  expect(await samples()).toEqual(added.slice(0, 480));
-  expect(await status()).toBe('recording');
+  expect(await readSamples()).toEqual(added.slice(0, 480));
+  expect(await readStatus()).toBe('recording');
 
-  room = Infinity;
+  remainingWrites = Infinity;
   expect(await writer.flush()).toBe(true);
-  expect(await samples()).toEqual(added);
-  expect(await status()).toBe('completed');
+  expect(await readSamples()).toEqual(added);
+  expect(await readStatus()).toBe('completed');
 });
 
 test('a change of status during the last writes does not reopen the recording', async () => {
-  const { disk, writer, add, end, status } = await aWriter();
+  const { disk, writer, addSamples, endRecording, readStatus } =
+    await setUpWriter();
   await writer.flush();
-  add(1);
+  addSamples(1);
   disk.onWrite = () => {
     disk.onWrite = () => {};
     writer.update(aRecording({ status: 'paused' }));
-    end();
+    endRecording();
   };
   await writer.flush();
   await writer.flush();
-  expect(await status()).toBe('completed');
+  expect(await readStatus()).toBe('completed');
 });

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import { writeExportFiles } from '../../dev/commands/exportFiles';
 import { playLog } from '../../dev/commands/playLog';
+import { createTempDirectory } from '../support/cli';
 import { findElements, parseCsv, parseXml } from '../support/parsers';
 import { referenceText } from '../support/reference';
 
@@ -11,7 +11,7 @@ const KM_PER_MILE = 1.609344;
 describe('the exports of drive-suburb.csv', () => {
   const log = referenceText('recordings', 'drive-suburb.csv');
   const logRows = parseCsv(log);
-  const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'exports-'));
+  const outputDirectory = createTempDirectory();
   const readOutput = name =>
     fs.readFileSync(path.join(outputDirectory, name), 'utf8');
 
@@ -23,7 +23,6 @@ describe('the exports of drive-suburb.csv', () => {
     });
     await writeExportFiles(world.services, recording.id, outputDirectory);
   });
-  afterAll(() => fs.rmSync(outputDirectory, { recursive: true }));
 
   test('samples.csv has one row per sample, with the log’s values in metric units', () => {
     const exported = parseCsv(readOutput('samples.csv')).map(row => ({

@@ -3,6 +3,7 @@ import { createTimeResolver } from '../../src/files/import/csv/localTime';
 import { createTimestampParser } from '../../src/files/import/text/timestamps';
 import { importFiles } from '../support/importFiles';
 import { referencePath, referenceText } from '../support/reference';
+import { SUBURB_DRIVE_FIGURES } from '../support/referenceFigures';
 
 const importReference = (name, zone) =>
   importFiles(
@@ -20,17 +21,7 @@ test('TeslaFi62020.csv gives the suburb drive of the first of its two cars', asy
       kind: 'drive',
       vin: expect.stringMatching(/1$/),
       startedAt: Date.parse('2020-06-15T20:28:50Z'),
-      stats: {
-        distanceKm: expect.closeTo(9.861, 3),
-        durationS: 922,
-        maxSpeed: expect.closeTo(98.2, 1),
-        socStart: 71,
-        socEnd: 69,
-        energyUsedKwh: expect.closeTo(1.3, 3),
-        energyRegenKwh: expect.closeTo(1.047, 3),
-        energyNetKwh: expect.closeTo(1.15, 2),
-        whPerKm: expect.closeTo(131.9, 1),
-      },
+      stats: SUBURB_DRIVE_FIGURES,
     },
   ]);
 });

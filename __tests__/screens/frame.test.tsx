@@ -13,22 +13,23 @@ test('shows the logo while storage opens', () => {
 test.each([
   [new NewerDatabaseError(), 'Update Odowatt to continue'],
   [new Error('disk I/O error'), 'Your history could not be opened'],
-])('explains why storage did not open: %p', async (error, words) => {
+])('explains why storage did not open: %p', async (error, expectedMessage) => {
   render(<App services={Promise.reject(error)} views={{}} />);
-  expect(await screen.findByText(words)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('a screen that throws can be tried again, and stops no recording', async () => {
-  const reactReport = jest.spyOn(console, 'error').mockImplementation();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const world = await aWorldWithCar();
   const { recorder } = world.services;
-  const sampleCount = () => recorder.getState().live[S].recording.sampleCount;
+  const getSampleCount = () =>
+    recorder.getState().live[S].recording.sampleCount;
   world.control.drive(S);
   await recorder.getState().start(S, 'drive');
 
-  let broken = true;
+  let shouldThrow = true;
   const Map = () => {
-    if (broken) {
+    if (shouldThrow) {
       throw new Error('No map');
     }
     return null;
@@ -36,15 +37,15 @@ test('a screen that throws can be tried again, and stops no recording', async ()
   await renderApp(world, { Map });
   expect(screen.getByText('This screen ran into a problem')).toBeOnTheScreen();
 
-  const before = sampleCount();
+  const countBefore = getSampleCount();
   await advance(world, 5000);
-  expect(sampleCount()).toBeGreaterThan(before);
+  expect(getSampleCount()).toBeGreaterThan(countBefore);
 
-  broken = false;
+  shouldThrow = false;
   fireEvent.press(screen.getByText('Try again'));
   await advance(world);
   expect(screen.getByText('Battery and range')).toBeOnTheScreen();
-  reactReport.mockRestore();
+  consoleError.mockRestore();
 });
 
 test('pulling the Dashboard reads the car again', async () => {
@@ -62,7 +63,9 @@ test('an ended sign-in leads to Welcome from any page, and the next to the cars'
   fireEvent.press(await screen.findByText('About'));
 
   world.control.revokeTokens();
-  await act(() => Promise.allSettled([world.services.cars.getState().refreshCar(S)]));
+  await act(() =>
+    Promise.allSettled([world.services.cars.getState().refreshCar(S)]),
+  );
   fireEvent.press(await screen.findByText('Sign in with car account'));
   expect(await screen.findByText('Your cars')).toBeOnTheScreen();
 });

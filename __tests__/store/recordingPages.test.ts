@@ -1,13 +1,12 @@
-import { openDatabase } from '../../src/database';
 import { createRecordingPages } from '../../src/store/recordingPages';
 import { aRecording } from '../support/builders';
-import { oldestDriver } from '../support/database';
+import { emptyDatabase } from '../support/database';
 
 const RECORDING_COUNT = 45;
 
 /** All recordings have the same start time, so only the id orders the pages. */
 async function loadFirstPage(filter = {}) {
-  const database = await openDatabase(oldestDriver());
+  const database = await emptyDatabase();
   for (let index = 0; index < RECORDING_COUNT; index++) {
     await database.recordings.save(aRecording({ id: `recording-${index}` }));
   }

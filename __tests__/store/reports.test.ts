@@ -1,14 +1,8 @@
 import { inputFile } from '../../dev/device/memoryFiles';
 import { loadBatteryReport } from '../../src/store/reports';
 import { unattended } from '../../src/utils/job';
+import { aSignedInWorld } from '../support/account';
 import { aWorld, S, THREE } from '../support/world';
-
-async function createSignedInWorld() {
-  const world = await aWorld();
-  await world.signIn();
-  await world.services.cars.getState().refreshCar(S);
-  return world;
-}
 
 const setAsNewCapacity = ({ services }, vin, asNewCapacityKwh) =>
   services.settings.getState().changeCar(vin, { asNewCapacityKwh });
@@ -17,7 +11,8 @@ const getAsNewCapacity = ({ services }, vin) =>
   services.settings.getState().cars[vin].asNewCapacityKwh;
 
 test('an ordinary snapshot adds an observation to the battery report', async () => {
-  const { services } = await createSignedInWorld();
+  const { services } = await aSignedInWorld();
+  await services.cars.getState().refreshCar(S);
   const { observations } = await loadBatteryReport(services.database, S);
   expect(observations).toHaveLength(1);
 });
@@ -30,12 +25,12 @@ test('a new car does not inherit the as-new capacity', async () => {
 });
 
 test('a backup restores the as-new capacity on a phone that knows the car', async () => {
-  const source = await createSignedInWorld();
+  const source = await aSignedInWorld();
   await setAsNewCapacity(source, S, 81.5);
   await source.services.backups.backUp('', unattended);
   const backupFile = inputFile('backup', source.owner.shared[0].bytes);
 
-  const target = await createSignedInWorld();
+  const target = await aSignedInWorld();
   await target.services.backups.restore(backupFile, '', unattended);
   expect(getAsNewCapacity(target, S)).toBe(81.5);
 });

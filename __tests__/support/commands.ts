@@ -35,3 +35,6 @@ export async function atTheControls(vin = S) {
   world.control.clearRequests();
   return { world, control: world.control, owner };
 }
+
+export const getQuestionTitles = owner =>
+  owner.questions.map(({ title }) => title);

@@ -1,4 +1,4 @@
-export const body = [
+export const BODY_CASES = [
   {
     id: 'lock',
     name: 'door_lock',

@@ -1,4 +1,4 @@
-export const climate = [
+export const CLIMATE_CASES = [
   {
     id: 'climate',
     values: { on: true },

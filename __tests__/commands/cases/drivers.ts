@@ -1,4 +1,4 @@
-export const drivers = [
+export const DRIVER_CASES = [
   {
     id: 'keylessStart',
     asks: 'Allow a keyless start?',

@@ -1,6 +1,6 @@
 const ELSEWHERE = { id: 7, enabled: true, latitude: 50, longitude: 8 };
 
-export const schedules = [
+export const SCHEDULE_CASES = [
   {
     id: 'scheduledCharging',
     values: { on: true, start: 0 },

@@ -1,4 +1,4 @@
-export const screen = [
+export const SCREEN_CASES = [
   {
     id: 'destination',
     values: { address: ' 1 Lake Road ' },

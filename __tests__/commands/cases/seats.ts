@@ -41,7 +41,7 @@ const autoSeats = [
   after: { autoSeatClimate: { [position]: true } },
 }));
 
-export const seats = [
+export const SEAT_CASES = [
   ...heaters,
   ...coolers,
   ...autoSeats,

@@ -1,4 +1,5 @@
-import { createPublicKey, randomBytes } from 'node:crypto';
+import { createPublicKey } from 'node:crypto';
+import { createRandom } from '../../../dev/car/random';
 import { createFakeClock } from '../../../dev/device/fakeClock';
 import { createCarKeys } from '../../../dev/service/signing';
 import { signatureOf } from '../../../dev/service/signing/verifier';
@@ -18,6 +19,7 @@ import { aVehicle, VIN } from '../../support/builders';
 /** A signer and a car that knows its key. `way.carry` stands for all that lies between. */
 function aConversation() {
   const clock = createFakeClock(0);
+  const randomBytes = createRandom(1).bytes;
   const key = signingKeyOf(createKeyPair(randomBytes));
   const agree = jest.spyOn(key, 'agree');
   const run = jest.fn(() => ({ result: true }));
