@@ -77,9 +77,9 @@ describe('renderDocument', () => {
     expect(heights.map(height => height / heights[0])).toEqual([1, 0.5, 0]);
   });
 
-  test('a series of dots has a circle for each point', async () => {
-    const points = [1, 2, 3].map(x => ({ x, y: x }));
-    const series = [{ label: 'Dots', hue: 'sky', look: 'dots', points }];
+  test('a point between two gaps is drawn as a circle', async () => {
+    const points = [1, 2, 3].map(x => ({ x, y: x, afterGap: true }));
+    const series = [{ label: 'Dots', hue: 'sky', points }];
     const page = await renderBlocks({
       kind: 'lines',
       chart: { title: 'Dots', x: axis, y: axis, series },

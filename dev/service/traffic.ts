@@ -115,10 +115,6 @@ export function createTraffic(clock: Clock, root: string) {
       rateLimit(seconds: number, form: RateLimitForm = 'retryAfter') {
         limit = { until: clock.now() + seconds * SECOND, form };
       },
-      clearFaults() {
-        faults = [];
-        limit = null;
-      },
     },
   };
 }

@@ -113,7 +113,6 @@ interface Drive {
 
 interface ActiveRoute {
   destination: string;
-  position: Position;
   distanceKm: number;
   minutesToArrival: number;
   delayMinutes: number;

@@ -20,7 +20,7 @@ export interface Series extends Legend {
   /** In the axes' units, by rising x. */
   points: ChartPoint[];
   /** A plain line unless set. */
-  look?: 'area' | 'dots';
+  look?: 'area';
   /** Gives the area below zero a name and a colour of its own. */
   belowZero?: Legend;
 }
@@ -102,54 +102,60 @@ export function plotChart(chart: Chart, { width, height }: Size) {
   const all = thinned.flatMap(({ points }) => points);
   const xs = all.map(point => point.x);
   const ys = all.flatMap(point => [point.y, ...(point.band ?? [])]);
-  const across = ruler(chart.x, xs, 0, width);
-  const up = yRuler(chart.y, ys, height);
+  const xScale = ruler(chart.x, xs, 0, width);
+  const yScale = yRuler(chart.y, ys, height);
 
   const toPixels = ({ x, y }: Point): Point => ({
-    x: across.place(x),
-    y: up.place(y),
+    x: xScale.place(x),
+    y: yScale.place(y),
   });
 
   /** The shape between two values of each point, broken at gaps. */
-  const between = (
+  const buildAreaPath = (
     points: ChartPoint[],
-    edges: (point: ChartPoint) => [number, number],
+    getYBounds: (point: ChartPoint) => [number, number],
   ) =>
     runsOf(points)
       .map(run => {
-        const edge = (side: 0 | 1) =>
+        const buildEdge = (side: 0 | 1) =>
           run.map(point => ({
-            x: across.place(point.x),
-            y: Math.min(up.place(edges(point)[side]), height),
+            x: xScale.place(point.x),
+            y: Math.min(yScale.place(getYBounds(point)[side]), height),
           }));
-        return `${pathThrough([...edge(1), ...edge(0).reverse()])}Z`;
+        return `${pathThrough([...buildEdge(1), ...buildEdge(0).reverse()])}Z`;
       })
       .join('');
 
   const series = thinned.map(({ points, ...rest }) => {
     const { hue, look, belowZero } = rest;
-    const placed = points.map(point => ({
+    const pixelPoints = points.map(point => ({
       ...toPixels(point),
-      afterGap: point.afterGap || look === 'dots',
+      afterGap: point.afterGap,
       hue: point.y < 0 && belowZero ? belowZero.hue : hue,
       source: point,
     }));
-    const runs = runsOf(placed);
+    const runs = runsOf(pixelPoints);
     const outline = belowZero ? insertZeroCrossings(points) : points;
     const fills: { hue: Hue; path: string }[] = [];
     if (look === 'area') {
-      fills.push({ hue, path: between(outline, p => [0, Math.max(p.y, 0)]) });
+      fills.push({
+        hue,
+        path: buildAreaPath(outline, p => [0, Math.max(p.y, 0)]),
+      });
     }
     if (belowZero) {
-      const path = between(outline, p => [Math.min(p.y, 0), 0]);
+      const path = buildAreaPath(outline, p => [Math.min(p.y, 0), 0]);
       fills.push({ hue: belowZero.hue, path });
     }
     if (points.some(point => point.band)) {
-      fills.push({ hue, path: between(points, p => p.band ?? [p.y, p.y]) });
+      fills.push({
+        hue,
+        path: buildAreaPath(points, p => p.band ?? [p.y, p.y]),
+      });
     }
     return {
       ...rest,
-      points: placed,
+      points: pixelPoints,
       line: runs.map(pathThrough).join(''),
       /** The parts of `line` to draw again in the hue of `belowZero`. */
       belowZeroLine: selectNegativeSegments(outline)
@@ -161,16 +167,16 @@ export function plotChart(chart: Chart, { width, height }: Size) {
     };
   });
 
-  const leading = series[0]?.points ?? [];
-  const gaps = leading.flatMap(({ x, source }, n) =>
-    source.afterGap ? { from: leading[n - 1]?.x ?? x, to: x } : [],
+  const firstSeriesPoints = series[0]?.points ?? [];
+  const gaps = firstSeriesPoints.flatMap(({ x, source }, n) =>
+    source.afterGap ? { from: firstSeriesPoints[n - 1]?.x ?? x, to: x } : [],
   );
   return {
     width,
     height,
-    xTicks: across.ticks,
-    yTicks: up.ticks,
-    zero: up.zero,
+    xTicks: xScale.ticks,
+    yTicks: yScale.ticks,
+    zero: yScale.zero,
     series,
     gaps,
   };

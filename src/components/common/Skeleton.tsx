@@ -9,7 +9,9 @@ import Animated, {
 import { space } from '../../theme';
 import { useSurface } from './useSurface';
 
-const Skeleton = ({ rows = 3 }: { rows?: number }) => {
+const ROW_COUNT = 3;
+
+const Skeleton = () => {
   const { t } = useTranslation();
   const tile = useSurface('tile');
   const opacity = useSharedValue(0.4);
@@ -23,7 +25,7 @@ const Skeleton = ({ rows = 3 }: { rows?: number }) => {
       aria-label={t('common.loading')}
       style={[styles.rows, { opacity }]}
     >
-      {Array.from({ length: rows }, (_, index) => (
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
         <View key={index} style={[tile, styles.row]} />
       ))}
     </Animated.View>

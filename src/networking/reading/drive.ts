@@ -19,20 +19,19 @@ export const drive = (motion: Fields, state: Fields): Reading['drive'] =>
     headingDeg: motion.number('heading'),
   });
 
-export function route(motion: Fields): Reading['route'] {
-  const number = (name: string) => motion.number(`active_route_${name}`);
+export function parseActiveRoute(motion: Fields): Reading['route'] {
+  const readNumber = (name: string) => motion.number(`active_route_${name}`);
   const destination = motion.text('active_route_destination');
   const distanceKm = motion.km('active_route_miles_to_arrival');
-  // The last destination's coordinates stay after the route has ended.
+  // Some `active_route_*` fields keep stale values after the route has ended.
   if (!destination && !distanceKm) {
     return {};
   }
   return present({
     destination,
     distanceKm,
-    position: toPosition(number('latitude'), number('longitude')),
-    minutesToArrival: number('minutes_to_arrival'),
-    delayMinutes: number('traffic_minutes_delay'),
-    socAtArrival: number('energy_at_arrival'),
+    minutesToArrival: readNumber('minutes_to_arrival'),
+    delayMinutes: readNumber('traffic_minutes_delay'),
+    socAtArrival: readNumber('energy_at_arrival'),
   });
 }

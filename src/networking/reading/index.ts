@@ -3,7 +3,7 @@ import { CarError } from '../../utils/carError';
 import { parseFields } from '../fields';
 import { climate, display, parseMedia } from './cabin';
 import { battery, charging, schedules } from './charge';
-import { drive, route } from './drive';
+import { drive, parseActiveRoute } from './drive';
 import {
   body,
   openers,
@@ -36,7 +36,7 @@ export function parseReading(raw: string, receivedAt: number): Reading {
     body: body(state, config),
     security: parseSecurity(state),
     drive: drive(motion, state),
-    route: route(motion),
+    route: parseActiveRoute(motion),
     tyres: tyres(state),
     software: software(state),
     media: parseMedia(state),
