@@ -77,10 +77,14 @@ describe('writeCsv', () => {
 });
 
 describe('createColumnBuilder', () => {
-  const column = createColumnBuilder(
+  const builder = createColumnBuilder(
     aFormat({ distanceUnit: 'mi', tempUnit: 'F', pressureUnit: 'psi' }),
   );
-  const temperature = column.quantity('Outside', 'temperature', value => value);
+  const temperature = builder.createQuantityColumn(
+    'Outside',
+    'temperature',
+    value => value,
+  );
 
   test('a quantity is converted to the unit in its header', () => {
     expect([temperature.header, temperature.getCell(20)]).toEqual([
@@ -98,7 +102,7 @@ describe('createColumnBuilder', () => {
     ['Asia/Kathmandu', '2026-01-15T17:45:00.250+05:45'],
     ['America/St_Johns', '2026-01-15T08:30:00.250-03:30'],
   ])('a time in %s has that offset', (zone, expected) => {
-    const time = column.time(
+    const time = builder.createTimeColumn(
       'Time',
       t => t,
       () => zone,

@@ -24,15 +24,15 @@ export function createColumnBuilder<Row>(format: Format) {
   });
 
   return {
-    number: createNumberColumn,
+    createNumberColumn,
 
-    text: (
+    createTextColumn: (
       header: string,
       getCell: (row: Row) => Maybe<string>,
     ): CsvColumn<Row> => ({ header, getCell }),
 
     /** Converts a metric value to the car's unit, which the header names. */
-    quantity(
+    createQuantityColumn(
       label: string,
       quantity: Quantity,
       getMetric: NumberGetter<Row>,
@@ -47,7 +47,7 @@ export function createColumnBuilder<Row>(format: Format) {
     },
 
     /** Formats epoch milliseconds as ISO 8601 with the offset of the row's time zone. */
-    time: (
+    createTimeColumn: (
       header: string,
       getTime: NumberGetter<Row>,
       getZone: (row: Row) => string,

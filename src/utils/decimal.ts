@@ -50,7 +50,7 @@ export const createDecimalSchema = (
       const value = text === '' ? null : parseDecimal(text, decimalSeparator);
       if (typeof value === 'string') {
         context.addIssue(
-          t(`cost.decimal.${value}`, { text, decimalSeparator }),
+          t(`common.decimal.${value}`, { text, decimalSeparator }),
         );
         return z.NEVER;
       }
@@ -59,7 +59,7 @@ export const createDecimalSchema = (
     .pipe(
       z
         .number()
-        .min(min, t('cost.decimal.tooSmall', { min }))
-        .max(max, t('cost.decimal.tooLarge', { max }))
+        .min(min, t('common.decimal.tooSmall', { min }))
+        .max(max, t('common.decimal.tooLarge', { max }))
         .nullable(),
     );

@@ -37,40 +37,40 @@ export function buildBatteryCsv(
   report: BatteryReport,
   zone: string,
 ): CsvTable<Observation> {
-  const column = createColumnBuilder<Observation>(format);
+  const builder = createColumnBuilder<Observation>(format);
   return {
     columns: [
-      column.time(
+      builder.createTimeColumn(
         t('battery.csv.time'),
         row => row.t,
         () => zone,
       ),
-      column.quantity(
+      builder.createQuantityColumn(
         t('battery.trend.axes.odometer'),
         'distance',
         row => row.odometerKm,
       ),
-      column.quantity(
+      builder.createQuantityColumn(
         t('battery.csv.usableLevel'),
         'percent',
         row => row.usableSoc,
       ),
-      column.quantity(
+      builder.createQuantityColumn(
         t('battery.csv.ratedRange'),
         'distance',
         row => row.ratedRangeKm,
       ),
-      column.quantity(
+      builder.createQuantityColumn(
         t('battery.estimates.fullRange.label'),
         'distance',
         row => row.fullRangeKm,
       ),
-      column.quantity(
+      builder.createQuantityColumn(
         t('battery.csv.ratedConsumption'),
         'consumption',
         row => (row.kwhPerRatedKm ?? NaN) * 1000,
       ),
-      column.quantity(
+      builder.createQuantityColumn(
         t('battery.estimates.capacity.label'),
         'energy',
         row => row.capacityKwh,

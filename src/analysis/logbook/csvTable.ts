@@ -12,29 +12,30 @@ export function buildLogbookCsv(
   vin: string,
   entries: LogbookEntry[],
 ): CsvTable<LogbookEntry> {
-  const column = createColumnBuilder<LogbookEntry>(format);
+  const builder = createColumnBuilder<LogbookEntry>(format);
   const createTimeColumn = (
     header: string,
     getTime: (entry: LogbookEntry) => number | undefined,
-  ) => column.time(header, getTime, entry => entry.zone);
+  ) => builder.createTimeColumn(header, getTime, entry => entry.zone);
   const createDistanceColumn = (
     label: string,
     getKm: (entry: LogbookEntry) => number,
-  ) => column.quantity(label, 'distance', getKm, ODOMETER_DECIMALS);
+  ) =>
+    builder.createQuantityColumn(label, 'distance', getKm, ODOMETER_DECIMALS);
 
   return {
     rows: entries,
     columns: [
-      column.text(t('logbook.export.day'), entry => entry.day),
-      column.text(t('logbook.export.kind'), ({ kind }) =>
+      builder.createTextColumn(t('logbook.export.day'), entry => entry.day),
+      builder.createTextColumn(t('logbook.export.kind'), ({ kind }) =>
         t(`logbook.kinds.${kind}`),
       ),
       createTimeColumn(t('logbook.export.start'), ({ start }) => start.t),
       createTimeColumn(t('logbook.export.end'), ({ end }) => end.t),
-      column.text(t('logbook.export.from'), ({ start }) =>
+      builder.createTextColumn(t('logbook.export.from'), ({ start }) =>
         formatEndpoint(t, format, start),
       ),
-      column.text(t('logbook.export.to'), ({ end }) =>
+      builder.createTextColumn(t('logbook.export.to'), ({ end }) =>
         formatEndpoint(t, format, end),
       ),
       createDistanceColumn(
@@ -49,11 +50,14 @@ export function buildLogbookCsv(
         t('logbook.export.distance'),
         entry => entry.distanceKm,
       ),
-      column.text(t('logbook.entry.category'), entry =>
+      builder.createTextColumn(t('logbook.entry.category'), entry =>
         t(`logbook.groups.${getEntryGroup(entry)}`),
       ),
-      column.text(t('logbook.form.purpose'), ({ mark }) => mark?.purpose),
-      column.text(
+      builder.createTextColumn(
+        t('logbook.form.purpose'),
+        ({ mark }) => mark?.purpose,
+      ),
+      builder.createTextColumn(
         t('logbook.export.source'),
         ({ mark }) => mark && t(`logbook.sources.${mark.source}`),
       ),
@@ -61,14 +65,14 @@ export function buildLogbookCsv(
         t('logbook.export.markedAt'),
         ({ mark }) => mark?.markedAt,
       ),
-      column.text(t('logbook.export.dayBasis'), entry =>
+      builder.createTextColumn(t('logbook.export.dayBasis'), entry =>
         t(
           entry.isDayEstimated
             ? 'logbook.export.dayEstimated'
             : 'logbook.export.dayKnown',
         ),
       ),
-      column.text(t('logbook.export.vin'), () => vin),
+      builder.createTextColumn(t('logbook.export.vin'), () => vin),
     ],
   };
 }

@@ -165,7 +165,7 @@ export async function buildLogbookPdf(
       },
       {
         kind: 'note',
-        title: t('cost.method.title'),
+        title: t('reports.method.title'),
         text: describeLogbookMethod(t, format).join(' '),
       },
       buildDeclaration(t),

@@ -21,14 +21,18 @@ export function buildCostColumns(
   format: Format,
   { charges, money }: PeriodCosts,
 ): CsvColumn<DayRange>[] {
-  const column = createColumnBuilder<DayRange>(format);
+  const builder = createColumnBuilder<DayRange>(format);
   const summarizeDays = (days: DayRange) => summarizeCostsInDays(charges, days);
   return [
-    column.number(t('cost.title'), days => summarizeDays(days).amount, {
-      unit: money.currency,
-      decimals: money.fractionDigits,
-    }),
-    column.number(
+    builder.createNumberColumn(
+      t('cost.title'),
+      days => summarizeDays(days).amount,
+      {
+        unit: money.currency,
+        decimals: money.fractionDigits,
+      },
+    ),
+    builder.createNumberColumn(
       t('reports.unpricedCharges'),
       days => summarizeDays(days).unpricedCount,
     ),

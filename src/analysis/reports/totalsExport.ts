@@ -51,27 +51,29 @@ export function buildTotalsCsv(
   format: Format,
   { vehicle, report, costs }: TotalsContent,
 ): CsvTable<Bucket> {
-  const column = createColumnBuilder<Bucket>(format);
+  const builder = createColumnBuilder<Bucket>(format);
   const createMetricColumn = (key: MetricKey) => {
     const { quantity } = METRICS[key];
     const label = t(`reports.metrics.${key}`);
     const getValue = (bucket: Bucket) => bucket.totals[key];
     if (quantity === 'count') {
-      return column.number(label, getValue);
+      return builder.createNumberColumn(label, getValue);
     }
     if (quantity === 'duration') {
       const unit = t('reports.seconds');
-      return column.number(label, getValue, { unit, decimals: 0 });
+      return builder.createNumberColumn(label, getValue, { unit, decimals: 0 });
     }
-    return column.quantity(label, quantity, getValue);
+    return builder.createQuantityColumn(label, quantity, getValue);
   };
   return {
     columns: [
-      column.text(t('reports.csv.car'), () => format.carName(vehicle)),
-      column.text(t('reports.csv.from'), bucket => bucket.from),
-      column.text(t('reports.csv.to'), bucket => bucket.to),
+      builder.createTextColumn(t('reports.csv.car'), () =>
+        format.carName(vehicle),
+      ),
+      builder.createTextColumn(t('reports.csv.from'), bucket => bucket.from),
+      builder.createTextColumn(t('reports.csv.to'), bucket => bucket.to),
       ...METRIC_KEYS.drive.map(createMetricColumn),
-      column.quantity(
+      builder.createQuantityColumn(
         t('reports.csv.coveredDistance'),
         'distance',
         bucket => bucket.totals.coveredKm,

@@ -16,7 +16,7 @@ import { useCarSettings } from '../../hooks/useSettings';
 import type { Vehicle } from '../../types/vehicle';
 import { Caption, Card, SectionCard, StateCard } from '../common';
 import ExportButtons from '../export/ExportButtons';
-import MethodCard from '../logbook/MethodCard';
+import MethodCard from '../reports/MethodCard';
 import ChargingHabitsCard from './ChargingHabitsCard';
 import EstimatesCard from './EstimatesCard';
 import HealthCard from './HealthCard';

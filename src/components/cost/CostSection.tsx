@@ -12,7 +12,7 @@ import {
   StateCard,
   Text,
 } from '../common';
-import MethodCard from '../logbook/MethodCard';
+import MethodCard from '../reports/MethodCard';
 import PeriodSelector from '../reports/PeriodSelector';
 import type { ReportSectionProps } from '../reports/sectionProps';
 import ChargeRow from './ChargeRow';

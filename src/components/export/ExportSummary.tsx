@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { OpenRecording } from '../../analysis/openRecording';
+import { getStartTime, type OpenRecording } from '../../analysis/openRecording';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlaceTitle } from '../../hooks/usePlaces';
 import { Banner, ListCard } from '../common';
@@ -14,7 +14,7 @@ const ExportSummary = ({ recording, stats }: OpenRecording) => {
   const format = useFormat(vin);
   const carName = useCarName(vin);
   const placeTitle = usePlaceTitle(recording);
-  const start = format.dateTime(stats.fromT ?? recording.startedAt, zone);
+  const start = format.dateTime(getStartTime({ recording, stats }), zone);
   return (
     <>
       <ListCard

@@ -9,7 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLogbook } from '../../hooks/useLogbook';
 import { CATEGORIES } from '../../types/logbook';
 import { FilterPills, ListScreen, LoadedView, StateCard } from '../common';
-import MethodCard from './MethodCard';
+import MethodCard from '../reports/MethodCard';
 import type { ReportSectionProps } from '../reports/sectionProps';
 import EntryDialog from './EntryDialog';
 import EntryRow from './EntryRow';

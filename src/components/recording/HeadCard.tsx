@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { OpenRecording } from '../../analysis/openRecording';
+import { getStartTime, type OpenRecording } from '../../analysis/openRecording';
+import { formatKind } from '../../analysis/recordingLabels';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlaceTitle } from '../../hooks/usePlaces';
 import { IconButton, ListCard, MeasureText, Row, Text } from '../common';
@@ -24,13 +25,11 @@ const HeadCard = ({ recording, stats }: OpenRecording) => {
   const format = useFormat(vin);
   const figure = useFigures(stats, vin);
   const [editing, setEditing] = useState(false);
-  const from = stats.fromT ?? recording.startedAt;
+  const from = getStartTime({ recording, stats });
   const times = [from, stats.toT ?? from].map(at => format.time(at, zone));
   const carName = useCarName(vin);
   const placeTitle = usePlaceTitle(recording);
-  const kindLabel = stats.current
-    ? t('detail.chargeOn', { current: stats.current })
-    : t(`common.kinds.${kind}`);
+  const kindLabel = formatKind(t, { recording, stats });
 
   return (
     <ListCard

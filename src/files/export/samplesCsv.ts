@@ -18,46 +18,115 @@ function createColumns({
   format,
 }: ExportSource): CsvColumn<SampleRow>[] {
   const labels = i18n.t('exports.sampleColumns', { returnObjects: true });
-  const { time, number, quantity, text } =
-    createColumnBuilder<SampleRow>(format);
+  const builder = createColumnBuilder<SampleRow>(format);
   const unstreamedSource = recording.source === 'import' ? 'import' : 'poll';
   return [
-    time(
+    builder.createTimeColumn(
       labels.time,
       row => row.sample.t,
       () => recording.zone,
     ),
-    number(labels.elapsed, row => row.elapsedMs / SECOND, { unit: 's' }),
-    number(labels.latitude, row => row.sample.lat, DEGREES),
-    number(labels.longitude, row => row.sample.lon, DEGREES),
-    quantity(labels.speed, 'speed', row => row.sample.speedKmh),
-    quantity(labels.power, 'power', row => row.sample.powerKw),
-    quantity(labels.battery, 'percent', row => row.sample.soc),
-    quantity(labels.usableBattery, 'percent', row => row.sample.usableSoc),
-    quantity(labels.elevation, 'length', row => row.sample.elevationM),
-    number(labels.heading, row => row.sample.headingDeg, DEGREES),
-    quantity(
+    builder.createNumberColumn(labels.elapsed, row => row.elapsedMs / SECOND, {
+      unit: 's',
+    }),
+    builder.createNumberColumn(labels.latitude, row => row.sample.lat, DEGREES),
+    builder.createNumberColumn(
+      labels.longitude,
+      row => row.sample.lon,
+      DEGREES,
+    ),
+    builder.createQuantityColumn(
+      labels.speed,
+      'speed',
+      row => row.sample.speedKmh,
+    ),
+    builder.createQuantityColumn(
+      labels.power,
+      'power',
+      row => row.sample.powerKw,
+    ),
+    builder.createQuantityColumn(
+      labels.battery,
+      'percent',
+      row => row.sample.soc,
+    ),
+    builder.createQuantityColumn(
+      labels.usableBattery,
+      'percent',
+      row => row.sample.usableSoc,
+    ),
+    builder.createQuantityColumn(
+      labels.elevation,
+      'length',
+      row => row.sample.elevationM,
+    ),
+    builder.createNumberColumn(
+      labels.heading,
+      row => row.sample.headingDeg,
+      DEGREES,
+    ),
+    builder.createQuantityColumn(
       labels.odometer,
       'distance',
       row => row.sample.odometerKm,
       FULL_DECIMALS,
     ),
-    text(labels.gear, row => row.sample.gear),
-    quantity(labels.insideTemp, 'temperature', row => row.sample.insideTempC),
-    quantity(labels.outsideTemp, 'temperature', row => row.sample.outsideTempC),
-    quantity(labels.ratedRange, 'distance', row => row.sample.ratedRangeKm),
-    quantity(labels.energyAdded, 'energy', row => row.sample.energyAddedKwh),
-    quantity(labels.rangeAdded, 'distance', row => row.sample.rangeAddedKm),
-    text(labels.chargingState, row => row.sample.chargingState),
-    quantity(labels.chargerPower, 'power', row => row.sample.chargerPowerKw),
-    quantity(labels.chargerVoltage, 'voltage', row => row.sample.chargerVolts),
-    quantity(labels.chargerCurrent, 'current', row => row.sample.chargerAmps),
-    number(labels.chargerPhases, row => row.sample.chargerPhases),
-    text(labels.chargerType, row => row.sample.current),
-    text(labels.source, row =>
+    builder.createTextColumn(labels.gear, row => row.sample.gear),
+    builder.createQuantityColumn(
+      labels.insideTemp,
+      'temperature',
+      row => row.sample.insideTempC,
+    ),
+    builder.createQuantityColumn(
+      labels.outsideTemp,
+      'temperature',
+      row => row.sample.outsideTempC,
+    ),
+    builder.createQuantityColumn(
+      labels.ratedRange,
+      'distance',
+      row => row.sample.ratedRangeKm,
+    ),
+    builder.createQuantityColumn(
+      labels.energyAdded,
+      'energy',
+      row => row.sample.energyAddedKwh,
+    ),
+    builder.createQuantityColumn(
+      labels.rangeAdded,
+      'distance',
+      row => row.sample.rangeAddedKm,
+    ),
+    builder.createTextColumn(
+      labels.chargingState,
+      row => row.sample.chargingState,
+    ),
+    builder.createQuantityColumn(
+      labels.chargerPower,
+      'power',
+      row => row.sample.chargerPowerKw,
+    ),
+    builder.createQuantityColumn(
+      labels.chargerVoltage,
+      'voltage',
+      row => row.sample.chargerVolts,
+    ),
+    builder.createQuantityColumn(
+      labels.chargerCurrent,
+      'current',
+      row => row.sample.chargerAmps,
+    ),
+    builder.createNumberColumn(
+      labels.chargerPhases,
+      row => row.sample.chargerPhases,
+    ),
+    builder.createTextColumn(labels.chargerType, row => row.sample.current),
+    builder.createTextColumn(labels.source, row =>
       row.sample.coarse ? 'stream' : unstreamedSource,
     ),
-    number(labels.afterGap, row => (row.isAfterGap ? 1 : 0)),
+    builder.createNumberColumn(labels.afterGap, row =>
+      row.isAfterGap ? 1 : 0,
+    ),
   ];
 }
 

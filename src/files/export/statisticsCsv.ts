@@ -13,7 +13,7 @@ export function buildStatisticsTable(
 ): CsvTable<Recording> {
   const { recording, stats, carName, places, format } = source;
   const labels = i18n.t('exports.statisticsColumns', { returnObjects: true });
-  const column = createColumnBuilder<Recording>(format);
+  const builder = createColumnBuilder<Recording>(format);
   const getZone = (row: Recording) => row.zone;
 
   const figures = FIGURE_KEYS[recording.kind].map(key =>
@@ -21,8 +21,8 @@ export function buildStatisticsTable(
   );
   const figureColumns = figures.map(({ label, quantity, value }) =>
     quantity === 'duration'
-      ? column.number(label, () => value, { unit: 's' })
-      : column.quantity(label, quantity, () => value),
+      ? builder.createNumberColumn(label, () => value, { unit: 's' })
+      : builder.createQuantityColumn(label, quantity, () => value),
   );
   const remarks = figures
     .filter(figure => figure.note)
@@ -31,24 +31,32 @@ export function buildStatisticsTable(
   return {
     rows: [recording],
     columns: [
-      column.text(labels.car, () => carName),
-      column.text(labels.kind, row => row.kind),
-      column.time(labels.start, () => getStartTime(source), getZone),
-      column.time(labels.end, row => stats.toT ?? row.endedAt, getZone),
-      column.text(
+      builder.createTextColumn(labels.car, () => carName),
+      builder.createTextColumn(labels.kind, row => row.kind),
+      builder.createTimeColumn(
+        labels.start,
+        () => getStartTime(source),
+        getZone,
+      ),
+      builder.createTimeColumn(
+        labels.end,
+        row => stats.toT ?? row.endedAt,
+        getZone,
+      ),
+      builder.createTextColumn(
         labels.startPlace,
         () => findPlace(places, stats.startPosition)?.name,
       ),
-      column.text(
+      builder.createTextColumn(
         labels.endPlace,
         () => findPlace(places, stats.endPosition)?.name,
       ),
       ...figureColumns,
-      column.number(labels.sampleCount, row => row.sampleCount),
-      column.text(labels.source, row => row.source),
-      column.text(labels.status, row => row.status),
-      column.text(labels.remarks, () => remarks.join(' ')),
-      column.text(labels.note, row => row.note),
+      builder.createNumberColumn(labels.sampleCount, row => row.sampleCount),
+      builder.createTextColumn(labels.source, row => row.source),
+      builder.createTextColumn(labels.status, row => row.status),
+      builder.createTextColumn(labels.remarks, () => remarks.join(' ')),
+      builder.createTextColumn(labels.note, row => row.note),
     ],
   };
 }

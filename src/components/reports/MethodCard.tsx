@@ -5,7 +5,7 @@ const MethodCard = ({ paragraphs }: { paragraphs: string[] }) => {
   const { t } = useTranslation();
   return (
     <CollapsibleCard
-      title={t('cost.method.title')}
+      title={t('reports.method.title')}
       icon="circle-info"
       hue="sky"
     >
