@@ -6,7 +6,7 @@ import type { SharedClock } from './sharedClock';
 const STORE = 'entries';
 
 /** The SQLite file, then each batch written since. */
-type Entries = [file?: Uint8Array, ...batches: Statement[][]];
+type Entries = [file?: Blob, ...batches: Statement[][]];
 
 const resultOf = <T>(request: IDBRequest<T>) =>
   new Promise<T>((resolve, reject) => {
@@ -38,7 +38,8 @@ async function openDisk() {
     replace: (file: Uint8Array) =>
       write(store => {
         store.clear();
-        store.add(file);
+        // IndexedDB limits the size of a typed array, but not of a Blob.
+        store.add(new Blob([file.slice()]));
       }),
   };
 }
@@ -56,7 +57,9 @@ export async function openStoredDatabase(
     openDisk(),
   ]);
   const [file, ...journal] = await disk.read();
-  const database = new sqlJs.Database(file);
+  const database = new sqlJs.Database(
+    file && new Uint8Array(await file.arrayBuffer()),
+  );
   const driver = sqlJsDriver(database);
   const saveFile = () => clock.waitFor(disk.replace(database.export()));
 
