@@ -11,7 +11,6 @@ import { clamp, isKnown } from '../../utils/numbers';
 import { Icon, MeasureText, Text } from '../common';
 import { spokenAsOne } from '../common/figure';
 import type { ReplayProps } from './replayProps';
-import SteadyText from './SteadyText';
 
 const SWEEP_DEG = 270;
 const ARC_RADIUS = 44;
@@ -90,11 +89,7 @@ const Dial = ({ open: { recording, stats }, store }: ReplayProps) => {
         </Svg>
         <View style={styles.reading}>
           <Icon name={isDrive ? 'route' : 'bolt'} size={16} color="green" />
-          {isKnown(percent) ? (
-            <SteadyText variant="reading">{text}</SteadyText>
-          ) : (
-            <MeasureText variant="reading" measure={text} />
-          )}
+          <MeasureText variant="reading" measure={text} />
           <Text variant="label" color="muted">
             {label}
           </Text>
