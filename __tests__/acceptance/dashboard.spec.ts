@@ -94,17 +94,23 @@ test('acceptance 10: offline, the last reading shows with its age and controls a
   expect(control.commands(vin)).toEqual([]);
 });
 
-test('the Dashboard names what is open, and a tyre with no reading', async ({
+test('the Dashboard names an open trunk', async ({ page, app, control }) => {
+  control.set(vin, { rearTrunkOpen: true });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.startWith(CARS.s);
+  await expect(page.getByText('Rear trunk open')).toBeVisible();
+  await app.expectAccessible();
+});
+
+test('a tyre with no reading is not available', async ({
   page,
   app,
   control,
 }) => {
-  control.set(vin, { rearTrunkOpen: true, tyresBar: [2.9, null, 2.9, 2.8] });
+  control.set(vin, { tyresBar: [2.9, null, 2.9, 2.8] });
   await app.startWith(CARS.s);
-  await expect(page.getByText('Rear trunk open')).toBeVisible();
   await expect(getTile(page, 'Front right: not available')).toBeVisible();
   await expect(getTile(page, 'Rear right: 2.80 bar')).toBeVisible();
-  await page.emulateMedia({ colorScheme: 'dark' });
   await app.expectAccessible();
 });
 

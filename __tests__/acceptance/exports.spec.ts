@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { driveSamples } from '../../dev/demo/samples';
-import { MINUTE } from '../../src/utils/clock';
+import { SECOND } from '../../src/utils/clock';
 import { CARS, expect, test } from './support';
 import { getButton, pressButton } from './support/locators';
 import { openSeededRecording, readStoredSamples } from './support/recordings';
@@ -17,7 +17,7 @@ test('acceptance 9: the samples CSV has a header row and one row per sample', as
   await pressButton(page, 'Start recording');
   await pressButton(page, 'Continue');
   await expect(getButton(page, 'Stop')).toBeVisible();
-  await phone.advance(2 * MINUTE);
+  await phone.advance(20 * SECOND);
   await pressButton(page, 'Stop');
   await page.getByRole('button', { name: /^Drive/ }).click();
 

@@ -1,5 +1,6 @@
 import { steadyDrive } from '../support/samples';
 import { expect, test } from './support';
+import { getGroup } from './support/locators';
 import { openSeededRecording } from './support/recordings';
 
 /** Twenty minutes at 72 km/h, with one peak at 5:00 and no samples from 10:00 to 15:00. */
@@ -33,7 +34,7 @@ test('the detail screen shows the figures of a drive with a gap', async ({
     'Consumption: 244 Wh/km, Approximate',
     'Climb: not available',
   ]) {
-    await expect(page.getByRole('group', { name, exact: true })).toBeVisible();
+    await expect(getGroup(page, name)).toBeVisible();
   }
   await expect(page.getByText('No data for 5 min')).toBeVisible();
   await app.expectAccessible();
@@ -77,6 +78,6 @@ test('a chart’s line is aligned with its axes, also after a rotation', async (
       // The plot is 150 px high, so the peak of 140 km/h is 10 px below the rule.
       expect(Math.abs(line.top - rule.y - 10)).toBeLessThan(1);
       expect(Math.abs(line.right - rule.x - rule.width)).toBeLessThan(1);
-    }).toPass({ timeout: 10_000 });
+    }).toPass();
   }
 });

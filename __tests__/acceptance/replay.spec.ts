@@ -1,11 +1,7 @@
 import { chargeSamples, driveSamples } from '../../dev/demo/samples';
 import { expect, test } from './support';
+import { getGroup, getRadio, pressButton } from './support/locators';
 import { openSeededRecording, readStoredSamples } from './support/recordings';
-
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-const getTile = (page, name) => page.getByRole('group', { name, exact: true });
 
 const readElapsedSeconds = async page =>
   Number(await page.getByRole('slider').getAttribute('aria-valuenow'));
@@ -64,10 +60,10 @@ const expectDriveInSync = (page, replay) =>
       `Battery: ${sample.soc} %`,
       `Elevation: ${sample.elevationM} m`,
     ]) {
-      expect(await getTile(page, name).count(), name).toBe(1);
+      expect(await getGroup(page, name).count(), name).toBe(1);
     }
     await expectMarkerAt(page, replay.stats, sample);
-  }).toPass({ timeout: 10_000 });
+  }).toPass();
 
 test('acceptance 8: at 4×, marker and values advance in sync with the timeline', async ({
   page,
@@ -75,7 +71,8 @@ test('acceptance 8: at 4×, marker and values advance in sync with the timeline'
 }) => {
   const replay = await openReplay({ page, app }, driveSamples({ minutes: 3 }));
   const marker = page.getByTestId('car-mark');
-  await page.getByRole('radio', { name: '4×' }).click();
+  await getRadio(page, '4×').click();
+  await expect(getRadio(page, '4×')).toBeChecked();
 
   for (const targetSeconds of [12, 24]) {
     const pausedStyle = await marker.getAttribute('style');
@@ -114,7 +111,7 @@ test('a highlight jumps to the sample with the peak power', async ({
   await page
     .getByRole('menuitem', { name: `Peak power, ${peakKw} kW` })
     .click();
-  await expect(getTile(page, `Power: ${peakKw} kW`)).toBeVisible();
+  await expect(getGroup(page, `Power: ${peakKw} kW`)).toBeVisible();
 });
 
 test('a charge replays its power, battery level and energy added', async ({
@@ -132,11 +129,11 @@ test('a charge replays its power, battery level and energy added', async ({
     page,
     replay,
   );
-  await expect(getTile(page, `Power: ${chargerPowerKw} kW`)).toBeVisible();
+  await expect(getGroup(page, `Power: ${chargerPowerKw} kW`)).toBeVisible();
   await expect(
-    getTile(page, `Battery: ${soc} %, From 20 % to 80 %`),
+    getGroup(page, `Battery: ${soc} %, From 20 % to 80 %`),
   ).toBeVisible();
   await expect(
-    getTile(page, `Added so far: ${energyAddedKwh.toFixed(2)} kWh`),
+    getGroup(page, `Added so far: ${energyAddedKwh.toFixed(2)} kWh`),
   ).toBeVisible();
 });

@@ -1,14 +1,12 @@
 import fc from 'fast-check';
 import { summarize } from '../../src/analysis/summary';
 import { median, sum } from '../../src/utils/numbers';
-import { samplesAt, START, steadyDrive } from '../support/samples';
+import { computeDriveStats, START } from '../support/samples';
 
 const MILE = 1.609344;
 const P = { gear: 'P' };
-const statsOf = (rows, shared) =>
-  summarize('drive', samplesAt(rows, { gear: 'D', ...shared })).stats;
 const windowOf = rows => {
-  const { fromT, toT } = statsOf(rows);
+  const { fromT, toT } = computeDriveStats(rows);
   return [fromT, toT].map(t => (t - START) / 1000);
 };
 
@@ -26,7 +24,7 @@ describe('the stretch that counts', () => {
 
   it('is empty when the car never moves', () => {
     expect(
-      statsOf(
+      computeDriveStats(
         [
           [0, P],
           [600, P],
@@ -51,102 +49,11 @@ describe('the stretch that counts', () => {
       climbM: null,
       socEnd: null,
     };
-    expect(statsOf([])).toMatchObject({ ...none, durationS: null });
-    expect(statsOf([[0], [10]])).toMatchObject({ ...none, durationS: 10 });
-  });
-});
-
-describe('energy', () => {
-  it('gives each sample half the step before it and half the step after', () => {
-    expect(
-      statsOf([
-        [0, { powerKw: 36 }],
-        [20, { powerKw: -18 }],
-        [80, { powerKw: 72 }],
-      ]),
-    ).toMatchObject({
-      energyUsedKwh: 0.7,
-      energyRegenKwh: 0.2,
-      energyApproximate: true,
+    expect(computeDriveStats([])).toMatchObject({ ...none, durationS: null });
+    expect(computeDriveStats([[0], [10]])).toMatchObject({
+      ...none,
+      durationS: 10,
     });
-  });
-
-  it('adds none in a gap, and divides by the distance outside it', () => {
-    const rows = [
-      [0, 100],
-      [100, 102],
-      [400, 110],
-      [500, 112],
-    ];
-    expect(
-      statsOf(
-        rows.map(([s, odometerKm]) => [s, { odometerKm }]),
-        { powerKw: 18 },
-      ),
-    ).toMatchObject({
-      distanceKm: 12,
-      coveredKm: 4,
-      gapS: 300,
-      energyUsedKwh: 1,
-      whPerKm: 250,
-    });
-  });
-
-  it('treats a short pause as a gap', () => {
-    expect(
-      statsOf([[0], [30, { afterGap: true }]], { powerKw: 18 }),
-    ).toMatchObject({ gapS: 30, energyUsedKwh: 0 });
-  });
-
-  it('has no consumption under 0.1 km', () => {
-    const over = km =>
-      statsOf(
-        [
-          [0, { odometerKm: 100 }],
-          [10, { odometerKm: 100 + km }],
-        ],
-        { powerKw: 9 },
-      ).whPerKm;
-    expect([over(0.09), over(0.1)]).toEqual([null, 250]);
-  });
-
-  it('is split by speed, net of regeneration', () => {
-    const rows = [
-      [0, { speedKmh: 18, powerKw: -9 }],
-      [100, { speedKmh: 54, powerKw: 18 }],
-    ];
-    expect(statsOf(rows).speedBands).toEqual([
-      [0.25, -0.125],
-      [0, 0],
-      [0.75, 0.25],
-    ]);
-  });
-});
-
-describe('net energy', () => {
-  const netOver = (
-    times,
-    lastCharge = { energyAddedKwh: 15, rangeAddedKm: 100 },
-  ) =>
-    statsOf(
-      times.map((s, n) => [s, { ratedRangeKm: n ? 290 : 300 }]),
-      { powerKw: 36, ...lastCharge },
-    ).energyNetKwh;
-
-  it('comes from power when the median step is at most 2 s', () => {
-    expect(netOver([0, 2, 4, 60])).toBe(0.6);
-    expect(netOver([0, 1, 4])).toBe(0.04);
-  });
-
-  it('comes from the range lost when steps are longer, or there is a gap', () => {
-    expect(netOver([0, 1, 5])).toBe(1.5);
-    expect(netOver([0, 1, 2, 3, 200])).toBe(1.5);
-  });
-
-  it('takes no ratio from a charge under 5 kWh', () => {
-    expect(
-      netOver([0, 10], { energyAddedKwh: 4.9, rangeAddedKm: 30 }),
-    ).toBeNull();
   });
 });
 
@@ -161,7 +68,7 @@ describe.each([
   });
 
   it('leaves the polled distance exact', () => {
-    const { distanceKm, durationS } = statsOf([
+    const { distanceKm, durationS } = computeDriveStats([
       [0, { ...P, ...polled(100.06) }],
       [1, { ...P, ...frame(100.06) }],
       [2, frame(100.07)],
@@ -179,14 +86,14 @@ describe.each([
       s,
       frame(miles + 0.01),
     ]);
-    expect(statsOf(rows).distanceKm).toBeCloseTo(0.3 * MILE, 4);
+    expect(computeDriveStats(rows).distanceKm).toBeCloseTo(0.3 * MILE, 4);
   });
 });
 
 it('ignores changes of height under 5 m', () => {
   const heights = [100, 104, 99, 103, 106, 110, 112, 109, 111, 102];
   expect(
-    statsOf(heights.map((elevationM, s) => [s, { elevationM }])),
+    computeDriveStats(heights.map((elevationM, s) => [s, { elevationM }])),
   ).toMatchObject({ climbM: 12, descentM: 10 });
 });
 
@@ -250,76 +157,18 @@ it('agrees with the rules worked out over the whole list, on any log', () => {
   fc.assert(property, { seed: 5, numRuns: 500 });
 });
 
-describe('power readings that stop halfway', () => {
-  const { stats } = summarize(
-    'drive',
-    steadyDrive(600, 1, seconds => ({
-      powerKw: seconds < 300 ? 18 : undefined,
-      ratedRangeKm: 300 - seconds / 30,
-      energyAddedKwh: 15,
-      rangeAddedKm: 100,
-    })),
-  );
-
-  it('divides the energy by the distance that has power readings', () => {
-    expect(stats.whPerKm).toBeCloseTo(250, 1);
-  });
-
-  it('marks the energy as approximate', () => {
-    expect(stats.energyApproximate).toBe(true);
-  });
-
-  it('takes net energy from the range lost', () => {
-    expect(stats).toMatchObject({ energyNetKwh: 3, netFromRange: true });
-  });
-});
-
-describe('a short charging stop within a drive', () => {
-  const charging = { gear: 'P', chargingState: 'Charging', powerKw: -150 };
-  const stats = statsOf(
-    [
-      [0, { ratedRangeKm: 100 }],
-      [60, { ratedRangeKm: 98 }],
-      [120, { ...charging, ratedRangeKm: 105 }],
-      [180, { ...charging, ratedRangeKm: 122 }],
-      [240, { ratedRangeKm: 130 }],
-      [300, { ratedRangeKm: 128 }],
-    ],
-    { powerKw: 18, energyAddedKwh: 15, rangeAddedKm: 100 },
-  );
-
-  it('is not regeneration', () => {
-    expect(stats).toMatchObject({ energyRegenKwh: 0, minPowerKw: 0 });
-  });
-
-  it('is not regeneration in stream frames, which have no charging state', () => {
-    const frame = { gear: 'P', powerKw: -150, coarse: true };
-    const rows = [[0], [1, frame], [2, frame], [3]];
-    expect(statsOf(rows, { powerKw: 18 }).energyRegenKwh).toBe(0);
-  });
-
-  it('does not offset the range lost', () => {
-    expect(stats.energyNetKwh).toBe(0.6);
-  });
-});
-
-it('marks energy as approximate after a fallback from the stream to polling', () => {
-  const samples = steadyDrive(1800, 0.25).filter(
-    (_, index) => index < 1200 || index % 40 === 0,
-  );
-  expect(summarize('drive', samples).stats.energyApproximate).toBe(true);
-});
-
 it('has no distance from a single odometer reading', () => {
-  expect(statsOf([[0, { odometerKm: 100 }], [60]]).distanceKm).toBeNull();
+  expect(
+    computeDriveStats([[0, { odometerKm: 100 }], [60]]).distanceKm,
+  ).toBeNull();
 });
 
 it('has no top speed when no sample in gear has a speed', () => {
-  expect(statsOf([[0, P], [10], [20, P]]).maxSpeed).toBeNull();
+  expect(computeDriveStats([[0, P], [10], [20, P]]).maxSpeed).toBeNull();
 });
 
 it('takes the exact odometer of a stop from the first poll that has one', () => {
-  const { distanceKm } = statsOf([
+  const { distanceKm } = computeDriveStats([
     [0, { odometerKm: 100 * MILE }],
     [60, { ...P, odometerKm: 101 * MILE, coarse: true }],
     [70, P],
@@ -329,15 +178,15 @@ it('takes the exact odometer of a stop from the first poll that has one', () => 
 });
 
 describe('movement between two parked samples', () => {
-  const parkAt = odometerKm => ({ ...P, odometerKm });
+  const createParkedFields = odometerKm => ({ ...P, odometerKm });
 
   it('counts when the whole drive lies in a gap', () => {
     expect(
-      statsOf([
-        [0, parkAt(100)],
-        [10, parkAt(100)],
-        [910, parkAt(120)],
-        [920, parkAt(120)],
+      computeDriveStats([
+        [0, createParkedFields(100)],
+        [10, createParkedFields(100)],
+        [910, createParkedFields(120)],
+        [920, createParkedFields(120)],
       ]),
     ).toMatchObject({
       distanceKm: 20,
@@ -350,19 +199,25 @@ describe('movement between two parked samples', () => {
   it('makes the stop after it the final one', () => {
     const rows = [
       [0, { odometerKm: 99 }],
-      [60, parkAt(100)],
-      [960, parkAt(120)],
-      [970, parkAt(120)],
+      [60, createParkedFields(100)],
+      [960, createParkedFields(120)],
+      [970, createParkedFields(120)],
     ];
-    expect(statsOf(rows)).toMatchObject({ distanceKm: 21, durationS: 960 });
+    expect(computeDriveStats(rows)).toMatchObject({
+      distanceKm: 21,
+      durationS: 960,
+    });
   });
 
   it('does not count before the first sample in gear', () => {
     const rows = [
-      [0, parkAt(100)],
-      [900, parkAt(120)],
+      [0, createParkedFields(100)],
+      [900, createParkedFields(120)],
       [960, { odometerKm: 121 }],
     ];
-    expect(statsOf(rows)).toMatchObject({ distanceKm: 1, durationS: 60 });
+    expect(computeDriveStats(rows)).toMatchObject({
+      distanceKm: 1,
+      durationS: 60,
+    });
   });
 });

@@ -4,7 +4,7 @@ import { rowsOf } from '../../src/analysis/rawData/rows';
 import { buildTree } from '../../src/analysis/rawData/tree';
 import { FURTHER_GROUPS } from '../../src/commands/catalogue';
 import { referenceFiles, referenceText } from '../support/reference';
-import { advance, aWorldWithCar, renderApp } from '../support/renderApp';
+import { aWorldWithCar, pressByText, renderApp } from '../support/renderApp';
 import { S } from '../support/world';
 
 const REPLY_DIRECTORY = 'replies/vehicle_data';
@@ -44,11 +44,6 @@ describe.each(referenceFiles(REPLY_DIRECTORY))('%s', file => {
   const chargeState = reply.response.charge_state;
   let world;
 
-  async function pressText(label) {
-    fireEvent.press(screen.getAllByText(label)[0]);
-    await advance(world);
-  }
-
   beforeEach(async () => {
     world = await aWorldWithCar();
     world.control.serveData(S, text);
@@ -71,7 +66,7 @@ describe.each(referenceFiles(REPLY_DIRECTORY))('%s', file => {
   });
 
   test('Controls renders every group', async () => {
-    await pressText('Controls');
+    await pressByText(world, 'Controls');
     for (const { id } of FURTHER_GROUPS) {
       const title = world.services.t(`controls.groups.${id}`);
       screen.queryAllByText(title).forEach(header => fireEvent.press(header));
@@ -85,8 +80,8 @@ describe.each(referenceFiles(REPLY_DIRECTORY))('%s', file => {
   });
 
   test('Raw data lists every value', async () => {
-    await pressText('Raw data');
-    await pressText('charge_state');
+    await pressByText(world, 'Raw data');
+    await pressByText(world, 'charge_state');
 
     expect(
       screen.getByText(new RegExp(`^${countLeaves(reply)} values`)),

@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import { dependencies } from '../../package.json';
+import { createTempDirectory } from '../support/cli';
 
 const BUILD_TIMEOUT_MS = 900_000;
 
@@ -15,9 +15,7 @@ const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_BINARY_DI
 
 const DEV_ONLY_SOURCE = /^(dev|bench|__tests__)\b|react-native-web|sql\.js/;
 
-const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'odowatt-'));
-
-afterAll(() => fs.rmSync(outputDirectory, { recursive: true }));
+const outputDirectory = createTempDirectory();
 
 const runReactNativeCli = (...args) =>
   execFileSync(

@@ -2,32 +2,36 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE } from '../../src/utils/clock';
 import { setUpExport } from '../support/exports';
 import { parseCsv } from '../support/parsers';
-import { advance, aWorldWithCar, renderApp } from '../support/renderApp';
+import {
+  advance,
+  aWorldWithCar,
+  pressByRole,
+  renderApp,
+} from '../support/renderApp';
 import { steadyDrive } from '../support/samples';
 import { S } from '../support/world';
-
-async function press(world, role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advance(world);
-}
 
 /** Opens the Export screen of a stored drive, signed out. */
 async function openExportScreen(samples = steadyDrive(600)) {
   const { world } = await setUpExport(samples);
   await world.relaunch();
   await renderApp(world);
-  await press(world, 'button', /recordings/i);
-  await press(world, 'button', /^Drive/);
-  await press(world, 'button', 'Export');
+  await pressByRole(world, 'button', /recordings/i);
+  await pressByRole(world, 'button', /^Drive/);
+  await pressByRole(world, 'button', 'Export');
   await screen.findByRole('radio', { name: /CSV samples/ });
   return world;
 }
 
-/** Suspends the next job at its first step. Returns a function that resumes it. */
-function suspendNextJob(world) {
+/** Suspends the next export before it creates its file. Returns a function that resumes it. */
+function suspendNextExport(world) {
   let resume;
   const resumed = new Promise(resolve => (resume = resolve));
-  jest.spyOn(world.ports.device, 'nextTurn').mockReturnValueOnce(resumed);
+  const { create } = world.files;
+  jest.spyOn(world.files, 'create').mockImplementationOnce(async name => {
+    await resumed;
+    return create(name);
+  });
   return async () => {
     resume();
     await advance(world);
@@ -36,8 +40,8 @@ function suspendNextJob(world) {
 
 test('the chosen format is shared while signed out', async () => {
   const world = await openExportScreen();
-  await press(world, 'radio', /GPX route/);
-  await press(world, 'button', 'Share GPX');
+  await pressByRole(world, 'radio', /GPX route/);
+  await pressByRole(world, 'button', 'Share GPX');
   expect(world.owner.shared).toMatchObject([
     { mimeType: 'application/gpx+xml' },
   ]);
@@ -57,14 +61,14 @@ test.each(['Cancel', 'Back'])(
   '%s during an export shares nothing and leaves no file',
   async button => {
     const world = await openExportScreen();
-    const resumeJob = suspendNextJob(world);
-    await press(world, 'button', 'Share CSV');
+    const resumeExport = suspendNextExport(world);
+    await pressByRole(world, 'button', 'Share CSV');
     expect(
       screen.getByRole('progressbar', { name: 'Preparing the file' }),
     ).toBeOnTheScreen();
 
-    await press(world, 'button', button);
-    await resumeJob();
+    await pressByRole(world, 'button', button);
+    await resumeExport();
     expect(world.owner.shared).toEqual([]);
     expect(world.files.names()).toEqual([]);
   },
@@ -73,12 +77,12 @@ test.each(['Cancel', 'Back'])(
 test('a failed write is shown, and the export can be repeated', async () => {
   const world = await openExportScreen();
   jest.spyOn(world.files, 'create').mockRejectedValueOnce(new Error('ENOSPC'));
-  await press(world, 'button', 'Share CSV');
+  await pressByRole(world, 'button', 'Share CSV');
   expect(
     await screen.findByText('The file could not be made'),
   ).toBeOnTheScreen();
 
-  await press(world, 'button', 'Share CSV');
+  await pressByRole(world, 'button', 'Share CSV');
   expect(world.owner.shared).toHaveLength(1);
 });
 
@@ -91,9 +95,9 @@ test('a running recording exports as many rows as the screen announces', async (
   await recorder.getState().pause(S);
   await renderApp(world);
   fireEvent.press(screen.getAllByText('Recordings').at(-1));
-  await press(world, 'button', 'Details');
-  await press(world, 'button', 'Export');
-  await press(world, 'button', 'Share CSV');
+  await pressByRole(world, 'button', 'Details');
+  await pressByRole(world, 'button', 'Export');
+  await pressByRole(world, 'button', 'Share CSV');
 
   const rows = parseCsv(Buffer.from(world.owner.shared[0].bytes).toString());
   expect(

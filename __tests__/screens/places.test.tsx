@@ -1,23 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { metresBetween } from '../../src/utils/geo';
 import { createPlace } from '../support/logbook';
-import { advance, aWorldWithCar, renderApp } from '../support/renderApp';
+import { aWorldWithCar, pressByText, renderApp } from '../support/renderApp';
 
 const PLACE = createPlace({ name: 'Depot', radiusM: 300 });
 
 let world;
-
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
-  await advance(world);
-}
 
 beforeEach(async () => {
   world = await aWorldWithCar();
   await world.services.database.places.save(PLACE);
   await renderApp(world);
   for (const text of ['Reports', 'Logbook', 'Places', PLACE.name]) {
-    await pressText(text);
+    await pressByText(world, text);
   }
 });
 
@@ -30,7 +25,7 @@ test("the native map receives a circle of the place's radius", () => {
 test('a failed save shows an error and keeps the typed name', async () => {
   fireEvent.changeText(screen.getByLabelText('Name'), 'Warehouse');
   world.faults.writes = true;
-  await pressText('Save');
+  await pressByText(world, 'Save');
   expect(
     await screen.findByText(world.services.t('errors.unknown')),
   ).toBeTruthy();

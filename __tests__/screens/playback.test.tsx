@@ -5,8 +5,6 @@ import { usePlayback } from '../../src/hooks/usePlayback';
 
 const DURATION_MS = 600_000;
 
-beforeAll(() => jest.useFakeTimers());
-
 const advanceTime = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function startPlayback({ rate = 1, gap = null } = {}) {

@@ -1,4 +1,10 @@
-import { act, configure, render } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { View } from 'react-native';
 import App from '../../src/App';
 import { aWorld, S, Y } from './world';
@@ -13,6 +19,19 @@ const inspectableViews = {
 
 /** Moves the world's clock, and lets the screens follow. */
 export const advance = (world, ms = 0) => act(() => world.clock.advance(ms));
+
+/** Presses the first element that shows `text`, and flushes the work that it starts. */
+export async function pressByText(world, text) {
+  const [element] = await screen.findAllByText(text);
+  fireEvent.press(element);
+  await advance(world);
+}
+
+/** Presses the element with this `role` and `name`, and flushes the work that it starts. */
+export async function pressByRole(world, role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advance(world);
+}
 
 /** Draws the whole app over a world's running services. */
 export async function renderApp(world, views = {}) {

@@ -7,6 +7,10 @@ export const START = Date.parse('2026-06-01T08:00:00Z');
 export const samplesAt = (rows, shared = {}) =>
   rows.map(([s, fields]) => ({ t: START + s * 1000, ...shared, ...fields }));
 
+/** The statistics of a drive from `samplesAt` rows. The gear defaults to D. */
+export const computeDriveStats = (rows, shared) =>
+  summarize('drive', samplesAt(rows, { gear: 'D', ...shared })).stats;
+
 /** North-east at 72 km/h and 18 kW, so 20 m and 5 Wh each second. */
 export const steadyDrive = (seconds, stepS = 1, changes = () => ({})) =>
   Array.from({ length: seconds / stepS + 1 }, (_, n) => n * stepS).map(s => ({

@@ -182,15 +182,15 @@ describe('any tariff, across midnight and clock changes', () => {
 });
 
 describe('a charge is unpriced, not free', () => {
-  const withStats = changes => ({
+  const overrideStats = changes => ({
     ...NOON_CHARGE,
     stats: { ...NOON_CHARGE.stats, ...changes },
   });
   const tariffs = [createFlatTariff(0.3)];
 
   it.each([
-    ['noPosition', withStats({ startPosition: null }), tariffs],
-    ['noPlace', withStats({ startPosition: { lat: 1, lon: 1 } }), tariffs],
+    ['noPosition', overrideStats({ startPosition: null }), tariffs],
+    ['noPlace', overrideStats({ startPosition: { lat: 1, lon: 1 } }), tariffs],
     ['noTariff', NOON_CHARGE, []],
     [
       'beforeTariff',
@@ -199,7 +199,7 @@ describe('a charge is unpriced, not free', () => {
     ],
     [
       'noEnergy',
-      withStats({ energyAddedKwh: null, addedByQuarterKwh: [] }),
+      overrideStats({ energyAddedKwh: null, addedByQuarterKwh: [] }),
       tariffs,
     ],
   ])('with the reason %s', (reason, charge, placeTariffs) => {
