@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useCramped } from '../../hooks/useCramped';
 import { useFormat } from '../../hooks/useFormat';
@@ -23,7 +24,8 @@ type Figure = [name: keyof typeof TILE_STYLES, measure: Measure | string];
 
 /** While no readings arrive, statistics replace the speed and power of the last one. */
 function listFigures(
-  { recording, latest, trouble }: LiveRecording,
+  t: TFunction,
+  { recording, latest, phase, trouble }: LiveRecording,
   format: Format,
 ): Figure[] {
   const { kind, stats, status } = recording;
@@ -44,11 +46,16 @@ function listFigures(
       ['current', stats.current ?? format.number(null)],
     ];
   }
+  // A parked car reports no speed.
+  const speed =
+    phase === 'parked'
+      ? t('dashboard.parked')
+      : format.measure('speed', latest?.speedKmh);
   return [
     duration,
     isStale
       ? ['topSpeed', format.measure('speed', stats.maxSpeed)]
-      : ['speed', format.measure('speed', latest?.speedKmh)],
+      : ['speed', speed],
     isStale ? peak : ['power', format.measure('power', latest?.powerKw)],
     battery,
     ['energy', format.measure('energy', stats.energyUsedKwh)],
@@ -66,7 +73,7 @@ const LiveFigures = ({ live }: Props) => {
   const columnCount = useCramped() ? 2 : 3;
   return (
     <TileGrid columns={columnCount}>
-      {listFigures(live, format).map(([name, measure]) => (
+      {listFigures(t, live, format).map(([name, measure]) => (
         <MetricTile
           key={name}
           label={t(`recordings.live.${name}`)}
