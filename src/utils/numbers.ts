@@ -15,6 +15,15 @@ export const round = (value: number, digits = 0): number =>
 export const sum = (values: number[]): number =>
   values.reduce((total, value) => total + value, 0);
 
+/** Rounds `terms` to `digits` decimals so that they add up to their rounded sum. */
+export function roundPreservingSum(terms: number[], digits = 0): number[] {
+  const roundPrefixSum = (length: number) =>
+    round(sum(terms.slice(0, length)), digits);
+  return terms.map((_, index) =>
+    round(roundPrefixSum(index + 1) - roundPrefixSum(index), digits),
+  );
+}
+
 /** The linearly interpolated quantile at `fraction` (0 to 1). NaN if `values` is empty. */
 export function quantile(values: number[], fraction: number): number {
   // A typed array sorts numerically without a comparator, which is slow on Hermes.

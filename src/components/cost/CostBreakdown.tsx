@@ -9,6 +9,7 @@ import { useMoneyFormat } from '../../hooks/useCost';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import { space } from '../../theme';
+import { roundPreservingSum } from '../../utils/numbers';
 import { Caption, Row, Text, Tile } from '../common';
 
 /** A charge's cost, with each term of its sum. */
@@ -41,6 +42,10 @@ const CostBreakdown = ({ cost }: { cost: ChargeCost }) => {
       });
     }
   }
+  const amounts = roundPreservingSum(
+    terms.map(term => term.amount),
+    money.fractionDigits,
+  ).map(money.formatAmount);
 
   return (
     <Tile>
@@ -52,14 +57,14 @@ const CostBreakdown = ({ cost }: { cost: ChargeCost }) => {
       <Text variant="label" color="muted">
         {describeCostSource(t, cost)}
       </Text>
-      {terms.map(({ title, note, amount }, index) => (
+      {terms.map(({ title, note }, index) => (
         <Row
           key={index}
           style={[styles.term, { borderColor: colors.tileBorder }]}
         >
           <Caption variant="body" title={title} notes={[note]} />
           <Text variant="strong" style={styles.amount}>
-            {money.formatAmount(amount)}
+            {amounts[index]}
           </Text>
         </Row>
       ))}
