@@ -97,6 +97,14 @@ test('what was recorded since deleting all outlasts a sign-out', async () => {
   expect(await recordings()).toMatchObject([{ vin: S, status: 'completed' }]);
 });
 
+test('deleting all recordings clears the notice of interrupted ones', async () => {
+  await world.relaunch();
+  const { recorder, deleteAllRecordings } = world.services;
+  expect(recorder.getState().cutShort).toMatchObject({ recordings: 2 });
+  await deleteAllRecordings();
+  expect(recorder.getState().cutShort).toBeNull();
+});
+
 test('deleting one car’s data leaves it listed, and the other car recording', async () => {
   await world.services.deleteCar(S);
   await world.clock.advance(MINUTE);

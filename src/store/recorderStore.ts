@@ -31,6 +31,12 @@ export async function createRecorderStore(
     ...IDLE,
     ...actions,
     cutShort: null,
+    async discard(vin) {
+      await actions.discard(vin);
+      if (vin === undefined) {
+        set({ cutShort: null });
+      }
+    },
     dismissCutShort() {
       set({ cutShort: null });
       void markArmed(get().armed);
