@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../hooks/useErrorText';
 import type { RestoreState } from '../../hooks/useRestore';
@@ -5,6 +6,8 @@ import { Banner } from '../common';
 
 const RestoreOutcome = ({ state }: { state: RestoreState }) => {
   const { t } = useTranslation('translation', { keyPrefix: 'backup.restore' });
+  const viewLabel = useTranslation().t('imports.outcome.view');
+  const navigation = useNavigation();
   const errorText = useErrorText();
 
   switch (state.step) {
@@ -14,6 +17,10 @@ const RestoreOutcome = ({ state }: { state: RestoreState }) => {
           tone="success"
           title={t('added', { count: state.added })}
           message={state.known > 0 ? t('known', { count: state.known }) : ''}
+          action={{
+            label: viewLabel,
+            onPress: () => navigation.navigate('RecordingList'),
+          }}
         />
       );
     case 'stopped':

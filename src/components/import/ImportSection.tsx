@@ -61,8 +61,8 @@ const ImportSection = () => {
       default:
         return (
           <>
-            <SourceList />
             <ImportOutcome state={state} />
+            <SourceList />
             <Button
               variant="outline"
               icon="folder-open"
