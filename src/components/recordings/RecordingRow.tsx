@@ -69,7 +69,9 @@ const RecordingRow = ({ recording, onOpen }: Props) => {
         subtitle={subtitle}
         leading={
           thumbnail ? (
-            <RouteThumbnail thumbnail={thumbnail} size={PICTURE_SIZE} />
+            <View>
+              <RouteThumbnail thumbnail={thumbnail} size={PICTURE_SIZE} />
+            </View>
           ) : (
             <Avatar {...KIND_LOOKS[kind]} size={PICTURE_SIZE} />
           )
