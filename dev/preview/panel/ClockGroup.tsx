@@ -13,6 +13,11 @@ const ClockGroup = ({ clock }: { clock: SharedClock }) => {
     clock.setSpeed(speed);
     setChosen(speed);
   };
+  const [isSkipping, setIsSkipping] = useState(false);
+  const skipTenMinutes = async () => {
+    setIsSkipping(true);
+    await clock.advance(10 * MINUTE).finally(() => setIsSkipping(false));
+  };
 
   return (
     <Group title="Clock" status={dayjs(clock.now()).format('ddd D MMM, HH:mm')}>
@@ -27,9 +32,10 @@ const ClockGroup = ({ clock }: { clock: SharedClock }) => {
         ))}
       </div>
       <Action
-        label="Skip 10 minutes"
+        label={isSkipping ? 'Skipping…' : 'Skip 10 minutes'}
         icon="forward"
-        onPress={() => clock.advance(10 * MINUTE)}
+        disabled={isSkipping}
+        onPress={skipTenMinutes}
       />
     </Group>
   );

@@ -51,8 +51,8 @@ const Panel = ({ phone, onReset }: Props) => {
               On the Recordings tab, press <strong>Start recording</strong>.
             </li>
             <li>
-              Below, press <strong>Drive</strong> and <strong>60×</strong>. Ten
-              seconds later, <strong>Park</strong>.
+              Press <strong>Drive</strong> and <strong>60×</strong> below, then{' '}
+              <strong>Park</strong> and the phone’s <strong>Stop</strong>.
             </li>
           </ol>
         </header>
