@@ -13,6 +13,10 @@ export const useCars = <T>(select: (state: CarsState) => T): T =>
 export const useVehicles = () =>
   useCars(useShallow(state => state.vehicles.filter(isListed)));
 
+/** The cars known only from the history, such as sold and imported ones. */
+export const useUnlistedVehicles = () =>
+  useCars(useShallow(state => state.vehicles.filter(car => !isListed(car))));
+
 /** Also the cars known only from the history. */
 export const useKnownVehicles = () => useCars(state => state.vehicles);
 

@@ -2,7 +2,8 @@ import { useCallback } from 'react';
 import type { Period } from '../analysis/reports/period';
 import type { Database } from '../database';
 import { loadBatteryReport, loadTotalsReport } from '../store/reports';
-import { wallClock } from '../utils/zone';
+import { dayOf, wallClock } from '../utils/zone';
+import { useLoaded } from './useLoaded';
 import { useReloadOnFocus } from './useReloadOnFocus';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
@@ -34,3 +35,16 @@ export function useTotalsReport(vin: string, period: Period) {
 
 export const useBatteryReport = (vin: string) =>
   useReport(useCallback(database => loadBatteryReport(database, vin), [vin]));
+
+/** The `YYYY-MM-DD` day of the car's latest recording, or today if it has none. */
+export function useLatestRecordingDay(vin: string) {
+  const { clock, database, device } = useServices();
+  return useLoaded(
+    useCallback(async () => {
+      const [latest] = await database.recordings.list({ vin, limit: 1 });
+      return latest
+        ? dayOf(latest.startedAt, latest.zone)
+        : dayOf(clock.now(), device.region.timeZone());
+    }, [clock, database, device, vin]),
+  );
+}

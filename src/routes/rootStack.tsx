@@ -16,6 +16,7 @@ import PlacesScreen from '../screens/main/places/PlacesScreen';
 import RecordingDetailScreen from '../screens/main/recording/RecordingDetailScreen';
 import ReplayScreen from '../screens/main/recording/ReplayScreen';
 import RecordingListScreen from '../screens/main/recordings/RecordingListScreen';
+import CarReportsScreen from '../screens/main/reports/CarReportsScreen';
 import AboutScreen from '../screens/main/settings/AboutScreen';
 import VehiclesScreen from '../screens/main/vehicles/VehiclesScreen';
 import { screenLayout } from './screenLayout';
@@ -59,6 +60,7 @@ export const RootStack = createNativeStackNavigator({
         RecordingDetail: RecordingDetailScreen,
         Replay: ReplayScreen,
         Export: ExportScreen,
+        CarReports: CarReportsScreen,
         Places: PlacesScreen,
         PlaceEditor: PlaceEditorScreen,
         YourData: YourDataScreen,

@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { useActiveVehicle, useVehicles } from '../../hooks/useCars';
+import {
+  useActiveVehicle,
+  useUnlistedVehicles,
+  useVehicles,
+} from '../../hooks/useCars';
 import { useFormat } from '../../hooks/useFormat';
 import { useSettings } from '../../hooks/useSettings';
 import { space } from '../../theme';
@@ -17,23 +21,34 @@ const CarSwitcher = () => {
   const { carName } = useFormat();
   const active = useActiveVehicle();
   const change = useSettings(state => state.change);
-  const choose = useAction((choice: string) =>
-    choice === ALL_CARS
-      ? navigation.navigate('Vehicles')
-      : change({ activeVin: choice }),
-  );
 
   const cars = useVehicles().map((vehicle): Option<string> => ({
     value: vehicle.vin,
     label: carName(vehicle),
     icon: 'car',
   }));
+  const unlistedCars = useUnlistedVehicles().map((vehicle): Option<string> => ({
+    value: vehicle.vin,
+    label: t('frame.carReports', { car: carName(vehicle) }),
+    icon: 'chart-simple',
+  }));
+
+  const choose = useAction(async (choice: string) => {
+    if (choice === ALL_CARS) {
+      navigation.navigate('Vehicles');
+    } else if (unlistedCars.some(({ value }) => value === choice)) {
+      navigation.navigate('CarReports', { vin: choice });
+    } else {
+      await change({ activeVin: choice });
+    }
+  });
 
   return (
     <OptionMenu
       label={t('frame.switchCar')}
       options={[
         ...cars,
+        ...unlistedCars,
         { value: ALL_CARS, label: t('frame.allCars'), icon: 'list' },
       ]}
       value={active?.vin}

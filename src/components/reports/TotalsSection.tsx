@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChartMetricKey } from '../../analysis/reports/bucketViews';
@@ -20,10 +19,10 @@ const TotalsSection = ({
   vehicle,
   period,
   onPeriodChange,
+  onOpenRecordings,
 }: ReportSectionProps) => {
   const { vin } = vehicle;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat(vin);
   const loadedReport = useTotalsReport(vin, period);
   const { buildCsv, buildPdf } = useTotalsExport(vehicle);
@@ -36,7 +35,7 @@ const TotalsSection = ({
       message={t('reports.empty.message')}
       action={{
         label: t('reports.empty.action'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Recordings' }),
+        onPress: onOpenRecordings,
       }}
     />
   );

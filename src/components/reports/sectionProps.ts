@@ -1,10 +1,11 @@
 import type { Period } from '../../analysis/reports/period';
 import type { Vehicle } from '../../types/vehicle';
 
-/** The props of each section of the Reports tab. A section owns its scroll view. */
+/** The props of each report section. A section owns its scroll view. */
 export interface ReportSectionProps {
   vehicle: Vehicle;
   /** Shared by all sections, so that it survives a change of section. */
   period: Period;
   onPeriodChange(period: Period): void;
+  onOpenRecordings(): void;
 }

@@ -27,10 +27,11 @@ const WelcomeScreen = () => {
   const hasHistory = useKnownVehicles().length > 0;
 
   const renderLink = (
-    route: 'RecordingList' | 'YourData' | 'FleetSetup' | 'About',
+    route: 'RecordingList' | 'CarReports' | 'YourData' | 'FleetSetup' | 'About',
+    variant: 'link' | 'outline' = 'link',
   ) => (
     <Button
-      variant="link"
+      variant={variant}
       size="small"
       label={t(`frame.titles.${route}`)}
       onPress={() => navigation.navigate(route)}
@@ -55,11 +56,16 @@ const WelcomeScreen = () => {
         <SignInPanel />
       </Stack>
       <Stack gap="xs" style={styles.gutter}>
+        {hasHistory && (
+          <Row wrap style={[styles.links, styles.historyLinks]}>
+            {renderLink('RecordingList', 'outline')}
+            {renderLink('CarReports', 'outline')}
+          </Row>
+        )}
         <Text variant="label" color="muted" center>
           {t('account.disclaimer')}
         </Text>
         <Row wrap gap="xs" style={styles.links}>
-          {hasHistory && renderLink('RecordingList')}
           {renderLink('YourData')}
           {renderLink('FleetSetup')}
           {renderLink('About')}
@@ -74,5 +80,6 @@ export default WelcomeScreen;
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: space.md },
   features: { alignSelf: 'center', maxWidth: '100%' },
+  historyLinks: { marginBottom: space.sm },
   links: { justifyContent: 'center' },
 });

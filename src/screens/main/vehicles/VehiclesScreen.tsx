@@ -4,6 +4,7 @@ import ConnectionBanner from '../../../components/account/ConnectionBanner';
 import { Screen } from '../../../components/common';
 import NoVehicles from '../../../components/vehicles/NoVehicles';
 import StaleListNotice from '../../../components/vehicles/StaleListNotice';
+import UnlistedVehicles from '../../../components/vehicles/UnlistedVehicles';
 import VehicleCard from '../../../components/vehicles/VehicleCard';
 import { useConnections } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
@@ -49,6 +50,7 @@ const VehiclesScreen = () => {
             onSettings={() => openTab('Settings')}
           />
         )}
+        <UnlistedVehicles />
       </Screen>
     </>
   );
