@@ -1,6 +1,7 @@
 import type { RecordingStatsRow } from '../../types/recording';
 import { isKnown, sum } from '../../utils/numbers';
 import { containsDay, type DayRange } from '../reports/period';
+import { sumKnown } from '../reports/totals';
 import { LEAST_KM } from '../summary/stats';
 import type { ChargeCost } from './chargeCost';
 
@@ -13,11 +14,7 @@ const sumAmounts = (charges: CostedCharge[]) =>
   sum(charges.map(({ cost }) => cost.amount).filter(isKnown));
 
 const sumAddedKwh = (charges: CostedCharge[]) =>
-  sum(
-    charges
-      .map(({ recording }) => recording.stats.energyAddedKwh)
-      .filter(isKnown),
-  );
+  sumKnown(charges.map(({ recording }) => recording.stats.energyAddedKwh));
 
 /** `amount` and `pricePerKwh` cover the priced charges, and are null without any. */
 export function summarizeCosts(charges: CostedCharge[]) {
@@ -25,12 +22,10 @@ export function summarizeCosts(charges: CostedCharge[]) {
   const pricedWithEnergy = priced.filter(
     ({ recording }) => recording.stats.energyAddedKwh,
   );
+  const pricedKwh = sumAddedKwh(pricedWithEnergy);
   return {
     amount: priced.length > 0 ? sumAmounts(priced) : null,
-    pricePerKwh:
-      pricedWithEnergy.length > 0
-        ? sumAmounts(pricedWithEnergy) / sumAddedKwh(pricedWithEnergy)
-        : null,
+    pricePerKwh: pricedKwh ? sumAmounts(pricedWithEnergy) / pricedKwh : null,
     pricedCount: priced.length,
     unpricedCount: charges.length - priced.length,
     addedKwh: sumAddedKwh(charges),
@@ -62,7 +57,7 @@ function summarizeByPlace(charges: CostedCharge[]) {
       place,
       ...summarizeCosts(charges.filter(({ cost }) => cost.place === place)),
     }))
-    .sort((a, b) => b.addedKwh - a.addedKwh);
+    .sort((a, b) => (b.addedKwh ?? 0) - (a.addedKwh ?? 0));
 }
 
 /**

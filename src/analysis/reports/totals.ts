@@ -14,7 +14,7 @@ export const selectStats = (
   recordings.filter(row => row.kind === kind).map(row => row.stats);
 
 /** Returns 0 for an empty list, and null if every value of a non-empty list is missing. */
-function sumKnown(values: Maybe<number>[]): number | null {
+export function sumKnown(values: Maybe<number>[]): number | null {
   const knownValues = values.filter(isKnown);
   return values.length > 0 && knownValues.length === 0
     ? null
