@@ -21,11 +21,14 @@ async function createBackup(world) {
 const restoreBackup = (world, file, job = unattended) =>
   world.services.backups.restore(file, '', job);
 
+/** Its seed gives the same recordings other ids. */
+const createSecondWorld = () => aWorld({ seed: 2 });
+
 const listRecordings = world => world.services.database.recordings.list();
 
 describe('a restore', () => {
-  async function importWithNote(note) {
-    const { world, database, recordings } = await importFiles(dayFile);
+  async function importWithNote(world, note) {
+    const { database, recordings } = await importFiles(dayFile, { world });
     await database.recordings.setNote(recordings[0].id, note);
     return world;
   }
@@ -34,8 +37,10 @@ describe('a restore', () => {
     ['fills a missing note', null, 'From the backup'],
     ['keeps an existing note', 'On this phone', 'On this phone'],
   ])('%s of a stored recording', async (_, storedNote, expectedNote) => {
-    const backup = await createBackup(await importWithNote('From the backup'));
-    const world = await importWithNote(storedNote);
+    const backup = await createBackup(
+      await importWithNote(await aWorld(), 'From the backup'),
+    );
+    const world = await importWithNote(await createSecondWorld(), storedNote);
     await restoreBackup(world, backup);
     expect((await listRecordings(world)).at(-1).note).toBe(expectedNote);
   });
@@ -136,7 +141,7 @@ describe('concurrent operations', () => {
   }
 
   test('a restore during an import stores each recording once', async () => {
-    const world = await aWorld();
+    const world = await createSecondWorld();
     const { save } = await prepareImport(world, dayFile);
     const job = createInterleavedJob(0.9, () => restoreBackup(world, backup));
     await save(job);
