@@ -4,6 +4,7 @@ const transformed = [
   'react-native',
   '@react-navigation',
   'gifted-charts-core',
+  '@exodus',
   '@noble',
   '@notifee',
   'uuid',
@@ -49,6 +50,8 @@ module.exports = {
     {
       ...shared,
       displayName: 'rules',
+      // Packages resolve to their phone builds, which do not need Node's TextDecoder.
+      testEnvironmentOptions: { customExportConditions: ['react-native'] },
       testMatch: under('!(screens|acceptance|release|reference)'),
       setupFiles: ['<rootDir>/__tests__/support/likeHermes.ts'],
     },

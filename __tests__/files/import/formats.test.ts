@@ -163,6 +163,13 @@ describe('Tessie', () => {
     );
   });
 
+  test('a degree sign in Latin-1 still names the temperature unit', async () => {
+    const bytes = new Uint8Array(Buffer.from(FILES.tessie, 'latin1'));
+    expect(await importOutlines({ 'log.csv': bytes })).toEqual(
+      expected.map(getOutline),
+    );
+  });
+
   test('charger power reveals a charge whose state cells are empty', async () => {
     const text = FILES.tessie.replaceAll('"Charging"', '""');
     expect(await importOutlines(text)).toEqual(expected.map(getOutline));

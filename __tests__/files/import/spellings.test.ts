@@ -57,6 +57,13 @@ test.each([
   expect(await importResult(text)).toEqual(expected);
 });
 
+test('a file whose car name is in Latin-1 equals the clean file', async () => {
+  const bytes = Buffer.from(clean.replaceAll('Old car', 'Zoé'), 'latin1');
+  expect(await importResult({ 'log.csv': new Uint8Array(bytes) })).toEqual(
+    expected,
+  );
+});
+
 describe('dates with day and month both under 13', () => {
   const text = clean.replace(ISO_DATE, '03/04/$1');
 

@@ -1,4 +1,4 @@
-import { DecodeUTF8 } from 'fflate';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { createRefusal } from '../refusal';
 
 /** In characters. A TeslaFi row, the widest of the formats, has under 3,000. */
@@ -7,16 +7,14 @@ export const MAX_LINE_LENGTH = 100_000;
 /** A trailing CR stays buffered, because its LF may start the next chunk. */
 const LINE_ENDING = /\r\n|\n|\r(?!$)/;
 
-/** Decodes UTF-8 chunks and passes their complete lines to `onLines`. */
+/** Decodes UTF-8 chunks and passes their complete lines to `onLines`. An invalid byte becomes U+FFFD. */
 export function createLineSplitter(
   fileName: string,
   onLines: (lines: string[], firstLineNumber: number) => void,
 ) {
   let buffer = '';
   let nextLineNumber = 1;
-  const decoder = new DecodeUTF8(text => {
-    buffer += text;
-  });
+  const decoder = new TextDecoder();
 
   function emitLines() {
     // Splitting on a string is much faster than on a pattern in Hermes.
@@ -36,7 +34,7 @@ export function createLineSplitter(
 
   return {
     push(chunk: Uint8Array) {
-      decoder.push(chunk);
+      buffer += decoder.decode(chunk, { stream: true });
       emitLines();
     },
     end() {
