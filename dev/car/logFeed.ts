@@ -44,7 +44,7 @@ export function createLogFeed(
   const isDue = (index: number) => getAgeMs(index) >= 0;
 
   /** A row that is empty or steps back in time waits until the data before it has been read. */
-  function nextWouldHide() {
+  function isAdvanceBlocked() {
     const [row, next] = rows.slice(current, current + 2);
     if (!row || !next || served === current || !holdsData(row)) {
       return false;
@@ -53,7 +53,7 @@ export function createLogFeed(
   }
 
   function freshRow() {
-    while (isDue(current + 1) && !nextWouldHide()) {
+    while (isDue(current + 1) && !isAdvanceBlocked()) {
       current++;
     }
     const row = rows[current];

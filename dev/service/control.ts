@@ -38,10 +38,6 @@ function carControl(backend: Backend) {
       car(vin).park();
       set(vin, { point: { x: 0, y: km * 1000 } });
     },
-    openDoors(vin: string, open = true) {
-      car(vin).touch();
-      set(vin, { doorsOpen: open, locked: false });
-    },
     set,
     state: (vin: string): CarState =>
       JSON.parse(JSON.stringify(car(vin).now().state)),

@@ -4,10 +4,8 @@ import type { DayRange } from '../analysis/reports/period';
 import type { Database } from '../database';
 import { loadCostReport } from '../store/costReport';
 import type { Recording } from '../types/recording';
-import { getMoneyFormat, type MoneyFormat } from '../utils/money';
 import { usePlaces } from './usePlaces';
 import { useServices } from './useServices';
-import { useSettings } from './useSettings';
 import { useStored } from './useStored';
 
 const CHARGE_TABLES = ['chargeTotals'] as const;
@@ -17,20 +15,6 @@ const REPORT_TABLES = [
   'tariffs',
   'chargeTotals',
 ] as const;
-
-/** Formats in the owner's currency, which defaults to that of the phone's region. */
-export function useMoneyFormat(): MoneyFormat {
-  const { region } = useServices().device;
-  const currency = useSettings(state => state.currency);
-  return getMoneyFormat(region.locale, currency ?? region.currency);
-}
-
-/** Call before saving an amount, so that a later change of region does not relabel it. */
-export function usePersistCurrency(): () => Promise<void> {
-  const { currency } = useMoneyFormat();
-  const change = useSettings(state => state.change);
-  return () => change({ currency });
-}
 
 export function useCostReport(vin: string, days: DayRange) {
   const services = useServices();

@@ -6,8 +6,8 @@ import {
 import type { TotalsReport } from '../analysis/reports/totalsReport';
 import { loadCostReport } from '../store/costReport';
 import type { Vehicle } from '../types/vehicle';
-import { useMoneyFormat } from './useCost';
 import { useFormat } from './useFormat';
+import { useMoneyFormat } from './useMoneyFormat';
 import { useServices } from './useServices';
 
 /** Returns the builders of the Totals files. They load the period's costs on demand. */

@@ -1,6 +1,5 @@
 import {
   buildEntries,
-  containsDay,
   selectEntries,
   type EntryContext,
   type LogbookEntry,
@@ -11,14 +10,14 @@ import {
   sortObservations,
   type Segment,
 } from '../analysis/logbook/segments';
-import type { DayRange } from '../analysis/reports/period';
+import { containsDay, type DayRange } from '../analysis/reports/period';
 import type { Database } from '../database';
 import type { Device, Region } from '../types/device';
 import type { GapMark, Mark, OdometerRange } from '../types/logbook';
 import type { Recording } from '../types/recording';
 import { DAY } from '../utils/clock';
 import { mapWithYields } from '../utils/mapWithYields';
-import { dayOf } from '../utils/zone';
+import { dayOf, getTimeBounds } from '../utils/zone';
 
 interface LogbookServices {
   database: Database;
@@ -41,19 +40,10 @@ async function extendToDrives(
   vin: string,
   days: DayRange,
 ): Promise<DayRange> {
+  const { minT, maxT } = getTimeBounds(days);
   const [before, after] = await Promise.all([
-    odometer.findRecording(
-      vin,
-      'before',
-      Date.parse(days.from) - DAY,
-      isLogbookDrive,
-    ),
-    odometer.findRecording(
-      vin,
-      'after',
-      Date.parse(days.to) + 2 * DAY,
-      isLogbookDrive,
-    ),
+    odometer.findRecording(vin, 'before', minT, isLogbookDrive),
+    odometer.findRecording(vin, 'after', maxT, isLogbookDrive),
   ]);
   return {
     from: before ? dayOf(before.startedAt - DAY, 'UTC') : ALL_DAYS.from,

@@ -11,7 +11,7 @@ import { round } from '../../utils/numbers';
 import { fromMetric, toMetric } from '../../utils/units';
 import { dayOf } from '../../utils/zone';
 import { findPlace, getPlacePair } from '../places/findPlace';
-import type { DayRange } from '../reports/period';
+import { containsDay, type DayRange } from '../reports/period';
 import { ODOMETER_TOLERANCE_KM, type Segment } from './segments';
 
 export const ODOMETER_DECIMALS = 1;
@@ -65,9 +65,6 @@ export const getPossibleDays = ({
   from: dayOf(start.t, zone),
   to: dayOf(end.t, zone),
 });
-
-export const containsDay = ({ from, to }: DayRange, day: string): boolean =>
-  from <= day && day <= to;
 
 function buildEndpoint(
   { t, odometerKm, position }: OdometerReading,

@@ -3,8 +3,7 @@ import { z } from 'zod';
 import { CATEGORIES } from '../../types/logbook';
 import type { Format } from '../../utils/format';
 import { createTextSchema } from '../../utils/textSchema';
-import type { DayRange } from '../reports/period';
-import { containsDay } from './entries';
+import { containsDay, type DayRange } from '../reports/period';
 
 const MAX_PURPOSE_LENGTH = 200;
 

@@ -103,10 +103,10 @@ export function buildSegments(
 
     const differenceKm = start.odometerKm - previous.odometerKm;
     const isUnrecorded = differenceKm >= ODOMETER_TOLERANCE_KM;
-    const runsBackwards =
+    const isOdometerDecreasing =
       differenceKm <= -ODOMETER_TOLERANCE_KM ||
       end.odometerKm < previous.odometerKm;
-    if (isUnrecorded || (drive && runsBackwards)) {
+    if (isUnrecorded || (drive && isOdometerDecreasing)) {
       const kind = isUnrecorded ? 'unrecorded' : 'mismatch';
       segments.push({ kind, start: previous, end: start, zone });
       previous = start;

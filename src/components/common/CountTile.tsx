@@ -12,7 +12,7 @@ import { useSurface } from './useSurface';
 interface Props extends Omit<TouchableProps, 'style' | 'children'> {
   icon: IconName;
   /** Shown instead of `icon`. */
-  drawing?: ReactNode;
+  customIcon?: ReactNode;
   hue?: Hue;
   /** The count or, on a button, its name. */
   value: string;
@@ -23,7 +23,7 @@ interface Props extends Omit<TouchableProps, 'style' | 'children'> {
 
 const CountTile = ({
   icon,
-  drawing,
+  customIcon,
   hue = 'green',
   value,
   caption,
@@ -47,7 +47,7 @@ const CountTile = ({
         {press.busy ? (
           <Spinner color={hue} />
         ) : (
-          drawing || <Icon name={icon} color={hue} />
+          customIcon || <Icon name={icon} color={hue} />
         )}
       </View>
       <Text variant={press.onPress ? 'strongLabel' : 'heading'} center>

@@ -22,7 +22,7 @@ const SeatTile = ({ vehicle, command, hue, chosen, onChoose }: Props) => {
   return (
     <CountTile
       {...markOf(control, hue)}
-      drawing={!control.phase && <SeatDrawing level={level} hue={hue} />}
+      customIcon={!control.phase && <SeatDrawing level={level} hue={hue} />}
       value={wording.label(command, 'short')}
       caption={caption}
       role="radio"

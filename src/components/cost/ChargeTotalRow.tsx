@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMoneyFormat, usePersistCurrency } from '../../hooks/useCost';
+import { useMoneyFormat, usePersistCurrency } from '../../hooks/useMoneyFormat';
 import { useServices } from '../../hooks/useServices';
 import { createDecimalSchema, formatDecimalInput } from '../../utils/decimal';
 import { SettingsRow, SingleFieldDialog } from '../common';

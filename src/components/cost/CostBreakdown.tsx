@@ -5,8 +5,8 @@ import {
   describeCostSource,
   formatRateHours,
 } from '../../analysis/cost/labels';
-import { useMoneyFormat } from '../../hooks/useCost';
 import { useFormat } from '../../hooks/useFormat';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useTheme } from '../../hooks/useTheme';
 import { space } from '../../theme';
 import { roundPreservingSum } from '../../utils/numbers';

@@ -4,8 +4,8 @@ import {
   buildCostChart,
   type CostChartData,
 } from '../../analysis/cost/costChart';
-import { useMoneyFormat } from '../../hooks/useCost';
 import { useFormat } from '../../hooks/useFormat';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import BarChart from '../charts/BarChart';
 import { SectionCard } from '../common';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useMoneyFormat } from '../../hooks/useCost';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { Text } from '../common';
 
 /** A null `amount` is unpriced, which is not the same as 0. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { CostReport } from '../../analysis/cost/costReport';
-import { useMoneyFormat } from '../../hooks/useCost';
 import { useFormat } from '../../hooks/useFormat';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { round } from '../../utils/numbers';
 import { toMetric } from '../../utils/units';
 import { StatTile, TileGrid } from '../common';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useMoneyFormat } from '../../hooks/useCost';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useSettings } from '../../hooks/useSettings';
 import { SettingsRow, SingleFieldDialog } from '../common';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPriceRange } from '../../analysis/cost/labels';
-import { useMoneyFormat } from '../../hooks/useCost';
 import { useFormat } from '../../hooks/useFormat';
 import { useLoaded } from '../../hooks/useLoaded';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import type { Tariff } from '../../types/places';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { findTariff } from '../../analysis/cost/chargeCost';
 import { formatPriceRange } from '../../analysis/cost/labels';
-import { useMoneyFormat } from '../../hooks/useCost';
 import { useFormat } from '../../hooks/useFormat';
+import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import type { Place } from '../../types/places';
 import { SettingsRow } from '../common';
 

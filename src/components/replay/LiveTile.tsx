@@ -7,7 +7,7 @@ import type { Maybe } from '../../types/common';
 import type { Format } from '../../utils/format';
 import { MetricTile } from '../common';
 import Meter from './Meter';
-import SteadyMeasure from './SteadyMeasure';
+import FixedWidthMeasure from './FixedWidthMeasure';
 
 const FIELDS = {
   speedKmh: { quantity: 'speed', icon: 'gauge-high', hue: 'sky' },
@@ -59,12 +59,12 @@ const LiveTile = ({ field, store, format, range }: Props) => {
       {range ? (
         <>
           <View style={styles.large}>
-            <SteadyMeasure {...displayed} variant="reading" />
+            <FixedWidthMeasure {...displayed} variant="reading" />
           </View>
           <Meter value={value} hue={hue} {...range} />
         </>
       ) : (
-        <SteadyMeasure {...displayed} variant={smallVariant} />
+        <FixedWidthMeasure {...displayed} variant={smallVariant} />
       )}
     </MetricTile>
   );

@@ -8,7 +8,7 @@ import { spokenAsOne } from '../common/figure';
 import { useSurface } from '../common/useSurface';
 import { useFigures } from '../recording/useFigures';
 import type { ReplayProps } from './replayProps';
-import SteadyMeasure from './SteadyMeasure';
+import FixedWidthMeasure from './FixedWidthMeasure';
 
 const FIGURE_KEYS = {
   drive: ['distance', 'energyUsed', 'consumption'],
@@ -45,7 +45,7 @@ const RunningFigures = ({ open: { recording, stats }, store }: ReplayProps) => {
               <Text variant="label" color="muted">
                 {note ? t('replay.approximate', { label }) : label}
               </Text>
-              <SteadyMeasure {...measure} variant={variant} />
+              <FixedWidthMeasure {...measure} variant={variant} />
             </View>
           );
         })}

@@ -4,6 +4,7 @@ import { SCHEMA_VERSION } from '../../database/migrations';
 import { i18n } from '../../locales';
 import type { InputFile } from '../../types/files';
 import { Refusal } from '../../utils/refusal';
+import { hasSignature } from '../signature';
 
 const FORMAT_VERSION = 1;
 const OPENING = '{"format":"odowatt-backup"';
@@ -45,8 +46,8 @@ function parse<T>(shape: z.ZodType<T>, line: string): T {
   }
 }
 
-export const isBackupFile = async (file: InputFile): Promise<boolean> =>
-  strFromU8(await file.read(0, OPENING.length), true) === OPENING;
+export const isBackupFile = (file: InputFile): Promise<boolean> =>
+  hasSignature(file, OPENING);
 
 export async function readHeader(file: InputFile): Promise<Header> {
   if (!(await isBackupFile(file))) {

@@ -14,8 +14,8 @@ import { readDocuments } from './text/documents';
 import { addNewRecording, createTotals } from './totals';
 import type { ImportAnswers, ImportPreview, ImportTotals } from './types';
 
-/** The share of `prepare` that parsing takes. The scan for the preview takes the rest. */
-const PARSE_SHARE = 0.75;
+/** The fraction of `prepare` that parsing takes. The scan for the preview takes the rest. */
+const PARSE_PROGRESS_FRACTION = 0.75;
 
 export interface PreparedImport {
   preview: ImportPreview;
@@ -103,12 +103,12 @@ export function createImporter(
 
     await readDocuments(files, reader.createParser, {
       async step(progress) {
-        const yieldToUi = () => job.step(progress * PARSE_SHARE);
+        const yieldToUi = () => job.step(progress * PARSE_PROGRESS_FRACTION);
         await yieldToUi();
         await stage.flushIfFull(yieldToUi);
       },
     });
-    await stage.flush(() => job.step(PARSE_SHARE));
+    await stage.flush(() => job.step(PARSE_PROGRESS_FRACTION));
 
     const staged = { stage, reader, zone };
     const totals = createTotals();
@@ -118,7 +118,7 @@ export function createImporter(
     });
     await scanRecordings(
       { ...staged, createConsumer, onSkip: rowLog.skipRow },
-      partOf(job, PARSE_SHARE, 1),
+      partOf(job, PARSE_PROGRESS_FRACTION, 1),
     );
     return {
       preview: { format, zone, ...totals, ...rowLog.getReport() },

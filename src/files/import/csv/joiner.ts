@@ -21,7 +21,7 @@ export function createCsvJoiner(): RowJoiner {
   let climate: Sample | undefined;
   let charging: Sample | undefined;
   let driving: Sample | undefined;
-  /** Outlasts a silence, because a scheduled charge starts while the car sleeps. */
+  /** Retained across a gap, because a scheduled charge starts while the car sleeps. */
   let lastPosition: Position | undefined;
   let previousT = -Infinity;
 

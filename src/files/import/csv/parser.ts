@@ -3,7 +3,7 @@ import { parseHeader, type Header } from '../columns';
 import { createRefusal } from '../refusal';
 import type { LineParser } from '../text/documents';
 import { MAX_LINE_LENGTH } from '../text/lines';
-import { detectTable, type CsvTable } from './tables';
+import { detectTable, type CsvTableSchema } from './tables';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -11,7 +11,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 50;
 
 export interface CsvLayout {
-  table: CsvTable;
+  table: CsvTableSchema;
   header: Header;
 }
 

@@ -43,7 +43,7 @@ function inferChargeCurrent(sample: Sample): Sample['current'] {
   return sample.chargerPhases ? 'AC' : undefined;
 }
 
-/** The row of a sleeping or unreachable car is silence, not a parked reading. */
+/** The row of a sleeping or unreachable car is missing data, not a parked sample. */
 export const hasReading = (sample: Sample): boolean =>
   (sample.soc ??
     sample.odometerKm ??

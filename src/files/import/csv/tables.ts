@@ -4,7 +4,7 @@ import type { ImportFormat } from '../types';
 /** Rows with the same time are joined in this order. */
 export const CSV_STREAMS = { climate: 0, charging: 1, driving: 2, complete: 3 };
 
-export interface CsvTable {
+export interface CsvTableSchema {
   format: ImportFormat;
   /** Absent for a table that holds nothing that a recording stores. */
   stream?: number;
@@ -65,7 +65,7 @@ const TESSIE_RAW = {
 const DRIVING_COLUMNS = ['shift_state', 'speed', 'odometer'];
 const CHARGING_COLUMNS = ['charging_state', 'battery_level', 'battery_range'];
 
-const CSV_TABLES: CsvTable[] = [
+const CSV_TABLES: CsvTableSchema[] = [
   {
     format: 'teslaFi',
     stream: CSV_STREAMS.complete,
@@ -92,15 +92,15 @@ const CSV_TABLES: CsvTable[] = [
 ];
 
 /** The raw export's battery, lock and tyre pressure files. */
-const UNUSED_TESSIE_TABLE: CsvTable = { ...TESSIE_RAW, signature: [] };
+const UNUSED_TESSIE_TABLE: CsvTableSchema = { ...TESSIE_RAW, signature: [] };
 
 /** Returns the zone abbreviation in a title such as `Timestamp (PST)` or `Timestamp (GMT-7)`. */
-export function getZoneAbbreviation(header: Header, table: CsvTable) {
+export function getZoneAbbreviation(header: Header, table: CsvTableSchema) {
   const title = header.getTitle(header.findIndex(table.timeColumn));
   return /[([](.+)[)\]]/.exec(title)?.[1]?.trim().toUpperCase();
 }
 
-export function detectTable(header: Header): CsvTable | undefined {
+export function detectTable(header: Header): CsvTableSchema | undefined {
   const table = CSV_TABLES.find(
     ({ timeColumn, signature }) =>
       header.hasColumn(timeColumn) &&

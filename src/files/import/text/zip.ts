@@ -1,5 +1,6 @@
-import { strFromU8, Unzip, UnzipInflate } from 'fflate';
+import { Unzip, UnzipInflate } from 'fflate';
 import type { InputFile } from '../../../types/files';
+import { hasSignature } from '../../signature';
 import { createRefusal } from '../refusal';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -9,8 +10,8 @@ interface EntryChunk {
   bytes: Uint8Array;
 }
 
-export const isZipFile = async (file: InputFile): Promise<boolean> =>
-  strFromU8(await file.read(0, ZIP_SIGNATURE.length), true) === ZIP_SIGNATURE;
+export const isZipFile = (file: InputFile): Promise<boolean> =>
+  hasSignature(file, ZIP_SIGNATURE);
 
 /** macOS adds a binary metadata entry for each file, under `__MACOSX/`. */
 const isLogEntry = (entryName: string) =>

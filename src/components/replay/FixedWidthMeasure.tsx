@@ -21,7 +21,7 @@ interface Props extends Measure {
 }
 
 /** A changing value whose unit stays still, although Poppins has no tabular figures. */
-const SteadyMeasure = ({ value, unit, variant }: Props) => {
+const FixedWidthMeasure = ({ value, unit, variant }: Props) => {
   const { fontScale } = useWindowDimensions();
   if (!unit) {
     return <MeasureText measure={value} variant={variant} />;
@@ -44,7 +44,7 @@ const SteadyMeasure = ({ value, unit, variant }: Props) => {
   );
 };
 
-export default memo(SteadyMeasure);
+export default memo(FixedWidthMeasure);
 
 const styles = StyleSheet.create({
   measure: { alignItems: 'baseline' },
