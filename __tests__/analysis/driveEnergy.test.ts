@@ -44,7 +44,7 @@ describe('energy', () => {
   });
 
   it('has no consumption under 0.1 km', () => {
-    const over = km =>
+    const computeConsumption = km =>
       computeDriveStats(
         [
           [0, { odometerKm: 100 }],
@@ -52,7 +52,10 @@ describe('energy', () => {
         ],
         { powerKw: 9 },
       ).whPerKm;
-    expect([over(0.09), over(0.1)]).toEqual([null, 250]);
+    expect([computeConsumption(0.09), computeConsumption(0.1)]).toEqual([
+      null,
+      250,
+    ]);
   });
 
   it('is split by speed, net of regeneration', () => {
@@ -69,7 +72,7 @@ describe('energy', () => {
 });
 
 describe('net energy', () => {
-  const netOver = (
+  const computeNetEnergy = (
     times,
     lastCharge = { energyAddedKwh: 15, rangeAddedKm: 100 },
   ) =>
@@ -79,18 +82,18 @@ describe('net energy', () => {
     ).energyNetKwh;
 
   it('comes from power when the median step is at most 2 s', () => {
-    expect(netOver([0, 2, 4, 60])).toBe(0.6);
-    expect(netOver([0, 1, 4])).toBe(0.04);
+    expect(computeNetEnergy([0, 2, 4, 60])).toBe(0.6);
+    expect(computeNetEnergy([0, 1, 4])).toBe(0.04);
   });
 
   it('comes from the range lost when steps are longer, or there is a gap', () => {
-    expect(netOver([0, 1, 5])).toBe(1.5);
-    expect(netOver([0, 1, 2, 3, 200])).toBe(1.5);
+    expect(computeNetEnergy([0, 1, 5])).toBe(1.5);
+    expect(computeNetEnergy([0, 1, 2, 3, 200])).toBe(1.5);
   });
 
   it('takes no ratio from a charge under 5 kWh', () => {
     expect(
-      netOver([0, 10], { energyAddedKwh: 4.9, rangeAddedKm: 30 }),
+      computeNetEnergy([0, 10], { energyAddedKwh: 4.9, rangeAddedKm: 30 }),
     ).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { strToU8 } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 import { inputFile } from '../../dev/device/memoryFiles';
 import { unattended } from '../../src/utils/job';
 import { aWorld, S } from './world';
@@ -37,3 +37,34 @@ export async function importFiles(contents, options = {}) {
   const recordings = (await database.recordings.list()).reverse();
   return { world, database, preview, questions, totals, recordings };
 }
+
+export const zipFiles = texts =>
+  zipSync(
+    Object.fromEntries(
+      Object.entries(texts).map(([name, text]) => [name, strToU8(text)]),
+    ),
+  );
+
+/** The values that all four formats can express. */
+export const getOutline = ({
+  vin,
+  kind,
+  startedAt,
+  endedAt,
+  sampleCount,
+  stats,
+}) => ({
+  vin,
+  kind,
+  startedAt,
+  endedAt,
+  sampleCount,
+  distanceKm: stats.distanceKm?.toFixed(3),
+  maxSpeed: stats.maxSpeed?.toFixed(3),
+  outsideTempC: stats.outsideTempC?.toFixed(3),
+  startPosition: stats.startPosition,
+  current: stats.current,
+});
+
+export const importOutlines = async contents =>
+  (await importFiles(contents)).recordings.map(getOutline);
