@@ -181,3 +181,13 @@ test('it cannot be armed without location', async () => {
   expect(await getRecorder().arm(S)).toBe(false);
   expect(getRecorder().armed).toEqual([]);
 });
+
+test('a charge after a streamed drive starts within one polling interval', async () => {
+  const { control, advance, recordDrive, getRecorder, getLiveState } =
+    await setUpRecorder();
+  await getRecorder().arm(S);
+  await recordDrive(MINUTE + SECOND);
+  control.plugIn(S, 'DC');
+  await advance(12 * SECOND);
+  expect(getLiveState().recording.kind).toBe('charge');
+});

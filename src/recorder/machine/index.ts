@@ -164,12 +164,15 @@ function steerStream(state: Listening, conditions: Conditions): Step<Stream> {
 }
 
 function getPollIntervalMs(
-  stream: Stream,
-  polling: Polling,
-  { now, pollMs, streamWanted }: Conditions,
+  { stream, polling, ending }: Listening,
+  { now, pollMs, rollsOver, streamWanted }: Conditions,
 ): number {
   if (isFlowing(stream, now)) {
-    return BESIDE_STREAM_MS;
+    // Only a poll detects a charge, and energy added before that is not recorded.
+    const isChargeExpected = rollsOver && ending.course.phase === 'parked';
+    return isChargeExpected
+      ? Math.min(pollMs, BESIDE_STREAM_MS)
+      : BESIDE_STREAM_MS;
   }
   return streamWanted && isCutOff(polling) ? OUTAGE_POLL_MS : pollMs;
 }
@@ -191,7 +194,7 @@ function record(
   const [polling, ...reading] = pollIfDue(
     dropped ? dueNow(state.polling) : state.polling,
     now,
-    getPollIntervalMs(stream, state.polling, conditions),
+    getPollIntervalMs({ ...state, stream }, conditions),
   );
   return [{ ...state, stream, polling }, ...keeping, ...streaming, ...reading];
 }
