@@ -1,5 +1,5 @@
 import { CARS, expect, test } from './support';
-import { pressButton } from './support/locators';
+import { getButton, pressButton } from './support/locators';
 
 test.use({ viewport: { width: 1360, height: 900 } });
 
@@ -33,4 +33,15 @@ test('the panel’s three steps produce a recorded drive', async ({
   await expect(
     phoneFrame.getByRole('button', { name: /^Drive.*\d km.*Completed/ }),
   ).toBeVisible();
+});
+
+test('a skip shows that it is running until the clock has advanced', async ({
+  page,
+  preview,
+}) => {
+  await page.goto(preview.origin);
+  const panel = page.getByRole('complementary', { name: 'Simulator' });
+  await pressButton(panel, 'Skip 10 minutes');
+  await expect(getButton(panel, 'Skipping…')).toBeDisabled();
+  await expect(getButton(panel, 'Skip 10 minutes')).toBeEnabled();
 });

@@ -61,7 +61,7 @@ test('a backup restores the deleted recordings', async ({
     createUpload('teslamate.bck', dump),
   ]);
   await pressButton(page, 'Import 3 recordings');
-  await expect(page.getByText('3 recordings imported')).toBeVisible();
+  await expect(page.getByText('3 recordings imported')).toBeInViewport();
   const expectedRecordings = await selectRecordings();
 
   await pressButton(page, 'Back up now');
@@ -83,6 +83,8 @@ test('a backup restores the deleted recordings', async ({
   await pressButton(page, 'Restore');
   await page.getByText('3 recordings restored').waitFor();
   expect(await selectRecordings()).toEqual(expectedRecordings);
+  await pressButton(page, 'View recordings');
+  await expect(getButton(page, /Completed$/)).toHaveCount(3);
 });
 
 test('a refused file shows the cause', async ({ page, phone }) => {
