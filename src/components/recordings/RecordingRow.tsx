@@ -69,9 +69,7 @@ const RecordingRow = ({ recording, onOpen }: Props) => {
         subtitle={subtitle}
         leading={
           thumbnail ? (
-            <View>
-              <RouteThumbnail thumbnail={thumbnail} size={PICTURE_SIZE} />
-            </View>
+            <RouteThumbnail thumbnail={thumbnail} size={PICTURE_SIZE} />
           ) : (
             <Avatar {...KIND_LOOKS[kind]} size={PICTURE_SIZE} />
           )
