@@ -110,6 +110,51 @@ test.each([
   },
 );
 
+describe('with a row in every table', () => {
+  let database;
+
+  beforeEach(async () => {
+    database = await fillTables(await emptyDatabase());
+  });
+
+  test.each([
+    ['driveMarks', () => database.driveMarks.remove(DRIVE.id)],
+    [
+      'routeMarks',
+      () => database.routeMarks.remove(getPlacePair(HOME, OFFICE)),
+    ],
+    ['chargeTotals', () => database.chargeTotals.save(CHARGE.id, null)],
+  ])('the row of %s can be removed alone', async (tableName, removeRow) => {
+    await removeRow();
+    expect(await listEmptyTables(database)).toEqual([tableName]);
+  });
+
+  test.each([
+    [CHARGE.id, 12.5],
+    [DRIVE.id, null],
+  ])('the entered total of "%s" is %p', async (recordingId, expected) => {
+    expect(await database.chargeTotals.getAmount(recordingId)).toBe(expected);
+  });
+
+  test('the first recording day is that of the earliest recording', async () => {
+    expect(await database.tariffs.getFirstRecordingDay()).toBe('2026-05-04');
+  });
+
+  test('recent purposes are distinct, newest first', async () => {
+    for (const [index, purpose] of ['Client', 'Audit', null].entries()) {
+      const recordingId = `drive-${index}`;
+      await saveRecordings(database, aRecording({ id: recordingId }));
+      await database.driveMarks.save(
+        createMark('business', { recordingId, purpose }),
+      );
+    }
+    expect(await database.driveMarks.listRecentPurposes('business')).toEqual([
+      'Audit',
+      'Client',
+    ]);
+  });
+});
+
 describe('a backup', () => {
   let source, target;
 

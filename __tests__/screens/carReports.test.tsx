@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { aRecording, aVehicle } from '../support/builders';
-import { advance, aWorldWithCar, renderApp } from '../support/renderApp';
+import { aWorldWithCar, pressByRole, renderApp } from '../support/renderApp';
 import { aWorld, S } from '../support/world';
 
 const SOLD_CAR = aVehicle({ id: null, displayName: 'Sold car' });
@@ -27,18 +27,13 @@ async function saveHistory(
   );
 }
 
-async function press(world, role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advance(world);
-}
-
 const findHeading = name => screen.findByRole('heading', { name });
 
 test('signed out, the reports open on the month of the latest recording', async () => {
   const world = await aWorld();
   await saveHistory(world, SOLD_CAR);
   await renderApp(world);
-  await press(world, 'button', 'Reports');
+  await pressByRole(world, 'button', 'Reports');
   expect(await findHeading('June 2019')).toBeOnTheScreen();
   expect(await screen.findByLabelText(/^Distance: 42/)).toBeOnTheScreen();
 });
@@ -49,9 +44,9 @@ test('the car selector switches to another stored car', async () => {
   await saveHistory(world, IMPORTED_CAR, '2020-03-05T08:00:00Z');
   await world.services.settings.getState().change({ activeVin: SOLD_CAR.vin });
   await renderApp(world);
-  await press(world, 'button', 'Reports');
-  await press(world, 'button', 'Car: Sold car');
-  await press(world, 'menuitem', 'Imported car');
+  await pressByRole(world, 'button', 'Reports');
+  await pressByRole(world, 'button', 'Car: Sold car');
+  await pressByRole(world, 'menuitem', 'Imported car');
   expect(await findHeading('March 2020')).toBeOnTheScreen();
 });
 
@@ -59,9 +54,9 @@ test("signed out, an empty period links to the car's recordings", async () => {
   const world = await aWorld();
   await saveHistory(world, SOLD_CAR);
   await renderApp(world);
-  await press(world, 'button', 'Reports');
-  await press(world, 'button', 'Next month');
-  await press(world, 'button', 'Go to Recordings');
+  await pressByRole(world, 'button', 'Reports');
+  await pressByRole(world, 'button', 'Next month');
+  await pressByRole(world, 'button', 'Go to Recordings');
   expect(await findHeading('History')).toBeOnTheScreen();
 });
 
@@ -69,8 +64,8 @@ test("the car switcher opens a sold car's reports without making it active", asy
   const world = await aWorldWithCar();
   await saveHistory(world, SOLD_CAR);
   await renderApp(world);
-  await press(world, 'button', /^Switch car/);
-  await press(world, 'menuitem', /Reports of Sold car/);
+  await pressByRole(world, 'button', /^Switch car/);
+  await pressByRole(world, 'menuitem', /Reports of Sold car/);
   expect(await findHeading('June 2019')).toBeOnTheScreen();
   expect(world.services.settings.getState().activeVin).toBe(S);
 });
@@ -80,6 +75,6 @@ test("an account without cars leads to a sold car's reports", async () => {
   await world.signIn('none');
   await saveHistory(world, SOLD_CAR);
   await renderApp(world);
-  await press(world, 'button', /Sold car/);
+  await pressByRole(world, 'button', /Sold car/);
   expect(await findHeading('June 2019')).toBeOnTheScreen();
 });
