@@ -1,4 +1,4 @@
-import { tourScreens } from '../../dev/preview/screenTour';
+import { traverseScreens } from '../../dev/preview/screenTraversal';
 import { expect, test } from './support';
 
 // Late in a month, so that the reports have data.
@@ -16,7 +16,7 @@ for (const colorScheme of ['light', 'dark']) {
     await test.step('Vehicles', app.expectAccessible);
     await app.loadDemoYear();
 
-    await tourScreens(page, (screenName, link) =>
+    await traverseScreens(page, (screenName, link) =>
       test.step(screenName, async () => {
         await link.click();
         await expect(

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { formatRecordingPlaces } from '../analysis/places/labels';
-import { loadPlacesOverview } from '../store/placesStore';
+import { loadPlacesOverview } from '../store/placesOverview';
 import type { Recording } from '../types/recording';
 import { useServices } from './useServices';
 import { useStored } from './useStored';

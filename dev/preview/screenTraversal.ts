@@ -1,15 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 import { CARS } from '../car/profiles';
 
-interface TourScreen {
+interface ScreenNode {
   name: string;
   /** The role and accessible name of the control that opens it. Only a button pushes a screen. */
   link: [role: 'tab' | 'radio' | 'button', name: RegExp];
-  children?: TourScreen[];
+  children?: ScreenNode[];
 }
 
 /** The screens that are reached from the Dashboard. */
-const SCREENS: TourScreen[] = [
+const SCREENS: ScreenNode[] = [
   { name: 'RawData', link: ['button', /^Raw data/] },
   { name: 'Recalls', link: ['button', /^Recalls/] },
   {
@@ -65,7 +65,7 @@ type ScreenVisitor = (screenName: string, link: Locator) => Promise<void>;
 
 async function visitScreens(
   page: Page,
-  screens: TourScreen[],
+  screens: ScreenNode[],
   visitScreen: ScreenVisitor,
 ): Promise<void> {
   for (const { name, link, children = [] } of screens) {
@@ -79,7 +79,7 @@ async function visitScreens(
 }
 
 /** Visits every signed-in screen, starting from the list of cars. The cars need a demo history. */
-export async function tourScreens(
+export async function traverseScreens(
   page: Page,
   visitScreen: ScreenVisitor,
 ): Promise<void> {
