@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import {
   useActiveVehicle,
+  useCars,
   useUnlistedVehicles,
   useVehicles,
 } from '../../hooks/useCars';
@@ -21,6 +22,7 @@ const CarSwitcher = () => {
   const { carName } = useFormat();
   const active = useActiveVehicle();
   const change = useSettings(state => state.change);
+  const checkState = useCars(state => state.checkState);
 
   const cars = useVehicles().map((vehicle): Option<string> => ({
     value: vehicle.vin,
@@ -33,13 +35,15 @@ const CarSwitcher = () => {
     icon: 'chart-simple',
   }));
 
-  const choose = useAction(async (choice: string) => {
+  const selectOption = useAction(async (choice: string) => {
     if (choice === ALL_CARS) {
       navigation.navigate('Vehicles');
     } else if (unlistedCars.some(({ value }) => value === choice)) {
       navigation.navigate('CarReports', { vin: choice });
     } else {
       await change({ activeVin: choice });
+      // Updates the header's status on any tab. The connection banner reports a failure.
+      checkState(choice).catch(() => undefined);
     }
   });
 
@@ -52,7 +56,7 @@ const CarSwitcher = () => {
         { value: ALL_CARS, label: t('frame.allCars'), icon: 'list' },
       ]}
       value={active?.vin}
-      onChange={choose.run}
+      onChange={selectOption.run}
       style={styles.button}
     >
       <Text variant="strong" {...BAR_TEXT}>

@@ -28,6 +28,7 @@ const RecordingList = ({ initialFilter, onOpen, children }: Props) => {
   const pages = useRecordingPages(filter);
   const rows = pages.data?.filter(hasEnded) ?? [];
   const days = rows.map(({ startedAt, zone }) => dayOf(startedAt, zone));
+  const hasRunningRecording = rows.length < (pages.data?.length ?? 0);
 
   const empty = pages.allHidden ? (
     <StateCard
@@ -42,7 +43,11 @@ const RecordingList = ({ initialFilter, onOpen, children }: Props) => {
   ) : (
     <StateCard
       icon="route"
-      title={t('recordings.list.empty')}
+      title={t(
+        hasRunningRecording
+          ? 'recordings.list.noneFinished'
+          : 'recordings.list.empty',
+      )}
       message={t('recordings.list.emptyHelp')}
     />
   );
