@@ -46,9 +46,15 @@ export function createRouter(parts: RouterParts): CommandRouter {
   const stateOf = ({ vin }: Vehicle) =>
     readSleepState(radio.linkTo(vin), device.randomBytes);
 
-  async function internetPlan({ vin }: Vehicle, choice: RouteChoice): Promise<RoutePlan> {
+  async function internetPlan(
+    { vin }: Vehicle,
+    choice: RouteChoice,
+  ): Promise<RoutePlan> {
     return choice.route
-      ? { ...choice, wakeFirst: (await overInternet.checkState(vin)) !== 'online' }
+      ? {
+          ...choice,
+          wakeFirst: (await overInternet.checkState(vin)) !== 'online',
+        }
       : choice;
   }
 
