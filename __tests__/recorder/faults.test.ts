@@ -80,6 +80,8 @@ async function checkDrive({ faultPeriods, killed, ...options }, driver) {
     readRecording,
     readSamples,
   } = await setUpRecorder({ ...options, driver });
+  // An outage can lose a refresh reply, and no client recovers from that without the grace period.
+  world.control.enableRefreshGrace();
   const received = spyOnReadings(world);
   await recordDrive(2 * SECOND);
 

@@ -72,7 +72,7 @@ export function authRoutes({ tokens, account, hostsFor }: Backend) {
         throw refusal(400, 'invalid_request');
       }
     }
-    const code = tokens.spend('code', form.code);
+    const code = tokens.spendToken('code', form.code);
     if (code?.connection !== connection) {
       throw refusal(400, 'invalid_auth_code');
     }
@@ -87,7 +87,7 @@ export function authRoutes({ tokens, account, hostsFor }: Backend) {
   }
 
   function refresh(form: Fields): Grant {
-    const grant = tokens.spend('refresh', form.refresh_token);
+    const grant = tokens.spendRefreshToken(form.refresh_token);
     if (grant?.connection !== connectionOf(form)) {
       throw refusal(401, 'login_required');
     }

@@ -62,6 +62,7 @@ function carControl(backend: Backend) {
 
 const accountControl = ({ tokens, account }: Backend) => ({
   expireTokens: () => tokens.voidAll('access'),
+  enableRefreshGrace: tokens.enableRefreshGrace,
   /** As a changed password does. */
   revokeTokens() {
     tokens.voidAll('access');

@@ -12,6 +12,9 @@ export const LIFETIME = {
   refresh: 90 * DAY,
 };
 
+/** Tesla documents this grace period for the Fleet API's last used refresh token. */
+const REFRESH_GRACE_MS = DAY;
+
 type Kind = keyof typeof LIFETIME;
 
 export interface Grant {
@@ -43,6 +46,8 @@ export function createTokens(clock: Clock) {
   /** Once a kind has been voided, only those issued since count. */
   const issuedSince: Partial<Record<Kind, Set<string>>> = {};
   let serial = 0;
+  let hasRefreshGrace = false;
+  let lastRefresh: { token: string; grant: Grant; usedAt: number } | undefined;
 
   function check(kind: Kind, token = ''): Grant | undefined {
     const claims = decode(token);
@@ -55,6 +60,28 @@ export function createTokens(clock: Clock) {
       : undefined;
   }
 
+  /** Checks a token that works once. */
+  function spendToken(kind: Kind, token = '') {
+    const grant = check(kind, token);
+    spent.add(token);
+    return grant;
+  }
+
+  function spendRefreshToken(token = ''): Grant | undefined {
+    if (
+      hasRefreshGrace &&
+      lastRefresh?.token === token &&
+      clock.now() - lastRefresh.usedAt < REFRESH_GRACE_MS
+    ) {
+      return lastRefresh.grant;
+    }
+    const grant = spendToken('refresh', token);
+    if (grant) {
+      lastRefresh = { token, grant, usedAt: clock.now() };
+    }
+    return grant;
+  }
+
   return {
     issue(kind: Kind, grant: Grant) {
       const expiresAt = clock.now() + LIFETIME[kind];
@@ -65,11 +92,10 @@ export function createTokens(clock: Clock) {
       return token;
     },
     check,
-    /** Checks a token that works once. */
-    spend(kind: Kind, token = '') {
-      const grant = check(kind, token);
-      spent.add(token);
-      return grant;
+    spendToken,
+    spendRefreshToken,
+    enableRefreshGrace() {
+      hasRefreshGrace = true;
     },
     voidAll(kind: Kind) {
       issuedSince[kind] = new Set();
