@@ -167,3 +167,26 @@ describe('a full disk', () => {
     });
   });
 });
+
+test('a poll that arrives just after the last stream frame is saved within a second', async () => {
+  const { world, control, advance, recordDrive, readSamples } =
+    await setUpRecorder({ latencyMs: 300 });
+  await recordDrive(5 * SECOND);
+  const { api } = world.services;
+  const { readData } = api;
+  const pollReceived = new Promise(resolve => {
+    api.readData = async car => {
+      // The stream stops while the request is on its way to the service.
+      world.clock.after(100, () => control.silenceStream());
+      const snapshot = await readData(car);
+      resolve(snapshot.reading.t);
+      return snapshot;
+    };
+  });
+  const pollTime = await world.clock.until(pollReceived);
+
+  await advance(SECOND);
+  await world.relaunch();
+
+  expect((await readSamples()).at(-1).t).toBe(pollTime);
+});

@@ -98,12 +98,14 @@ export function startRun(
     }
   }
 
-  function perform(effect: Effect) {
+  function performEffect(effect: Effect) {
     switch (effect.type) {
       case 'keep':
         return journal.add(effect.sample);
       case 'poll':
         return poll(effect.checkStateFirst).then(tell);
+      case 'scheduleTick':
+        return clock.after(effect.delayMs, () => tell({ type: 'tick' }));
       case 'subscribeAgain':
         return stream?.subscribeAgain();
       case 'closeStream':
@@ -127,7 +129,7 @@ export function startRun(
     const [next, ...effects] = step(state, event, conditions());
     const changed = next.tag !== state.tag;
     state = next;
-    effects.forEach(perform);
+    effects.forEach(performEffect);
     if (changed && next.tag === 'ended') {
       ending = end(next.reason);
     } else if (changed && next.tag !== 'ended') {

@@ -12,6 +12,7 @@ import {
   type Ending,
 } from './ending';
 import {
+  CATCH_UP_MS,
   markGap,
   mergeFrame,
   mergePoll,
@@ -128,16 +129,22 @@ function attributeDrops(
   return isCarBackOnline ? resetStream(stream) : proveDrops(stream);
 }
 
-function hear(
+/** A newly held poll gets a tick of its own, since the regular one can save it up to 2 s late. */
+const scheduleHeldPollRelease = (before: Merge, after: Merge): Effect[] =>
+  after.early && after.early !== before.early
+    ? [{ type: 'scheduleTick', delayMs: CATCH_UP_MS }]
+    : [];
+
+function applyEvent(
   state: Listening,
   event: RecorderEvent,
   conditions: Conditions,
 ): Step<Listening> {
   const { now } = conditions;
-  const couldAsk =
+  const wasAbleToPoll =
     isOnline(state, conditions) &&
     state.polling.failure?.reason !== 'rateLimited';
-  const waited = afterSilence(state.ending, couldAsk ? now - state.at : 0);
+  const ending = afterSilence(state.ending, wasAbleToPoll ? now - state.at : 0);
   const [merge, ...kept] = mergeEvent(state.merge, event, now);
   const polling = hearPoll(state.polling, event);
   const stream = hearStream(state.stream, event, now);
@@ -146,11 +153,12 @@ function hear(
       tag: 'recording',
       at: now,
       merge,
-      ending: kept.reduce(afterSample, waited),
+      ending: kept.reduce(afterSample, ending),
       polling,
       stream: attributeDrops(stream, state.polling, polling),
     },
     ...kept.map(toKeep),
+    ...scheduleHeldPollRelease(state.merge, merge),
   ];
 }
 
@@ -183,7 +191,7 @@ function record(
   conditions: Conditions,
 ): Step<Machine> {
   const { now, rollsOver } = conditions;
-  const [state, ...keeping] = hear(before, event, conditions);
+  const [state, ...keeping] = applyEvent(before, event, conditions);
   const reason = reasonToEnd(state.ending, event, rollsOver);
   if (reason) {
     const [ended, ...closing] = halt(state, { tag: 'ended', reason });

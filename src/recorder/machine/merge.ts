@@ -4,7 +4,7 @@ import { MINUTE, SECOND } from '../../utils/clock';
 /** How far the car's clock may leap against the phone's before it needs a second witness. */
 const LEAP_MS = MINUTE;
 /** With no frame for this long, none is still on its way. */
-const CATCH_UP_MS = SECOND;
+export const CATCH_UP_MS = SECOND;
 
 const NOT_STREAMED = [
   'insideTempC',

@@ -19,6 +19,7 @@ export type Effect =
   | { type: 'openStream' }
   | { type: 'subscribeAgain' }
   | { type: 'closeStream' }
+  | { type: 'scheduleTick'; delayMs: number }
   | { type: 'keep'; sample: Sample };
 
 /** What holds outside the machine at the moment of a step. */
