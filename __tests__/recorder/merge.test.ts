@@ -135,3 +135,14 @@ test("a real jump of the car's clock is followed once a second reading agrees", 
     ),
   ).toEqual([0, HOUR, HOUR + 10_000]);
 });
+
+test('two polls that overtake the stream are both kept', () => {
+  expect(
+    mergeTimestamps(
+      receiveFrame(500),
+      receivePoll(600),
+      receivePoll(900),
+      advanceTo(2000),
+    ),
+  ).toEqual([500, 600, 900]);
+});

@@ -104,7 +104,9 @@ export function mergePoll(before: Merge, sample: Sample, at: number): Merged {
     return admit(before, heard);
   }
   const merge = { ...before, lastPollT: sample.t };
-  if (isNew(merge, sample) && !framesAreComing(merge, at)) {
+  // Only one poll can be held, so a second one releases both.
+  const canHoldPoll = framesAreComing(merge, at) && !merge.early;
+  if (isNew(merge, sample) && !canHoldPoll) {
     return admit(merge, heard);
   }
   const extras = { ...merge.extras, ...extrasOf(sample) };
