@@ -60,6 +60,8 @@ const SCREENS: ScreenNode[] = [
   },
 ];
 
+const KEY_SCREEN: ScreenNode = { name: 'CarKey', link: ['button', /^Car key/] };
+
 /** It must click `link`, and resolve once the screen is open. */
 type ScreenVisitor = (screenName: string, link: Locator) => Promise<void>;
 
@@ -91,5 +93,5 @@ export async function traverseScreens(
   // Only a car that takes signed commands has a key screen.
   await getButton('Switch car').click();
   await page.getByRole('menuitem', { name: CARS.three.name }).click();
-  await visitScreen('CarKey', getButton('Car key'));
+  await visitScreens(page, [KEY_SCREEN], visitScreen);
 }
