@@ -21,7 +21,7 @@ export async function withRecorder(services: CommandServices) {
         // Updates the state that the screens show. A failed write must not affect the recording.
         cars
           .getState()
-          .checkState(vin)
+          .saveState(vin, state)
           .catch(() => {});
       }
       throw new CarError('carUnavailable');

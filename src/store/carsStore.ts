@@ -34,6 +34,8 @@ export interface CarsState extends StoredCars {
   ): Promise<Snapshot | null>;
   /** False if the car did not wake within a minute. */
   wake(vin: string): Promise<boolean>;
+  /** Stores a `state` that the recorder read. */
+  saveState(vin: string, state: VehicleState): Promise<void>;
   /** Takes in a snapshot that the recorder read. */
   takeSnapshot(snapshot: Snapshot): Promise<void>;
   /** Keeps what the car's answer to a command has shown. */
@@ -165,6 +167,7 @@ export async function createCarsStore(parts: CarStorage & { api: CarApi }) {
       return saveList([]);
     },
 
+    saveState,
     setNeedsSigning: stored.setNeedsSigning,
     reload: stored.reload,
   }));
