@@ -1,4 +1,5 @@
 import type { Sample } from '../types/sample';
+import { splitArray } from '../utils/chunks';
 import { packSamples, unpackSamples } from './sampleBlock';
 import { defineTable, plain, type Sql, type Write } from './table';
 
@@ -17,16 +18,14 @@ export const samplesTable = defineTable<{
  * The writes that store these samples. A block is known by its first sample,
  * so writing it again as it grows replaces it.
  */
-export function putSamples(recordingId: string, all: Sample[]): Write[] {
-  return all
-    .filter((_, index) => index % BLOCK_SIZE === 0)
-    .map((first, n) =>
-      samplesTable.put({
-        recordingId,
-        firstT: first.t,
-        block: packSamples(all.slice(n * BLOCK_SIZE, (n + 1) * BLOCK_SIZE)),
-      }),
-    );
+export function putSamples(recordingId: string, allSamples: Sample[]): Write[] {
+  return splitArray(allSamples, BLOCK_SIZE).map(blockSamples =>
+    samplesTable.put({
+      recordingId,
+      firstT: Number(blockSamples[0]?.t),
+      block: packSamples(blockSamples),
+    }),
+  );
 }
 
 export function samples(sql: Sql) {
