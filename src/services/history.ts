@@ -14,8 +14,8 @@ export async function withHistory(services: RecorderServices) {
     runExclusively,
   );
   const backups = createBackups({ ...services, runExclusively });
-  // A killed import leaves its staged rows, which hold positions.
-  await importer.discard();
+  // A killed import leaves its staged rows, which hold positions. Launch does not wait for the drop.
+  void importer.discard();
   return { ...services, backups, importer, runExclusively };
 }
 
